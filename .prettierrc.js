@@ -1,0 +1,4 @@
+module.exports = {
+  arrowParens: 'avoid',
+  singleQuote: true,
+};

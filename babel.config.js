@@ -1,0 +1,12 @@
+module.exports = {
+  // The NativeWind preset also adds the Reanimated plugin.
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  plugins: [
+    // Zod uses `export * as`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    [
+      'transform-inline-environment-variables',
+      { include: ['TALLYWELL_API_URL'] },
+    ],
+  ],
+};
