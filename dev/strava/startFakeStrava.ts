@@ -1,0 +1,94 @@
+import { once } from 'node:events';
+import { createServer, type IncomingMessage } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+
+import { createActivityRoutes } from './activityRoutes';
+import { createControlRoutes } from './controlRoutes';
+import { FakeStravaState } from './fakeStravaState';
+import { createOauthRoutes, type StravaCredentials } from './oauthRoutes';
+import { createSampleActivities, SAMPLE_ATHLETE_ID } from './sampleActivities';
+import {
+  createErrorResponse,
+  type StravaResponse,
+  type StravaRoutes,
+} from './stravaResponses';
+
+const HOST = '127.0.0.1';
+const CREDENTIALS: StravaCredentials = {
+  clientId: '1000',
+  clientSecret: 'fake-strava-client-secret',
+};
+
+interface FakeStravaOptions {
+  /** 0 selects a free port. */
+  port: number;
+  /** Receives the deauthorization event after `POST /control/revoke`. */
+  webhookUrl?: string;
+}
+
+export interface FakeStrava {
+  url: string;
+  /** The environment variables that point the server at this instance. */
+  serverEnvironment: Record<string, string>;
+  close(): Promise<void>;
+}
+
+async function routeRequest(
+  routes: StravaRoutes,
+  request: IncomingMessage,
+): Promise<StravaResponse> {
+  const url = new URL(request.url ?? '/', `http://${HOST}`);
+  const handleRequest = routes[`${request.method} ${url.pathname}`];
+  if (!handleRequest) {
+    return createErrorResponse(404, 'resource', 'path');
+  }
+  const body = await text(request);
+  const parameters = url.searchParams;
+  if (request.headers['content-type']?.includes('x-www-form-urlencoded')) {
+    new URLSearchParams(body).forEach((value, name) =>
+      parameters.set(name, value),
+    );
+  }
+  const { authorization = '' } = request.headers;
+  return handleRequest({ parameters, authorization, body });
+}
+
+/** Starts a stand-in for Strava's OAuth and activity routes on loopback. */
+export async function startFakeStrava({
+  port,
+  webhookUrl,
+}: FakeStravaOptions): Promise<FakeStrava> {
+  const state = new FakeStravaState();
+  state.getAthlete(SAMPLE_ATHLETE_ID).activities = createSampleActivities();
+  const routes = {
+    ...createOauthRoutes(state, CREDENTIALS),
+    ...createActivityRoutes(state),
+    ...createControlRoutes(state, webhookUrl),
+  };
+
+  const server = createServer((request, response) => {
+    routeRequest(routes, request).then(
+      ({ status, headers, body }) =>
+        response.writeHead(status, headers).end(body),
+      (error: unknown) => response.writeHead(500).end(String(error)),
+    );
+  });
+  await once(server.listen(port, HOST), 'listening');
+  const url = `http://${HOST}:${(server.address() as AddressInfo).port}`;
+
+  return {
+    url,
+    serverEnvironment: {
+      STRAVA_CLIENT_ID: CREDENTIALS.clientId,
+      STRAVA_CLIENT_SECRET: CREDENTIALS.clientSecret,
+      STRAVA_API_URL: `${url}/api/v3`,
+      STRAVA_OAUTH_URL: `${url}/oauth`,
+    },
+    async close() {
+      server.close();
+      server.closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
