@@ -1,3 +1,6 @@
+// A zone west of UTC, with clock changes, exposes date errors that UTC hides.
+process.env.TZ = 'America/Denver';
+
 /** Packages that are published as ES modules, JSX or Flow. */
 const untranspiledPackages = [
   '(jest-)?react-native[^/]*',

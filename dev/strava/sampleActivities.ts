@@ -7,9 +7,27 @@ export const SAMPLE_ATHLETE_ID = 1;
 
 const SAMPLES = [
   { daysAgo: 0, type: 'Run', sportType: 'Run', meters: 5_200, minutes: 29 },
-  { daysAgo: 1, type: 'Ride', sportType: 'GravelRide', meters: 24_600, minutes: 71 },
-  { daysAgo: 3, type: 'Run', sportType: 'TrailRun', meters: 8_400, minutes: 58 },
-  { daysAgo: 4, type: 'EBikeRide', sportType: 'EBikeRide', meters: 12_000, minutes: 30 },
+  {
+    daysAgo: 1,
+    type: 'Ride',
+    sportType: 'GravelRide',
+    meters: 24_600,
+    minutes: 71,
+  },
+  {
+    daysAgo: 3,
+    type: 'Run',
+    sportType: 'TrailRun',
+    meters: 8_400,
+    minutes: 58,
+  },
+  {
+    daysAgo: 4,
+    type: 'EBikeRide',
+    sportType: 'EBikeRide',
+    meters: 12_000,
+    minutes: 30,
+  },
   { daysAgo: 6, type: 'Ride', sportType: 'Ride', meters: 41_300, minutes: 104 },
 ];
 

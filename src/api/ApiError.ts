@@ -1,0 +1,50 @@
+import type { AxiosError } from 'axios';
+
+/** The members of an RFC 9457 problem document that the app reads. */
+export interface Problem {
+  code?: string;
+  detail?: string;
+  errors?: Record<string, string>;
+}
+
+/** Client errors that do not reject the request's content. */
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 426, 429];
+
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  /** The HTTP status, or null when no response arrived. */
+  readonly status: number | null;
+  /** The server's stable error code, or null without a problem document. */
+  readonly code: string | null;
+  /** Validation messages by request field. */
+  readonly fieldErrors: Record<string, string>;
+
+  constructor(status: number | null, problem: Problem = {}) {
+    super(problem.detail ?? `The request failed with status ${status}`);
+    this.status = status;
+    this.code = problem.code ?? null;
+    this.fieldErrors = problem.errors ?? {};
+  }
+
+  static fromAxiosError({ response, message }: AxiosError): ApiError {
+    if (!response) {
+      return new ApiError(null, { detail: message });
+    }
+    // A proxy can answer with HTML or an empty body.
+    const { status, data } = response;
+    return new ApiError(status, data && typeof data === 'object' ? data : {});
+  }
+
+  /** Whether the same request can succeed later. */
+  get isRetryable(): boolean {
+    return (
+      this.status === null ||
+      this.status >= 500 ||
+      RETRYABLE_CLIENT_STATUSES.includes(this.status)
+    );
+  }
+}
+
+export function hasStatus(error: unknown, status: number): error is ApiError {
+  return error instanceof ApiError && error.status === status;
+}

@@ -1,0 +1,167 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { jwtDecode } from 'jwt-decode';
+import type { KeyValueStorage } from '../services/KeyValueStorage';
+import type { AppStore } from '../store';
+import { sessionExpired, signedIn, signedOut } from '../store/sessionSlice';
+import { ApiError, hasStatus } from './ApiError';
+import type { Transport } from './transport';
+import type { ResponseData } from './types';
+
+const STORAGE_KEY = 'session';
+/** An access token is refreshed this long before it expires. */
+const EXPIRY_MARGIN_MS = 30_000;
+
+type Tokens = ResponseData<'post', '/auth/refresh'>;
+type SignOutListener = (accountId: string) => Promise<void> | void;
+
+interface SessionDependencies {
+  queryClient: QueryClient;
+  secureStorage: KeyValueStorage;
+  store: AppStore;
+  transport: Transport;
+}
+
+function decodeClaims(accessToken: string): { sub: string; exp: number } {
+  return jwtDecode(accessToken);
+}
+
+function createSessionEndedError(): ApiError {
+  return new ApiError(401, { detail: 'The session ended during the request' });
+}
+
+/** Owns the tokens, and keeps the store's `session` state in step with them. */
+export class Session {
+  private tokens: Tokens | null = null;
+  private pendingRefresh: Promise<string> | null = null;
+  private readonly signOutListeners = new Set<SignOutListener>();
+
+  constructor(private readonly dependencies: SessionDependencies) {}
+
+  /** Resumes the stored session, unless one is active. */
+  async restore(): Promise<void> {
+    const { secureStorage, store } = this.dependencies;
+    // The keychain is unreadable until the first unlock after a restart.
+    const json = await secureStorage.getItem(STORAGE_KEY).catch(() => null);
+    if (this.tokens) {
+      return;
+    }
+    if (json) {
+      this.activateTokens(JSON.parse(json));
+    } else {
+      store.dispatch(signedOut());
+    }
+  }
+
+  async start(tokens: Tokens): Promise<void> {
+    await this.saveTokens(tokens);
+    this.activateTokens(tokens);
+  }
+
+  /** Returns an unexpired access token, or null when nobody is signed in. */
+  async getAccessToken(): Promise<string | null> {
+    if (!this.tokens) {
+      return null;
+    }
+    const { accessToken } = this.tokens;
+    const expiresAt = decodeClaims(accessToken).exp * 1000;
+    return expiresAt - Date.now() > EXPIRY_MARGIN_MS
+      ? accessToken
+      : this.replaceAccessToken(accessToken);
+  }
+
+  /**
+   * Returns a successor of `staleToken` for the same account. Concurrent
+   * callers share one refresh, and a refused refresh ends the session.
+   */
+  async replaceAccessToken(staleToken: string): Promise<string> {
+    const { tokens } = this;
+    if (!tokens || this.accountId !== decodeClaims(staleToken).sub) {
+      throw createSessionEndedError();
+    }
+    if (tokens.accessToken !== staleToken) {
+      return tokens.accessToken;
+    }
+    this.pendingRefresh ??= this.refreshTokens(tokens).finally(() => {
+      this.pendingRefresh = null;
+    });
+    return this.pendingRefresh;
+  }
+
+  /**
+   * Adds a listener that removes an account's data from the device. It runs at
+   * sign-out but not on expiry. Returns a function that removes the listener.
+   */
+  onSignOut(listener: SignOutListener): () => void {
+    this.signOutListeners.add(listener);
+    return () => this.signOutListeners.delete(listener);
+  }
+
+  async signOut(): Promise<void> {
+    const { accountId } = this;
+    if (accountId === null) {
+      return;
+    }
+    await Promise.allSettled(
+      [...this.signOutListeners].map(async listener => listener(accountId)),
+    );
+    this.revokeOnServer();
+    await this.end(signedOut());
+  }
+
+  private get accountId(): string | null {
+    return this.tokens && decodeClaims(this.tokens.accessToken).sub;
+  }
+
+  private activateTokens(tokens: Tokens): void {
+    this.tokens = tokens;
+    const accountId = decodeClaims(tokens.accessToken).sub;
+    this.dependencies.store.dispatch(signedIn({ accountId }));
+  }
+
+  private saveTokens(tokens: Tokens): Promise<void> {
+    const { secureStorage } = this.dependencies;
+    return secureStorage.setItem(STORAGE_KEY, JSON.stringify(tokens));
+  }
+
+  private async refreshTokens(current: Tokens): Promise<string> {
+    const next = await this.dependencies
+      .transport<Tokens>({
+        method: 'post',
+        template: '/auth/refresh',
+        body: { refreshToken: current.refreshToken },
+      })
+      .catch(async error => {
+        if (hasStatus(error, 401) && this.tokens === current) {
+          await this.end(sessionExpired());
+        }
+        throw error;
+      });
+    if (this.tokens !== current) {
+      throw createSessionEndedError();
+    }
+    this.tokens = next;
+    await this.saveTokens(next);
+    return next.accessToken;
+  }
+
+  /** Sign-out also works offline, so a failure here is ignored. */
+  private revokeOnServer(): void {
+    this.dependencies
+      .transport({
+        method: 'post',
+        template: '/auth/logout',
+        body: { refreshToken: this.tokens?.refreshToken },
+      })
+      .catch(() => undefined);
+  }
+
+  private async end(
+    action: ReturnType<typeof signedOut | typeof sessionExpired>,
+  ): Promise<void> {
+    const { queryClient, secureStorage, store } = this.dependencies;
+    this.tokens = null;
+    store.dispatch(action);
+    queryClient.clear();
+    await secureStorage.removeItem(STORAGE_KEY);
+  }
+}

@@ -1,0 +1,13 @@
+import type { ApiClient } from './client';
+import type { RequestData, ResponseData } from './types';
+
+export type Me = ResponseData<'get', '/me'>;
+export type ProfileChanges = RequestData<'patch', '/me'>['body'];
+
+export function fetchMe(api: ApiClient): Promise<Me> {
+  return api.get('/me');
+}
+
+export function updateMe(api: ApiClient, body: ProfileChanges): Promise<Me> {
+  return api.patch('/me', { body });
+}

@@ -1,0 +1,47 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { createContext, useContext } from 'react';
+import { fetchMe, updateMe, type Me, type ProfileChanges } from '../api/me';
+import { useApi } from './runtime';
+
+export const meQueryKey = ['me'] as const;
+
+export interface Membership {
+  member: NonNullable<Me['member']>;
+  organization: NonNullable<Me['organization']>;
+}
+
+/** The signed-in account, or null when nobody is signed in. */
+export const MeContext = createContext<Me | null>(null);
+
+export function useMeQuery(): UseQueryResult<Me> {
+  const api = useApi();
+  return useQuery({ queryKey: meQueryKey, queryFn: () => fetchMe(api) });
+}
+
+export function useUpdateMeMutation(): UseMutationResult<
+  Me,
+  Error,
+  ProfileChanges
+> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: changes => updateMe(api, changes),
+    onSuccess: me => queryClient.setQueryData(meQueryKey, me),
+  });
+}
+
+/** Returns the caller's member and organization, on screens that need both. */
+export function useMembership(): Membership {
+  const me = useContext(MeContext);
+  if (!me?.member || !me.organization) {
+    throw new Error('useMembership requires an account with an organization');
+  }
+  return { member: me.member, organization: me.organization };
+}

@@ -1,0 +1,2 @@
+/** Screens for connections, notifications and team activity. */
+export const activityRoutes = {};

@@ -1,0 +1,2 @@
+/** Screens for team leaders and HR admins. */
+export const adminRoutes = {};

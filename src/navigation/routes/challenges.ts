@@ -1,0 +1,2 @@
+/** Screens for taking part in challenges. */
+export const challengeRoutes = {};

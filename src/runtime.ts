@@ -1,0 +1,29 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createApiClient, type ApiClient } from './api/client';
+import { createQueryClient } from './api/queryClient';
+import { Session } from './api/Session';
+import { createTransport } from './api/transport';
+import type { Services } from './services/Services';
+import { createStore, type AppStore } from './store';
+import { updateRequired } from './store/sessionSlice';
+
+/** The app's long-lived objects, shared by the screens and background tasks. */
+export interface Runtime {
+  api: ApiClient;
+  queryClient: QueryClient;
+  services: Services;
+  session: Session;
+  store: AppStore;
+}
+
+export function createRuntime(services: Services): Runtime {
+  const { config, secureStorage } = services;
+  const store = createStore();
+  const queryClient = createQueryClient();
+  const transport = createTransport(config, () =>
+    store.dispatch(updateRequired()),
+  );
+  const session = new Session({ queryClient, secureStorage, store, transport });
+  const api = createApiClient(config.apiUrl, transport, session);
+  return { api, queryClient, services, session, store };
+}

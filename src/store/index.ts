@@ -1,0 +1,19 @@
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { preferencesSlice } from './preferencesSlice';
+import { sessionSlice } from './sessionSlice';
+
+const reducer = combineSlices(preferencesSlice, sessionSlice);
+
+export type RootState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export function createStore(): AppStore {
+  return configureStore({ reducer });
+}
