@@ -2,6 +2,11 @@ import { version } from '../../package.json';
 import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
 import type { Services } from '../../src/services/Services';
 import { browser } from './browser';
+import {
+  previewFilePicker,
+  previewFileSharing,
+  previewTextSharing,
+} from './fileServices';
 import type { PreviewSettings } from './settings';
 
 function createBrowserStorage(prefix: string): KeyValueStorage {
@@ -16,11 +21,14 @@ function createBrowserStorage(prefix: string): KeyValueStorage {
 export function createPreviewServices(settings: PreviewSettings): Services {
   return {
     config: { apiUrl: settings.apiUrl, appVersion: version },
+    filePicker: previewFilePicker,
+    fileSharing: previewFileSharing,
     locale: {
       getLanguageTag: () => browser.navigator.language,
       getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     },
     secureStorage: createBrowserStorage('secure:'),
     storage: createBrowserStorage('storage:'),
+    textSharing: previewTextSharing,
   };
 }

@@ -1,0 +1,58 @@
+import {
+  CachesDirectoryPath,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import Share from 'react-native-share';
+
+import {
+  DownloadError,
+  type FileSharing,
+  type RemoteFile,
+  type TextFile,
+} from '../FileSharing';
+
+/** The cache directory is excluded from backups, and react-native-share's FileProvider serves it. */
+function getCachePath(fileName: string): string {
+  return `${CachesDirectoryPath}/${fileName}`;
+}
+
+async function openShareSheet(path: string, mimeType: string): Promise<void> {
+  await Share.open({
+    url: `file://${path}`,
+    type: mimeType,
+    failOnCancel: false,
+  });
+}
+
+export const nativeFileSharing: FileSharing = {
+  async shareRemoteFile({
+    url,
+    accessToken,
+    fileName,
+    mimeType,
+  }: RemoteFile): Promise<void> {
+    const path = getCachePath(fileName);
+    const response = await ReactNativeBlobUtil.config({ path }).fetch(
+      'GET',
+      url,
+      {
+        Authorization: `Bearer ${accessToken}`,
+      },
+    );
+    const { status } = response.info();
+    if (status !== 200) {
+      // react-native-blob-util writes the body to `path` whatever the status.
+      await unlink(path);
+      throw new DownloadError(status);
+    }
+    await openShareSheet(path, mimeType);
+  },
+
+  async shareTextFile({ text, fileName, mimeType }: TextFile): Promise<void> {
+    const path = getCachePath(fileName);
+    await writeFile(path, text, 'utf8');
+    await openShareSheet(path, mimeType);
+  },
+};
