@@ -3,6 +3,7 @@ const layers = [
   ['navigation'],
   ['screens'],
   ['hooks', 'components'],
+  ['sync'],
   ['api', 'store'],
   ['services', 'lib', 'themes', 'i18n'],
 ];
