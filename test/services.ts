@@ -1,4 +1,5 @@
 import type { Services } from '../src/services/Services';
+import { fakeDatePicker } from './datePicker';
 import {
   createMockFilePicker,
   createMockFileSharing,
@@ -21,6 +22,7 @@ export interface TestServices extends Services {
 export function createTestServices(): TestServices {
   return {
     config: { apiUrl: 'https://api.example.com', appVersion: '1.0.0' },
+    datePicker: fakeDatePicker,
     filePicker: createMockFilePicker(),
     fileSharing: createMockFileSharing(),
     locale: { getLanguageTag: () => 'en-US', getTimeZone: () => 'UTC' },

@@ -2,6 +2,7 @@ import { version } from '../../package.json';
 import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
 import type { Services } from '../../src/services/Services';
 import { browser } from './browser';
+import { previewDatePicker } from './datePicker';
 import {
   previewFilePicker,
   previewFileSharing,
@@ -21,6 +22,7 @@ function createBrowserStorage(prefix: string): KeyValueStorage {
 export function createPreviewServices(settings: PreviewSettings): Services {
   return {
     config: { apiUrl: settings.apiUrl, appVersion: version },
+    datePicker: previewDatePicker,
     filePicker: previewFilePicker,
     fileSharing: previewFileSharing,
     locale: {

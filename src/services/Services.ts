@@ -1,3 +1,4 @@
+import type { DatePicker } from './DatePicker';
 import type { DeviceLocale } from './DeviceLocale';
 import type { FilePicker } from './FilePicker';
 import type { FileSharing } from './FileSharing';
@@ -13,6 +14,7 @@ export interface AppConfig {
 /** Everything that the app needs from a device. Entry points provide it. */
 export interface Services {
   config: AppConfig;
+  datePicker: DatePicker;
   filePicker: FilePicker;
   fileSharing: FileSharing;
   locale: DeviceLocale;

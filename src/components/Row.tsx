@@ -1,0 +1,178 @@
+import clsx from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const ROW_CLASSES = 'min-h-13 flex-row items-center gap-3 py-2';
+
+interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  /** An icon on a tinted tile. Use `leading` for an avatar or another picture. */
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  value?: string;
+  isDestructive?: boolean;
+}
+
+function RowContent({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  isDestructive = false,
+}: RowContentProps): ReactElement {
+  return (
+    <>
+      {leading}
+      {icon && (
+        <View
+          className={clsx(
+            'h-9 w-9 items-center justify-center rounded-tile',
+            isDestructive ? 'bg-dangerSoft' : 'bg-primarySoft',
+          )}
+        >
+          <Icon
+            icon={icon}
+            color={isDestructive ? 'danger' : 'primary'}
+            size={18}
+          />
+        </View>
+      )}
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text color={isDestructive ? 'danger' : 'text'} className="shrink">
+            {title}
+          </Text>
+          {value !== undefined && (
+            <Text variant="caption" className="shrink">
+              {value}
+            </Text>
+          )}
+        </View>
+        {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
+      </View>
+    </>
+  );
+}
+
+interface RowProps extends RowContentProps {
+  /** Replaces the chevron. With `onPress` it must not be a control. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+/** A line of a `RowGroup`, a grouped `List` or a sheet. */
+export function Row({ trailing, onPress, ...content }: RowProps): ReactElement {
+  if (!onPress) {
+    return (
+      <View className={ROW_CLASSES}>
+        <RowContent {...content} />
+        {trailing}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className={clsx(ROW_CLASSES, 'active:opacity-60')}
+    >
+      <RowContent {...content} />
+      {trailing === undefined ? (
+        <Icon icon={ChevronRight} color="textMuted" size={18} />
+      ) : (
+        trailing
+      )}
+    </Pressable>
+  );
+}
+
+interface SwitchRowProps extends Omit<RowContentProps, 'value'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+/** The whole row is the switch, so that the touch target and the label are one. */
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled = false,
+  ...content
+}: SwitchRowProps): ReactElement {
+  return (
+    <Pressable
+      role="switch"
+      aria-label={content.title}
+      accessibilityHint={content.subtitle}
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+      className={clsx(ROW_CLASSES, 'active:opacity-60')}
+    >
+      <RowContent {...content} />
+      <View
+        className={clsx(
+          'h-8 w-13 justify-center rounded-full px-1',
+          value ? 'items-end bg-primary' : 'items-start bg-track',
+          isDisabled && 'opacity-50',
+        )}
+      >
+        <View
+          className={clsx(
+            'rounded-full',
+            value ? 'h-6 w-6 bg-onPrimary' : 'ml-0.5 h-5 w-5 bg-textMuted',
+          )}
+        />
+      </View>
+    </Pressable>
+  );
+}
+
+interface ChoiceRowProps extends RowContentProps {
+  isSelected: boolean;
+  onPress: () => void;
+  role?: 'radio' | 'checkbox';
+}
+
+export function ChoiceRow({
+  isSelected,
+  onPress,
+  role = 'radio',
+  ...content
+}: ChoiceRowProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      aria-label={content.title}
+      accessibilityHint={content.subtitle}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      className={clsx(ROW_CLASSES, 'active:opacity-60')}
+    >
+      <RowContent {...content} />
+      <View
+        className={clsx(
+          'h-6 w-6 items-center justify-center',
+          role === 'radio' ? 'rounded-full' : 'rounded-[7px]',
+          isSelected ? 'bg-primary' : 'border-[1.5px] border-textMuted',
+        )}
+      >
+        {isSelected && <Icon icon={Check} color="onPrimary" size={16} />}
+      </View>
+    </Pressable>
+  );
+}
+
+/** A card of rows. */
+export function RowGroup({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View className="rounded-card bg-surface px-4 py-1.5">{children}</View>
+  );
+}

@@ -1,0 +1,122 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import {
+  createContext,
+  useContext,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GradientBackground } from './GradientBackground';
+import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
+
+export const SCREEN_MARGIN = 16;
+
+const BottomClearanceContext = createContext(0);
+
+/** Padding that keeps scrolling content inside the margins and clear of the tab bar and home bar. */
+export function useContentPadding(): ViewStyle {
+  const bottomClearance = useContext(BottomClearanceContext);
+  return {
+    flexGrow: 1,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: bottomClearance + SCREEN_MARGIN,
+  };
+}
+
+interface ScreenFrameProps {
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The gradient, safe areas and keyboard avoidance, for content that scrolls itself (a `List`). */
+export function ScreenFrame({
+  header,
+  footer,
+  children,
+}: ScreenFrameProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const bottomInset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  return (
+    <View className="flex-1 bg-background">
+      <GradientBackground />
+      {/* Android draws edge to edge and does not resize the window, so it needs padding too. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={footer ? -insets.bottom : 0}
+        style={styles.fill}
+      >
+        <View
+          className="w-full max-w-[640px] flex-1 self-center"
+          style={{
+            paddingTop: insets.top,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          }}
+        >
+          {header}
+          <BottomClearanceContext.Provider value={footer ? 0 : bottomInset}>
+            {children}
+          </BottomClearanceContext.Provider>
+          {footer ? (
+            <View
+              className="gap-2 px-4 pt-2"
+              style={{ paddingBottom: bottomInset + SCREEN_MARGIN / 2 }}
+            >
+              {footer}
+            </View>
+          ) : null}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+interface ScrollContentProps {
+  onRefresh?: RefreshHandler;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+function ScrollContent({
+  onRefresh,
+  scrollRef,
+  children,
+}: ScrollContentProps): ReactElement {
+  const contentPadding = useContentPadding();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={contentPadding}
+    >
+      <View className="grow gap-3">{children}</View>
+    </ScrollView>
+  );
+}
+
+/** A scrolling screen whose children are stacked with the standard gap. */
+export function Screen({
+  header,
+  footer,
+  ...content
+}: ScreenFrameProps & ScrollContentProps): ReactElement {
+  return (
+    <ScreenFrame header={header} footer={footer}>
+      <ScrollContent {...content} />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,152 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCRIM_COLOR } from '../themes/palettes';
+import { ThemeScope } from '../themes/ThemeProvider';
+import { IconButton } from './IconButton';
+import { SCREEN_MARGIN } from './Screen';
+import { Text } from './Text';
+import { useSheetMotion } from './useSheetMotion';
+
+export interface SheetControlProps {
+  isOpen: boolean;
+  /** Called by Close, the scrim, a downward drag and Android's back button. */
+  onClose: () => void;
+}
+
+interface SheetProps extends SheetControlProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Pass false when `children` scrolls itself. */
+  isScrollable?: boolean;
+  children?: ReactNode;
+}
+
+/** A bottom sheet. Its children are mounted only while it shows. */
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  leading,
+  footer,
+  isScrollable = true,
+  children,
+}: SheetProps): ReactElement | null {
+  const { t } = useTranslation('components');
+  const insets = useSafeAreaInsets();
+  const { isVisible, panGesture, panelStyle, scrimStyle } = useSheetMotion(
+    isOpen,
+    onClose,
+  );
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <ThemeScope>
+          <Animated.View style={[styles.scrim, scrimStyle]}>
+            <Pressable
+              aria-hidden
+              accessible={false}
+              tabIndex={-1}
+              onPress={onClose}
+              className="flex-1"
+            />
+          </Animated.View>
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={-insets.bottom}
+            style={[
+              styles.container,
+              { paddingTop: insets.top + SCREEN_MARGIN },
+            ]}
+          >
+            <Animated.View style={[styles.panel, panelStyle]}>
+              <View
+                onAccessibilityEscape={onClose}
+                className="shrink rounded-t-sheet bg-surface"
+                style={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
+              >
+                <GestureDetector gesture={panGesture}>
+                  <View collapsable={false} className="gap-3 px-5 pb-3 pt-2.5">
+                    <View className="h-1 w-10 self-center rounded-full bg-track" />
+                    <View className="flex-row items-center gap-3">
+                      {leading}
+                      <View className="flex-1">
+                        <Text
+                          variant="heading"
+                          role="heading"
+                          numberOfLines={3}
+                        >
+                          {title}
+                        </Text>
+                        {subtitle !== undefined && (
+                          <Text variant="caption" numberOfLines={2}>
+                            {subtitle}
+                          </Text>
+                        )}
+                      </View>
+                      <IconButton
+                        icon={X}
+                        label={t('close')}
+                        variant="field"
+                        onPress={onClose}
+                      />
+                    </View>
+                  </View>
+                </GestureDetector>
+                {isScrollable ? (
+                  <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    alwaysBounceVertical={false}
+                    className="grow-0"
+                    contentContainerClassName="gap-3 px-5"
+                  >
+                    {children}
+                  </ScrollView>
+                ) : (
+                  children
+                )}
+                {footer ? (
+                  <View className="gap-2 px-5 pt-4">{footer}</View>
+                ) : null}
+              </View>
+            </Animated.View>
+          </KeyboardAvoidingView>
+        </ThemeScope>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: SCRIM_COLOR },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: { flexShrink: 1, width: '100%', maxWidth: 640, alignSelf: 'center' },
+});
