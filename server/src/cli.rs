@@ -1,0 +1,91 @@
+//! The subcommands of `tallywell-server`.
+
+use std::{io::IsTerminal, sync::Arc};
+
+use anyhow::anyhow;
+use clap::Parser;
+use sqlx::PgPool;
+use tracing_subscriber::EnvFilter;
+
+use crate::{
+    auth::EmailAddress,
+    clock::SystemClock,
+    config::{Config, DatabaseConfig, Environment, MailConfig},
+    database, http,
+    mail::{Mail, Mailer},
+    server,
+    state::AppState,
+};
+
+/// The Tallywell API server. Settings come from environment variables; see docs/operations.md.
+#[derive(Parser)]
+#[command(name = "tallywell-server", version)]
+pub enum Command {
+    /// Apply pending migrations, then serve the API and run background jobs.
+    Serve,
+    /// Apply pending migrations.
+    Migrate,
+    /// Print the OpenAPI document.
+    ExportOpenapi,
+    /// Send one message to verify the SMTP settings.
+    SendTestEmail {
+        /// The recipient's e-mail address.
+        email: String,
+    },
+}
+
+impl Command {
+    pub async fn run(self) -> anyhow::Result<()> {
+        initialize_logging();
+        let environment = Environment::from_process();
+        match self {
+            Self::Serve => {
+                let config = Config::read(&environment)?;
+                let pool = database::connect(&config.database).await?;
+                database::migrate(&pool).await?;
+                server::serve(AppState::new(config, pool, Arc::new(SystemClock))?).await
+            }
+            Self::Migrate => database::migrate(&connect_database(&environment).await?).await,
+            Self::ExportOpenapi => {
+                println!("{}", http::build_openapi().to_pretty_json()?);
+                Ok(())
+            }
+            Self::SendTestEmail { email } => send_test_email(&environment, &email).await,
+        }
+    }
+}
+
+/// Logs to standard error: text on a terminal, otherwise one JSON object per line.
+fn initialize_logging() {
+    let filter = EnvFilter::try_from_default_env()
+        .unwrap_or_else(|_| EnvFilter::new("warn,tallywell_server=info"));
+    let subscriber = tracing_subscriber::fmt()
+        .with_env_filter(filter)
+        .with_writer(std::io::stderr);
+    if std::io::stderr().is_terminal() {
+        subscriber.init();
+    } else {
+        subscriber.json().flatten_event(true).with_span_list(false).init();
+    }
+}
+
+async fn connect_database(environment: &Environment) -> anyhow::Result<PgPool> {
+    database::connect(&DatabaseConfig::read(environment)?).await
+}
+
+fn parse_email_argument(email: &str) -> anyhow::Result<EmailAddress> {
+    EmailAddress::parse(email).map_err(|_| anyhow!("EMAIL is not a valid e-mail address"))
+}
+
+async fn send_test_email(environment: &Environment, email: &str) -> anyhow::Result<()> {
+    let mail = Mail {
+        subject: "Tallywell can send e-mail".into(),
+        paragraphs: vec!["This test message shows that the server's mail settings work.".into()],
+        ..Mail::default()
+    };
+    Mailer::new(&MailConfig::read(environment)?)?
+        .send(&parse_email_argument(email)?, &mail)
+        .await?;
+    println!("The SMTP server accepted the message.");
+    Ok(())
+}

@@ -1,0 +1,63 @@
+//! The connection pool and migrations.
+
+use std::time::Duration;
+
+use anyhow::Context;
+use apalis_postgres::PostgresStorage;
+use sqlx::{Connection, PgConnection, PgPool, migrate::Migrator, postgres::PgPoolOptions};
+
+use crate::config::DatabaseConfig;
+
+pub static MIGRATOR: Migrator = sqlx::migrate!();
+
+/// How long a request waits for a connection before it is answered with 503.
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
+/// Connections that were idle for less than this skip the liveness check and its round trip.
+const PING_AFTER_IDLE: Duration = Duration::from_secs(1);
+
+pub async fn connect(config: &DatabaseConfig) -> anyhow::Result<PgPool> {
+    // JIT compilation takes longer than any of the server's statements runs.
+    let options = config.options.clone().options([("jit", "off")]);
+    // The pool reports every connection failure as a timeout; a direct attempt names the cause.
+    PgConnection::connect_with(&options)
+        .await
+        .context("cannot connect to PostgreSQL at DATABASE_URL")?
+        .close()
+        .await?;
+    Ok(PgPoolOptions::new()
+        .max_connections(config.pool_size)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for >= PING_AFTER_IDLE {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
+        .connect_lazy_with(options))
+}
+
+pub async fn migrate(pool: &PgPool) -> anyhow::Result<()> {
+    MIGRATOR.run(pool).await.context("migration failed")?;
+    PostgresStorage::setup(pool)
+        .await
+        .context("job queue migration failed")
+}
+
+/// Whether `error` is transient: the database is unreachable, overloaded or shutting down, or it
+/// aborted the transaction to resolve a conflict.
+pub fn is_transient(error: &sqlx::Error) -> bool {
+    const TRANSIENT_SQLSTATE_CLASSES: [&str; 4] = ["08", "40", "53", "57"];
+    match error {
+        sqlx::Error::Io(_)
+        | sqlx::Error::Tls(_)
+        | sqlx::Error::PoolTimedOut
+        | sqlx::Error::PoolClosed => true,
+        sqlx::Error::Database(error) => error.code().is_some_and(|code| {
+            TRANSIENT_SQLSTATE_CLASSES.iter().any(|class| code.starts_with(class))
+        }),
+        _ => false,
+    }
+}

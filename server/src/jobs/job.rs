@@ -1,0 +1,30 @@
+use chrono::TimeDelta;
+use serde::{Deserialize, Serialize};
+
+use crate::{
+    mail::{self, Mail, Recipient},
+    rate_limit,
+    state::AppState,
+};
+
+/// Delivery is at least once, so running a job twice must not repeat its database effect.
+#[derive(Serialize, Deserialize)]
+#[serde(tag = "type")]
+pub enum Job {
+    SendMail { recipient: Recipient, mail: Box<Mail> },
+    DeleteExpiredRateLimitWindows,
+}
+
+impl Job {
+    /// The jobs that run on a schedule, each with its interval.
+    pub const PERIODIC: &[(Self, TimeDelta)] = &[
+        (Self::DeleteExpiredRateLimitWindows, TimeDelta::hours(1)),
+    ];
+
+    pub async fn run(&self, state: &AppState) -> anyhow::Result<()> {
+        match self {
+            Self::SendMail { recipient, mail } => mail::deliver(state, recipient, mail).await,
+            Self::DeleteExpiredRateLimitWindows => rate_limit::delete_expired_windows(state).await,
+        }
+    }
+}
