@@ -65,7 +65,11 @@ fn initialize_logging() {
     if std::io::stderr().is_terminal() {
         subscriber.init();
     } else {
-        subscriber.json().flatten_event(true).with_span_list(false).init();
+        subscriber
+            .json()
+            .flatten_event(true)
+            .with_span_list(false)
+            .init();
     }
 }
 

@@ -10,7 +10,10 @@ pub struct SystemClock;
 
 impl Clock for SystemClock {
     /// Truncated to PostgreSQL's precision, so that a stored instant equals the original.
-    #[expect(clippy::disallowed_methods, reason = "the only reader of the system time")]
+    #[expect(
+        clippy::disallowed_methods,
+        reason = "the only reader of the system time"
+    )]
     fn now(&self) -> DateTime<Utc> {
         Utc::now().trunc_subsecs(6)
     }

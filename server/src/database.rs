@@ -56,7 +56,9 @@ pub fn is_transient(error: &sqlx::Error) -> bool {
         | sqlx::Error::PoolTimedOut
         | sqlx::Error::PoolClosed => true,
         sqlx::Error::Database(error) => error.code().is_some_and(|code| {
-            TRANSIENT_SQLSTATE_CLASSES.iter().any(|class| code.starts_with(class))
+            TRANSIENT_SQLSTATE_CLASSES
+                .iter()
+                .any(|class| code.starts_with(class))
         }),
         _ => false,
     }

@@ -45,7 +45,11 @@ pub enum ApiError {
 
 impl ApiError {
     pub fn refusal(status: StatusCode, code: &'static str, detail: impl Into<String>) -> Self {
-        Self::Refusal { status, code, detail: detail.into() }
+        Self::Refusal {
+            status,
+            code,
+            detail: detail.into(),
+        }
     }
 
     pub fn conflict(code: &'static str, detail: impl Into<String>) -> Self {
@@ -79,7 +83,9 @@ impl ApiError {
     pub fn log_cause(&self) {
         match self {
             Self::Unavailable(cause) => tracing::warn!(error = format!("{cause:#}"), "unavailable"),
-            Self::Internal(cause) => tracing::error!(error = format!("{cause:#}"), "request failed"),
+            Self::Internal(cause) => {
+                tracing::error!(error = format!("{cause:#}"), "request failed")
+            }
             _ => {}
         }
     }
@@ -99,7 +105,11 @@ impl From<anyhow::Error> for ApiError {
             .chain()
             .filter_map(|cause| cause.downcast_ref())
             .any(database::is_transient);
-        if is_transient { Self::Unavailable(error) } else { Self::Internal(error) }
+        if is_transient {
+            Self::Unavailable(error)
+        } else {
+            Self::Internal(error)
+        }
     }
 }
 
@@ -129,7 +139,9 @@ impl IntoResponse for ApiError {
         self.log_cause();
         let (status, code) = self.get_status_and_code();
         let retry_after_seconds = match self {
-            Self::RateLimited { retry_after_seconds } => Some(retry_after_seconds),
+            Self::RateLimited {
+                retry_after_seconds,
+            } => Some(retry_after_seconds),
             _ if status == StatusCode::SERVICE_UNAVAILABLE => Some(UNAVAILABLE_RETRY_AFTER_SECONDS),
             _ => None,
         };
@@ -146,7 +158,10 @@ impl IntoResponse for ApiError {
 
         let mut response = (status, axum::Json(problem)).into_response();
         let headers = response.headers_mut();
-        headers.insert(header::CONTENT_TYPE, HeaderValue::from_static(PROBLEM_CONTENT_TYPE));
+        headers.insert(
+            header::CONTENT_TYPE,
+            HeaderValue::from_static(PROBLEM_CONTENT_TYPE),
+        );
         if let Some(seconds) = retry_after_seconds {
             headers.insert(header::RETRY_AFTER, seconds.into());
         }
@@ -177,7 +192,11 @@ impl FieldErrors {
     }
 
     pub fn into_result(self) -> ApiResult<()> {
-        if self.0.is_empty() { Ok(()) } else { Err(ApiError::Validation(self)) }
+        if self.0.is_empty() {
+            Ok(())
+        } else {
+            Err(ApiError::Validation(self))
+        }
     }
 }
 

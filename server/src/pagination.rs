@@ -76,7 +76,10 @@ impl PageRequest {
             let json = serde_json::to_vec(&get_sort_key(row)).expect("sort keys serialize to JSON");
             BASE64_URL_SAFE_NO_PAD.encode(json)
         });
-        Page { items: rows, next_cursor }
+        Page {
+            items: rows,
+            next_cursor,
+        }
     }
 }
 
@@ -85,7 +88,10 @@ impl<S: Send + Sync> FromRequestParts<S> for PageRequest {
 
     async fn from_request_parts(parts: &mut Parts, state: &S) -> ApiResult<Self> {
         let Query(request) = Query::<Self>::from_request_parts(parts, state).await?;
-        if request.limit.is_some_and(|limit| !(1..=MAX_PAGE_SIZE).contains(&limit)) {
+        if request
+            .limit
+            .is_some_and(|limit| !(1..=MAX_PAGE_SIZE).contains(&limit))
+        {
             let message = format!("A page holds 1 to {MAX_PAGE_SIZE} items.");
             return Err(ApiError::invalid_field("limit", message));
         }

@@ -62,13 +62,21 @@ impl RateLimit {
         if outcome.is_allowed {
             return Ok(());
         }
-        let retry_after = outcome.expires_at.map_or(self.window, |expires_at| expires_at - now);
-        Err(ApiError::RateLimited { retry_after_seconds: retry_after.num_seconds().max(1) })
+        let retry_after = outcome
+            .expires_at
+            .map_or(self.window, |expires_at| expires_at - now);
+        Err(ApiError::RateLimited {
+            retry_after_seconds: retry_after.num_seconds().max(1),
+        })
     }
 
     /// Returns one use, for limits that count only failures. Consuming first and refunding on
     /// success keeps concurrent attempts within the limit.
-    pub async fn refund(&self, executor: impl PgExecutor<'_>, key: impl AsRef<[u8]>) -> sqlx::Result<()> {
+    pub async fn refund(
+        &self,
+        executor: impl PgExecutor<'_>,
+        key: impl AsRef<[u8]>,
+    ) -> sqlx::Result<()> {
         let key_hash = Sha256::digest(key);
         sqlx::query!(
             "UPDATE rate_limit_windows SET used_count = used_count - 1
@@ -83,8 +91,11 @@ impl RateLimit {
 }
 
 pub async fn delete_expired_windows(state: &AppState) -> anyhow::Result<()> {
-    sqlx::query!("DELETE FROM rate_limit_windows WHERE expires_at <= $1", state.clock.now())
-        .execute(&state.pool)
-        .await?;
+    sqlx::query!(
+        "DELETE FROM rate_limit_windows WHERE expires_at <= $1",
+        state.clock.now()
+    )
+    .execute(&state.pool)
+    .await?;
     Ok(())
 }

@@ -11,9 +11,7 @@ use tokio::sync::Semaphore;
 use tokio_util::sync::CancellationToken;
 use url::Url;
 
-use crate::{
-    auth::TokenKeys, clock::Clock, config::Config, event_stream::EventHub, mail::Mailer,
-};
+use crate::{auth::TokenKeys, clock::Clock, config::Config, event_stream::EventHub, mail::Mailer};
 
 #[derive(Clone)]
 pub struct AppState(Arc<Resources>);
@@ -35,7 +33,7 @@ pub struct Resources {
 impl AppState {
     pub fn new(config: Config, pool: PgPool, clock: Arc<dyn Clock>) -> anyhow::Result<Self> {
         Ok(Self(Arc::new(Resources {
-            token_keys: TokenKeys::new(&config.jwt_secret),
+            token_keys: TokenKeys::new(&config.jwt_secret)?,
             mailer: Mailer::new(&config.mail)?,
             events: EventHub::default(),
             stream_permits: Arc::new(Semaphore::new(config.max_event_streams)),
@@ -61,9 +59,14 @@ impl Deref for AppState {
 fn open_object_store(url: &Url) -> anyhow::Result<Arc<dyn ObjectStore>> {
     if url.scheme() == "s3" {
         let bucket = AmazonS3Builder::from_env().with_url(url.as_str()).build()?;
-        return Ok(Arc::new(PrefixStore::new(bucket, Path::from_url_path(url.path())?)));
+        return Ok(Arc::new(PrefixStore::new(
+            bucket,
+            Path::from_url_path(url.path())?,
+        )));
     }
-    let directory = url.to_file_path().map_err(|()| anyhow!("the path is not absolute"))?;
+    let directory = url
+        .to_file_path()
+        .map_err(|()| anyhow!("the path is not absolute"))?;
     std::fs::create_dir_all(&directory)?;
     let store = LocalFileSystem::new_with_prefix(directory)?.with_automatic_cleanup(true);
     Ok(Arc::new(store))

@@ -53,7 +53,11 @@ impl TimeZone {
 
 /// Converts to jiff's instant type, saturating outside its range of years.
 fn to_timestamp(instant: DateTime<Utc>) -> Timestamp {
-    let limit = if instant.timestamp() < 0 { Timestamp::MIN } else { Timestamp::MAX };
+    let limit = if instant.timestamp() < 0 {
+        Timestamp::MIN
+    } else {
+        Timestamp::MAX
+    };
     Timestamp::from_second(instant.timestamp()).unwrap_or(limit)
 }
 

@@ -7,7 +7,11 @@ use chrono::{DateTime, Datelike, NaiveDate, Utc};
 const SUPPORTED_YEARS: RangeInclusive<i32> = 2000..=2100;
 
 /// Trims one line of text and checks its length in characters. `label` starts the message.
-pub fn validate_text(text: &str, label: &str, length: RangeInclusive<usize>) -> Result<String, String> {
+pub fn validate_text(
+    text: &str,
+    label: &str,
+    length: RangeInclusive<usize>,
+) -> Result<String, String> {
     let text = validate_multiline_text(text, label, length)?;
     if text.contains(char::is_control) {
         return Err(format!("{label} must be a single line of text."));
@@ -40,7 +44,9 @@ pub fn validate_date(date: NaiveDate) -> Result<NaiveDate, String> {
         return Ok(date);
     }
     let (first_year, last_year) = SUPPORTED_YEARS.into_inner();
-    Err(format!("Choose a date between {first_year} and {last_year}."))
+    Err(format!(
+        "Choose a date between {first_year} and {last_year}."
+    ))
 }
 
 pub fn validate_instant(instant: DateTime<Utc>) -> Result<DateTime<Utc>, String> {

@@ -26,15 +26,15 @@ pub struct TokenKeys {
 }
 
 impl TokenKeys {
-    pub fn new(secret: &str) -> Self {
+    pub fn new(secret: &str) -> anyhow::Result<Self> {
         let mut validation = Validation::new(Algorithm::HS256);
         // The library compares `exp` with the system time; `verify_access_token` uses the clock.
         validation.validate_exp = false;
-        Self {
-            encoding_key: EncodingKey::from_secret(secret.as_bytes()),
-            decoding_key: DecodingKey::from_secret(secret.as_bytes()),
+        Ok(Self {
+            encoding_key: EncodingKey::from_secret(secret.as_bytes())?,
+            decoding_key: DecodingKey::from_secret(secret.as_bytes())?,
             validation,
-        }
+        })
     }
 
     pub fn issue_access_token(
@@ -49,11 +49,18 @@ impl TokenKeys {
             issued_at: now,
             expires_at: now + ACCESS_TOKEN_LIFETIME,
         };
-        Ok(jsonwebtoken::encode(&Header::new(Algorithm::HS256), &claims, &self.encoding_key)?)
+        Ok(jsonwebtoken::encode(
+            &Header::new(Algorithm::HS256),
+            &claims,
+            &self.encoding_key,
+        )?)
     }
 
     pub(super) fn verify_access_token(&self, token: &str, now: DateTime<Utc>) -> Option<Claims> {
         let token = jsonwebtoken::decode::<Claims>(token, &self.decoding_key, &self.validation);
-        token.ok().map(|token| token.claims).filter(|claims| now < claims.expires_at)
+        token
+            .ok()
+            .map(|token| token.claims)
+            .filter(|claims| now < claims.expires_at)
     }
 }

@@ -28,9 +28,12 @@ pub async fn find_account_id(
     executor: impl PgExecutor<'_>,
     email: &EmailAddress,
 ) -> sqlx::Result<Option<Uuid>> {
-    sqlx::query_scalar!("SELECT id FROM auth.accounts WHERE email = $1", email.as_str())
-        .fetch_optional(executor)
-        .await
+    sqlx::query_scalar!(
+        "SELECT id FROM auth.accounts WHERE email = $1",
+        email.as_str()
+    )
+    .fetch_optional(executor)
+    .await
 }
 
 pub async fn find_email(

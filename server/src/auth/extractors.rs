@@ -18,7 +18,9 @@ use crate::{
 };
 
 /// Ordered by privilege.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[derive(
+    Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type,
+)]
 #[serde(rename_all = "camelCase")]
 #[sqlx(type_name = "member_role", rename_all = "camelCase")]
 pub enum Role {
@@ -73,7 +75,10 @@ impl FromRequestParts<AppState> for Caller {
             return Ok(caller);
         }
         find_account(state, &claims).await?;
-        Err(ApiError::forbidden("membershipRequired", "Join or create an organization first."))
+        Err(ApiError::forbidden(
+            "membershipRequired",
+            "Join or create an organization first.",
+        ))
     }
 }
 
@@ -107,7 +112,11 @@ fn verify_bearer_token(parts: &Parts, state: &AppState) -> ApiResult<Claims> {
         .get(header::AUTHORIZATION)
         .and_then(|value| value.to_str().ok()?.split_once(' '))
         .filter(|(scheme, _)| scheme.eq_ignore_ascii_case("bearer"))
-        .and_then(|(_, token)| state.token_keys.verify_access_token(token, state.clock.now()))
+        .and_then(|(_, token)| {
+            state
+                .token_keys
+                .verify_access_token(token, state.clock.now())
+        })
         .ok_or(ApiError::Unauthorized)
 }
 

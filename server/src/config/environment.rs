@@ -37,7 +37,10 @@ impl Environment {
     /// Parses a comma-separated list.
     pub(super) fn parse_list(&self, name: &str) -> anyhow::Result<Vec<String>> {
         let list: String = self.parse_optional(name)?.unwrap_or_default();
-        let items = list.split(',').map(str::trim).filter(|item| !item.is_empty());
+        let items = list
+            .split(',')
+            .map(str::trim)
+            .filter(|item| !item.is_empty());
         Ok(items.map(str::to_owned).collect())
     }
 
@@ -57,7 +60,11 @@ impl Environment {
 impl<N: Into<String>, V: Into<String>> FromIterator<(N, V)> for Environment {
     fn from_iter<I: IntoIterator<Item = (N, V)>>(variables: I) -> Self {
         let variables = variables.into_iter();
-        Self(variables.map(|(name, value)| (name.into(), value.into())).collect())
+        Self(
+            variables
+                .map(|(name, value)| (name.into(), value.into()))
+                .collect(),
+        )
     }
 }
 

@@ -51,7 +51,9 @@ impl Config {
                 .parse_optional("LISTEN_ADDRESS")?
                 .unwrap_or((Ipv4Addr::LOCALHOST, DEFAULT_LISTEN_PORT).into()),
             metrics_address: environment.parse_optional("METRICS_ADDRESS")?,
-            max_event_streams: environment.parse_optional("MAX_EVENT_STREAMS")?.unwrap_or(DEFAULT_MAX_EVENT_STREAMS),
+            max_event_streams: environment
+                .parse_optional("MAX_EVENT_STREAMS")?
+                .unwrap_or(DEFAULT_MAX_EVENT_STREAMS),
             public_url: environment
                 .parse_web_url("PUBLIC_URL")?
                 .context("PUBLIC_URL is required")?,

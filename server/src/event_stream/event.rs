@@ -10,11 +10,17 @@ pub enum Event {
     /// Events may have been missed, so anything may have changed. Every stream starts with it.
     Resync,
     #[serde(rename_all = "camelCase")]
-    Standings { challenge_id: Uuid },
+    Standings {
+        challenge_id: Uuid,
+    },
     #[serde(rename_all = "camelCase")]
-    Challenge { challenge_id: Uuid },
+    Challenge {
+        challenge_id: Uuid,
+    },
     #[serde(rename_all = "camelCase")]
-    Feed { challenge_id: Uuid },
+    Feed {
+        challenge_id: Uuid,
+    },
     Inbox,
     Reminders,
     /// The organization's settings, plan or teams.

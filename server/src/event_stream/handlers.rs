@@ -33,7 +33,10 @@ const RETRY_AFTER_SECONDS: i64 = 30;
         (status = 429, description = "rateLimited: the member has too many open streams"),
     ),
 )]
-pub(super) async fn stream_events(State(state): State<AppState>, caller: Caller) -> ApiResult<impl IntoResponse> {
+pub(super) async fn stream_events(
+    State(state): State<AppState>,
+    caller: Caller,
+) -> ApiResult<impl IntoResponse> {
     let member = Audience::Member(caller.member_id);
     let permit = Arc::clone(&state.stream_permits)
         .try_acquire_owned()
@@ -43,14 +46,20 @@ pub(super) async fn stream_events(State(state): State<AppState>, caller: Caller)
         subscribe(&state, Audience::Organization(caller.organization_id)),
     );
     if state.events.count_subscribers(member) > MAX_STREAMS_PER_MEMBER {
-        return Err(ApiError::RateLimited { retry_after_seconds: RETRY_AFTER_SECONDS });
+        return Err(ApiError::RateLimited {
+            retry_after_seconds: RETRY_AFTER_SECONDS,
+        });
     }
 
-    let lifetime = (caller.access_token_expires_at - state.clock.now()).to_std().unwrap_or_default();
+    let lifetime = (caller.access_token_expires_at - state.clock.now())
+        .to_std()
+        .unwrap_or_default();
     let shutdown = state.shutdown.clone();
     let closing = async move {
         let _permit = permit;
-        shutdown.run_until_cancelled(tokio::time::sleep(lifetime)).await;
+        shutdown
+            .run_until_cancelled(tokio::time::sleep(lifetime))
+            .await;
     };
     let messages = stream::iter([Event::Resync])
         .chain(end_after_membership_event(events))
@@ -58,7 +67,8 @@ pub(super) async fn stream_events(State(state): State<AppState>, caller: Caller)
         .map(|event| sse::Event::default().json_data(event));
 
     let ping = sse::Event::default().event("ping").data("{}");
-    let response = Sse::new(messages).keep_alive(KeepAlive::new().interval(PING_INTERVAL).event(ping));
+    let response =
+        Sse::new(messages).keep_alive(KeepAlive::new().interval(PING_INTERVAL).event(ping));
     // Tells nginx not to buffer the stream.
     Ok(([("x-accel-buffering", "no")], response))
 }
@@ -68,7 +78,9 @@ fn subscribe(state: &AppState, audience: Audience) -> impl Stream<Item = Event> 
         .map(|received| received.unwrap_or(Event::Resync))
 }
 
-fn end_after_membership_event(events: impl Stream<Item = Event> + Unpin) -> impl Stream<Item = Event> {
+fn end_after_membership_event(
+    events: impl Stream<Item = Event> + Unpin,
+) -> impl Stream<Item = Event> {
     stream::unfold(Some(events), async |events| {
         let mut events = events?;
         let event = events.next().await?;

@@ -66,7 +66,9 @@ impl EventHub {
     }
 
     pub(super) fn count_subscribers(&self, audience: Audience) -> usize {
-        lock(&self.channels).get(&audience).map_or(0, broadcast::Sender::receiver_count)
+        lock(&self.channels)
+            .get(&audience)
+            .map_or(0, broadcast::Sender::receiver_count)
     }
 
     /// Hands `event` to this server's streams.

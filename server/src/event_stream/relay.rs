@@ -36,9 +36,13 @@ async fn send_events(state: &AppState) {
 
 async fn notify_servers(pool: &PgPool, events: &[(Audience, Event)]) -> anyhow::Result<()> {
     for chunk in events.chunks(EVENTS_PER_NOTIFICATION) {
-        sqlx::query!("SELECT pg_notify($1, $2)", CHANNEL, serde_json::to_string(chunk)?)
-            .execute(pool)
-            .await?;
+        sqlx::query!(
+            "SELECT pg_notify($1, $2)",
+            CHANNEL,
+            serde_json::to_string(chunk)?
+        )
+        .execute(pool)
+        .await?;
     }
     Ok(())
 }

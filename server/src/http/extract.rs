@@ -73,7 +73,8 @@ impl<T: DeserializeOwned + Send, S: Send + Sync> FromRequestParts<S> for Path<T>
             return Err(ApiError::NotFound);
         }
         let path = axum::extract::Path::from_request_parts(parts, state).await;
-        path.map(|path| Self(path.0)).map_err(|_| ApiError::NotFound)
+        path.map(|path| Self(path.0))
+            .map_err(|_| ApiError::NotFound)
     }
 }
 
@@ -86,14 +87,16 @@ pub fn deserialize_present<'de, T: Deserialize<'de>, D: Deserializer<'de>>(
 }
 
 async fn read_body<S: Send + Sync>(request: Request, state: &S) -> ApiResult<Bytes> {
-    Bytes::from_request(request, state).await.map_err(|rejection| {
-        if rejection.status() == StatusCode::PAYLOAD_TOO_LARGE {
-            let detail = format!("The request body exceeds {MAX_BODY_BYTES} bytes.");
-            ApiError::refusal(rejection.status(), "bodyTooLarge", detail)
-        } else {
-            build_malformed_body_error(&rejection)
-        }
-    })
+    Bytes::from_request(request, state)
+        .await
+        .map_err(|rejection| {
+            if rejection.status() == StatusCode::PAYLOAD_TOO_LARGE {
+                let detail = format!("The request body exceeds {MAX_BODY_BYTES} bytes.");
+                ApiError::refusal(rejection.status(), "bodyTooLarge", detail)
+            } else {
+                build_malformed_body_error(&rejection)
+            }
+        })
 }
 
 pub fn parse_json<T: DeserializeOwned>(json: &[u8]) -> ApiResult<T> {
@@ -127,8 +130,13 @@ fn find_nul_path(value: &Value) -> Option<Vec<String>> {
     }
     match value {
         Value::String(text) => text.contains('\0').then(Vec::new),
-        Value::Array(items) => items.iter().enumerate().find_map(|(index, item)| search_child(index, item)),
-        Value::Object(fields) => fields.iter().find_map(|(name, field)| search_child(name, field)),
+        Value::Array(items) => items
+            .iter()
+            .enumerate()
+            .find_map(|(index, item)| search_child(index, item)),
+        Value::Object(fields) => fields
+            .iter()
+            .find_map(|(name, field)| search_child(name, field)),
         _ => None,
     }
 }

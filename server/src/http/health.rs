@@ -20,5 +20,7 @@ struct Health {
 #[utoipa::path(get, path = "/health", security(()), responses((status = 200, body = Health)))]
 async fn get_health(State(state): State<AppState>) -> ApiResult<Json<Health>> {
     sqlx::query("SELECT 1").execute(&state.pool).await?;
-    Ok(Json(Health { version: env!("CARGO_PKG_VERSION") }))
+    Ok(Json(Health {
+        version: env!("CARGO_PKG_VERSION"),
+    }))
 }

@@ -35,17 +35,26 @@ pub(super) fn complete_document(mut document: openapi::OpenApi) -> openapi::Open
         .add_security_scheme("bearer", SecurityScheme::Http(bearer.build()));
 
     for item in document.paths.paths.values_mut() {
-        [&mut item.get, &mut item.post, &mut item.put, &mut item.patch, &mut item.delete]
-            .into_iter()
-            .flatten()
-            .for_each(add_problem_responses);
+        [
+            &mut item.get,
+            &mut item.post,
+            &mut item.put,
+            &mut item.patch,
+            &mut item.delete,
+        ]
+        .into_iter()
+        .flatten()
+        .for_each(add_problem_responses);
     }
     document
 }
 
 fn add_problem_responses(operation: &mut Operation) {
     let responses = &mut operation.responses.responses;
-    responses.insert("4XX".into(), Response::new("The request was refused.").into());
+    responses.insert(
+        "4XX".into(),
+        Response::new("The request was refused.").into(),
+    );
     responses.insert("5XX".into(), Response::new("The server failed.").into());
     for (status, response) in responses {
         if let RefOr::T(response) = response
@@ -53,7 +62,9 @@ fn add_problem_responses(operation: &mut Operation) {
             && response.content.is_empty()
         {
             let content = Content::new(Some(Ref::from_schema_name("Problem")));
-            response.content.insert(PROBLEM_CONTENT_TYPE.into(), content.into());
+            response
+                .content
+                .insert(PROBLEM_CONTENT_TYPE.into(), content.into());
         }
     }
 }

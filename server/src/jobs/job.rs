@@ -11,15 +11,17 @@ use crate::{
 #[derive(Serialize, Deserialize)]
 #[serde(tag = "type")]
 pub enum Job {
-    SendMail { recipient: Recipient, mail: Box<Mail> },
+    SendMail {
+        recipient: Recipient,
+        mail: Box<Mail>,
+    },
     DeleteExpiredRateLimitWindows,
 }
 
 impl Job {
     /// The jobs that run on a schedule, each with its interval.
-    pub const PERIODIC: &[(Self, TimeDelta)] = &[
-        (Self::DeleteExpiredRateLimitWindows, TimeDelta::hours(1)),
-    ];
+    pub const PERIODIC: &[(Self, TimeDelta)] =
+        &[(Self::DeleteExpiredRateLimitWindows, TimeDelta::hours(1))];
 
     pub async fn run(&self, state: &AppState) -> anyhow::Result<()> {
         match self {

@@ -17,7 +17,11 @@ impl Queue {
     pub const ALL: [Self; 2] = [Self::Mail, Self::General];
 
     fn for_job(job: &Job) -> Self {
-        if matches!(job, Job::SendMail { .. }) { Self::Mail } else { Self::General }
+        if matches!(job, Job::SendMail { .. }) {
+            Self::Mail
+        } else {
+            Self::General
+        }
     }
 
     pub fn as_str(self) -> &'static str {

@@ -64,7 +64,10 @@ impl Mailer {
     pub fn new(config: &MailConfig) -> anyhow::Result<Self> {
         let transport = AsyncSmtpTransport::<Tokio1Executor>::from_url(config.smtp_url.as_str())
             .context("SMTP_URL is invalid")?;
-        Ok(Self { transport: transport.build(), sender: config.sender.clone() })
+        Ok(Self {
+            transport: transport.build(),
+            sender: config.sender.clone(),
+        })
     }
 
     pub async fn send(&self, recipient: &EmailAddress, mail: &Mail) -> Result<(), SendError> {
@@ -82,14 +85,24 @@ impl Mailer {
             .from(self.sender.clone())
             .to(Mailbox::new(None, recipient.as_str().parse()?))
             .subject(&mail.subject)
-            .message_id(Some(format!("<{}@{}>", Uuid::new_v4(), self.sender.email.domain())))
+            .message_id(Some(format!(
+                "<{}@{}>",
+                Uuid::new_v4(),
+                self.sender.email.domain()
+            )))
             .raw_header(build_header("Auto-Submitted", "auto-generated"));
         if let Some(url) = &mail.unsubscribe_url {
             builder = builder
                 .raw_header(build_header("List-Unsubscribe", &format!("<{url}>")))
-                .raw_header(build_header("List-Unsubscribe-Post", "List-Unsubscribe=One-Click"));
+                .raw_header(build_header(
+                    "List-Unsubscribe-Post",
+                    "List-Unsubscribe=One-Click",
+                ));
         }
-        let body = MultiPart::alternative_plain_html(TextBody { mail }.render()?, HtmlBody { mail }.render()?);
+        let body = MultiPart::alternative_plain_html(
+            TextBody { mail }.render()?,
+            HtmlBody { mail }.render()?,
+        );
         Ok(builder.multipart(body)?)
     }
 }

@@ -37,18 +37,28 @@ pub enum Recipient {
 }
 
 /// Enqueues `mail` in the caller's transaction.
-pub async fn enqueue(connection: &mut PgConnection, recipient: Recipient, mail: Mail) -> anyhow::Result<()> {
+pub async fn enqueue(
+    connection: &mut PgConnection,
+    recipient: Recipient,
+    mail: Mail,
+) -> anyhow::Result<()> {
     jobs::enqueue(connection, build_job((recipient, mail))).await
 }
 
 /// Enqueues a mailing, which yields to mail from [`enqueue`].
-pub async fn enqueue_bulk(connection: &mut PgConnection, mails: Vec<(Recipient, Mail)>) -> anyhow::Result<()> {
+pub async fn enqueue_bulk(
+    connection: &mut PgConnection,
+    mails: Vec<(Recipient, Mail)>,
+) -> anyhow::Result<()> {
     let jobs: Vec<Job> = mails.into_iter().map(build_job).collect();
     jobs::enqueue_all(connection, &jobs, Priority::Bulk).await
 }
 
 fn build_job((recipient, mail): (Recipient, Mail)) -> Job {
-    Job::SendMail { recipient, mail: Box::new(mail) }
+    Job::SendMail {
+        recipient,
+        mail: Box::new(mail),
+    }
 }
 
 /// Sends `mail`. Fails only if a retry can succeed.

@@ -1,0 +1,6 @@
+//! Tests of the HTTP API against PostgreSQL. They compile as one binary, which links once.
+
+#![expect(clippy::unwrap_used, reason = "a panic in a fixture fails its test")]
+
+mod health;
+pub mod support;

@@ -1,0 +1,124 @@
+use std::hash::{DefaultHasher, Hash, Hasher};
+
+use apalis_postgres::PostgresStorage;
+use sqlx::{AssertSqlSafe, Connection, PgConnection, PgPool};
+use tallywell_server::database;
+use url::Url;
+use uuid::Uuid;
+
+const DEFAULT_DATABASE_URL: &str = "postgres://postgres@127.0.0.1:5432/tallywell_dev";
+
+/// A database on the server that `DATABASE_URL` names, dropped with this value.
+pub struct TestDatabase {
+    name: String,
+}
+
+impl TestDatabase {
+    /// Creates a migrated database by copying a template, which is faster than migrating.
+    pub async fn create() -> Self {
+        let mut connection = connect_to_server().await;
+        let template_name = prepare_template(&mut connection).await;
+        Self::copy_template(&mut connection, &template_name).await
+    }
+
+    pub async fn create_empty() -> Self {
+        Self::copy_template(&mut connect_to_server().await, "template0").await
+    }
+
+    pub fn get_url(&self) -> Url {
+        build_database_url(&self.name)
+    }
+
+    async fn copy_template(connection: &mut PgConnection, template_name: &str) -> Self {
+        let name = format!("tallywell_test_{}", Uuid::new_v4().simple());
+        execute(
+            connection,
+            format!("CREATE DATABASE {name} TEMPLATE {template_name}"),
+        )
+        .await;
+        Self { name }
+    }
+}
+
+impl Drop for TestDatabase {
+    fn drop(&mut self) {
+        let statement = format!("DROP DATABASE {} WITH (FORCE)", self.name);
+        // `drop` cannot await, and this thread already runs the test's runtime.
+        let cleanup = std::thread::spawn(move || {
+            let runtime = tokio::runtime::Builder::new_current_thread()
+                .enable_all()
+                .build();
+            runtime
+                .unwrap()
+                .block_on(async { execute(&mut connect_to_server().await, statement).await });
+        });
+        // The thread has printed its own failure; a second panic could abort the process.
+        cleanup.join().ok();
+    }
+}
+
+/// Returns the name of the template for the current migrations, and creates it if it is missing.
+async fn prepare_template(connection: &mut PgConnection) -> String {
+    let mut hasher = DefaultHasher::new();
+    for migration in database::MIGRATOR
+        .iter()
+        .chain(PostgresStorage::migrations().iter())
+    {
+        migration.checksum.hash(&mut hasher);
+    }
+    let name = format!("tallywell_template_{:x}", hasher.finish());
+
+    execute(
+        connection,
+        format!("SELECT pg_advisory_lock(hashtext('{name}'))"),
+    )
+    .await;
+    let exists: bool =
+        sqlx::query_scalar("SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)")
+            .bind(&name)
+            .fetch_one(&mut *connection)
+            .await
+            .unwrap();
+    if !exists {
+        // Migrated under another name, so that an interrupted run leaves no partial template.
+        let partial_name = format!("{name}_partial");
+        execute(
+            connection,
+            format!("DROP DATABASE IF EXISTS {partial_name}"),
+        )
+        .await;
+        execute(connection, format!("CREATE DATABASE {partial_name}")).await;
+        let pool = PgPool::connect(build_database_url(&partial_name).as_str())
+            .await
+            .unwrap();
+        database::migrate(&pool).await.unwrap();
+        pool.close().await;
+        execute(
+            connection,
+            format!("ALTER DATABASE {partial_name} RENAME TO {name}"),
+        )
+        .await;
+    }
+    execute(connection, "SELECT pg_advisory_unlock_all()".into()).await;
+    name
+}
+
+fn build_database_url(database_name: &str) -> Url {
+    let server_url = std::env::var("DATABASE_URL").unwrap_or_else(|_| DEFAULT_DATABASE_URL.into());
+    let mut url: Url = server_url.parse().expect("DATABASE_URL is not a URL");
+    url.set_path(database_name);
+    url
+}
+
+async fn connect_to_server() -> PgConnection {
+    PgConnection::connect(build_database_url("postgres").as_str())
+        .await
+        .expect("cannot connect to PostgreSQL; start it or set DATABASE_URL")
+}
+
+async fn execute(connection: &mut PgConnection, statement: String) {
+    sqlx::raw_sql(AssertSqlSafe(statement))
+        .execute(connection)
+        .await
+        .unwrap();
+}

@@ -1,0 +1,35 @@
+//! The test harness: a server on a loopback port, with its own database, clock and SMTP server.
+
+mod app;
+mod client;
+mod clock;
+mod database;
+mod event_stream;
+mod fixtures;
+mod smtp;
+
+use std::time::Duration;
+
+pub use self::{
+    app::{PUBLIC_URL, TestApp, build_environment},
+    client::{Client, TestResponse, get_id},
+    clock::{START_TIME, TestClock},
+    database::TestDatabase,
+    event_stream::EventStream,
+    fixtures::{TestAccount, TestMember, TestOrganization},
+    smtp::{CapturedMail, SmtpServer},
+};
+
+/// Bounds every wait, so that a defect fails its test instead of hanging the run.
+pub const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
+
+/// Polls `condition` until it holds.
+pub async fn wait_until(description: &str, mut condition: impl AsyncFnMut() -> bool) {
+    let polling = async {
+        while !condition().await {
+            tokio::time::sleep(Duration::from_millis(50)).await;
+        }
+    };
+    let outcome = tokio::time::timeout(WAIT_TIMEOUT, polling).await;
+    assert!(outcome.is_ok(), "timed out waiting until {description}");
+}
