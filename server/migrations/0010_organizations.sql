@@ -12,6 +12,8 @@ CREATE TABLE organizations (
     headcount integer CHECK (headcount > 0),
     trial_ends_at timestamptz NOT NULL,
     subscription_ends_at timestamptz,
+    subscription_requested_at timestamptz,
+    is_checklist_dismissed boolean NOT NULL DEFAULT false,
     created_at timestamptz NOT NULL
 );
 
@@ -64,7 +66,19 @@ CREATE UNIQUE INDEX members_alias_key ON members (organization_id, alias_key) WH
 CREATE INDEX members_account ON members (account_id);
 CREATE INDEX members_team ON members (organization_id, team_id, removed_at);
 CREATE INDEX members_role ON members (organization_id, role) WHERE role <> 'employee';
+CREATE INDEX members_time_zone ON members (organization_id, time_zone, id);
 CREATE INDEX members_removal_due ON members (removal_due_at) WHERE removal_due_at IS NOT NULL;
+
+-- One sending of e-mailed invitations. Its addresses are not stored.
+CREATE TABLE invitation_batches (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    organization_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
+    invitation_count integer NOT NULL,
+    expires_at timestamptz NOT NULL,
+    created_at timestamptz NOT NULL,
+    revoked_at timestamptz,
+    UNIQUE (organization_id, id)
+);
 
 CREATE TABLE invites (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -72,16 +86,21 @@ CREATE TABLE invites (
     code text NOT NULL UNIQUE,
     -- The team that the join form preselects.
     team_id uuid,
+    -- Set for e-mailed invitations, whose `uses` would tell HR who accepted and is never shown.
+    batch_id uuid,
     expires_at timestamptz NOT NULL,
     max_uses integer NOT NULL CHECK (max_uses > 0),
     uses integer NOT NULL DEFAULT 0 CHECK (uses BETWEEN 0 AND max_uses),
     created_at timestamptz NOT NULL,
     revoked_at timestamptz,
-    FOREIGN KEY (organization_id, team_id) REFERENCES teams (organization_id, id) ON DELETE CASCADE
+    FOREIGN KEY (organization_id, team_id) REFERENCES teams (organization_id, id) ON DELETE CASCADE,
+    FOREIGN KEY (organization_id, batch_id)
+        REFERENCES invitation_batches (organization_id, id) ON DELETE CASCADE
 );
 
 CREATE INDEX invites_organization ON invites (organization_id, created_at DESC, id DESC);
 CREATE INDEX invites_team ON invites (organization_id, team_id);
+CREATE INDEX invites_batch ON invites (batch_id) WHERE batch_id IS NOT NULL;
 
 -- A block stops a removed person from rejoining. A removal by alias stores `alias`; a removal
 -- by e-mail address stores `address_hash`. No row holds both, since that would pair them.

@@ -3,17 +3,20 @@
 use std::{io::IsTerminal, sync::Arc};
 
 use anyhow::anyhow;
+use chrono::NaiveDate;
 use clap::Parser;
 use sqlx::PgPool;
 use tracing_subscriber::EnvFilter;
+use uuid::Uuid;
 
 use crate::{
     auth::EmailAddress,
-    clock::SystemClock,
+    billing,
+    clock::{Clock, SystemClock},
     config::{Config, DatabaseConfig, Environment, MailConfig},
     database, http,
     mail::{Mail, Mailer},
-    server,
+    members, server,
     state::AppState,
 };
 
@@ -27,6 +30,18 @@ pub enum Command {
     Migrate,
     /// Print the OpenAPI document.
     ExportOpenapi,
+    /// Set an organization's subscription to last through a date.
+    ExtendSubscription {
+        /// The id in the organization's subscription request.
+        organization_id: Uuid,
+        /// The last paid date in the organization's time zone, as YYYY-MM-DD.
+        last_date: NaiveDate,
+    },
+    /// Make a member an HR admin of their organization.
+    GrantHrRole {
+        /// The member's e-mail address.
+        email: String,
+    },
     /// Send one message to verify the SMTP settings.
     SendTestEmail {
         /// The recipient's e-mail address.
@@ -48,6 +63,29 @@ impl Command {
             Self::Migrate => database::migrate(&connect_database(&environment).await?).await,
             Self::ExportOpenapi => {
                 println!("{}", http::build_openapi().to_pretty_json()?);
+                Ok(())
+            }
+            Self::ExtendSubscription {
+                organization_id,
+                last_date,
+            } => {
+                let pool = connect_database(&environment).await?;
+                let organization = billing::extend_subscription(
+                    &pool,
+                    organization_id,
+                    last_date,
+                    SystemClock.now(),
+                )
+                .await?;
+                println!("{} is subscribed through {last_date}.", organization.name);
+                Ok(())
+            }
+            Self::GrantHrRole { email } => {
+                let address = parse_email_argument(&email)?;
+                let organization_id =
+                    members::grant_hr_role(&connect_database(&environment).await?, &address)
+                        .await?;
+                println!("The member is now an HR admin of organization {organization_id}.");
                 Ok(())
             }
             Self::SendTestEmail { email } => send_test_email(&environment, &email).await,

@@ -2,8 +2,9 @@ use chrono::TimeDelta;
 use serde::{Deserialize, Serialize};
 
 use crate::{
+    billing,
     mail::{self, Mail, Recipient},
-    rate_limit,
+    members, rate_limit,
     state::AppState,
 };
 
@@ -15,17 +16,24 @@ pub enum Job {
         recipient: Recipient,
         mail: Box<Mail>,
     },
+    CompleteDueRemovals,
+    SendPlanNotices,
     DeleteExpiredRateLimitWindows,
 }
 
 impl Job {
     /// The jobs that run on a schedule, each with its interval.
-    pub const PERIODIC: &[(Self, TimeDelta)] =
-        &[(Self::DeleteExpiredRateLimitWindows, TimeDelta::hours(1))];
+    pub const PERIODIC: &[(Self, TimeDelta)] = &[
+        (Self::CompleteDueRemovals, TimeDelta::minutes(5)),
+        (Self::SendPlanNotices, TimeDelta::minutes(15)),
+        (Self::DeleteExpiredRateLimitWindows, TimeDelta::hours(1)),
+    ];
 
     pub async fn run(&self, state: &AppState) -> anyhow::Result<()> {
         match self {
             Self::SendMail { recipient, mail } => mail::deliver(state, recipient, mail).await,
+            Self::CompleteDueRemovals => members::complete_due_removals(state).await,
+            Self::SendPlanNotices => billing::send_plan_notices(state).await,
             Self::DeleteExpiredRateLimitWindows => rate_limit::delete_expired_windows(state).await,
         }
     }
