@@ -1,5 +1,11 @@
+import { FakePushService } from '../dev/fakes/FakePushService';
 import type { Services } from '../src/services/Services';
 import { fakeDatePicker } from './datePicker';
+import { FakeAuthorizationBrowser } from './fakes/FakeAuthorizationBrowser';
+import { FakeBackgroundScheduler } from './fakes/FakeBackgroundScheduler';
+import { FakeConnectivity } from './fakes/FakeConnectivity';
+import { FakeEventStreamTransport } from './fakes/FakeEventStreamTransport';
+import { FakeHealthSource } from './fakes/FakeHealthSource';
 import {
   createMockFilePicker,
   createMockFileSharing,
@@ -12,8 +18,14 @@ import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
 
 /** The services, with the members that tests use to control and inspect them. */
 export interface TestServices extends Services {
+  authorizationBrowser: FakeAuthorizationBrowser;
+  backgroundScheduler: FakeBackgroundScheduler;
+  connectivity: FakeConnectivity;
+  eventStreamTransport: FakeEventStreamTransport;
   filePicker: MockFilePicker;
   fileSharing: MockFileSharing;
+  healthSource: FakeHealthSource;
+  pushService: FakePushService;
   secureStorage: MemoryStorage;
   storage: MemoryStorage;
   textSharing: MockTextSharing;
@@ -21,11 +33,17 @@ export interface TestServices extends Services {
 
 export function createTestServices(): TestServices {
   return {
+    authorizationBrowser: new FakeAuthorizationBrowser(),
+    backgroundScheduler: new FakeBackgroundScheduler(),
     config: { apiUrl: 'https://api.example.com', appVersion: '1.0.0' },
+    connectivity: new FakeConnectivity(),
     datePicker: fakeDatePicker,
+    eventStreamTransport: new FakeEventStreamTransport(),
     filePicker: createMockFilePicker(),
     fileSharing: createMockFileSharing(),
+    healthSource: new FakeHealthSource(),
     locale: { getLanguageTag: () => 'en-US', getTimeZone: () => 'UTC' },
+    pushService: new FakePushService(),
     secureStorage: createMemoryStorage(),
     storage: createMemoryStorage(),
     textSharing: createMockTextSharing(),

@@ -1,6 +1,14 @@
 import type { PreviewSettings } from './settings';
 
+export type BrowserEventListener = (event: {
+  data?: { redirectUrl?: string };
+  source?: unknown;
+}) => void;
+
 interface BrowserGlobals {
+  addEventListener(type: string, listener: BrowserEventListener): void;
+  removeEventListener(type: string, listener: BrowserEventListener): void;
+  open(url: string, name: string, features: string): { close(): void } | null;
   previewSettings: PreviewSettings;
   document: { getElementById(id: string): unknown };
   history: { replaceState(state: null, title: string, url: string): void };
@@ -9,7 +17,7 @@ interface BrowserGlobals {
     setItem(key: string, value: string): void;
     removeItem(key: string): void;
   };
-  navigator: { language: string };
+  navigator: { language: string; onLine: boolean };
 }
 
 /**

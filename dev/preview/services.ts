@@ -1,6 +1,10 @@
 import { version } from '../../package.json';
 import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
 import type { Services } from '../../src/services/Services';
+import { xhrEventStreamTransport } from '../../src/services/xhrEventStreamTransport';
+import { FakeBackgroundScheduler } from '../../test/fakes/FakeBackgroundScheduler';
+import { FakePushService } from '../fakes/FakePushService';
+import { createSampleHealthSource } from '../fakes/sampleHealthSource';
 import { browser } from './browser';
 import { previewDatePicker } from './datePicker';
 import {
@@ -9,6 +13,10 @@ import {
   previewTextSharing,
 } from './fileServices';
 import type { PreviewSettings } from './settings';
+import {
+  previewAuthorizationBrowser,
+  previewConnectivity,
+} from './syncServices';
 
 function createBrowserStorage(prefix: string): KeyValueStorage {
   const { localStorage } = browser;
@@ -21,14 +29,20 @@ function createBrowserStorage(prefix: string): KeyValueStorage {
 
 export function createPreviewServices(settings: PreviewSettings): Services {
   return {
+    authorizationBrowser: previewAuthorizationBrowser,
+    backgroundScheduler: new FakeBackgroundScheduler(),
     config: { apiUrl: settings.apiUrl, appVersion: version },
+    connectivity: previewConnectivity,
     datePicker: previewDatePicker,
+    eventStreamTransport: xhrEventStreamTransport,
     filePicker: previewFilePicker,
     fileSharing: previewFileSharing,
+    healthSource: createSampleHealthSource(),
     locale: {
       getLanguageTag: () => browser.navigator.language,
       getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     },
+    pushService: new FakePushService(),
     secureStorage: createBrowserStorage('secure:'),
     storage: createBrowserStorage('storage:'),
     textSharing: previewTextSharing,

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-
 import type { StravaActivity } from './fakeStravaState';
 
 /** The athlete whom the consent page offers by default. */

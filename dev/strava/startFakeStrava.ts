@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-
 import { createActivityRoutes } from './activityRoutes';
 import { createControlRoutes } from './controlRoutes';
 import { FakeStravaState } from './fakeStravaState';

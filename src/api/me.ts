@@ -8,6 +8,10 @@ export function fetchMe(api: ApiClient): Promise<Me> {
   return api.get('/me');
 }
 
-export function updateMe(api: ApiClient, body: ProfileChanges): Promise<Me> {
-  return api.patch('/me', { body });
+export function updateMe(
+  api: ApiClient,
+  body: ProfileChanges,
+  signal?: AbortSignal,
+): Promise<Me> {
+  return api.patch('/me', { body, signal });
 }

@@ -1,5 +1,30 @@
 import { QueryClient } from '@tanstack/react-query';
 
+/** The event stream invalidates sooner whatever changes within this time. */
+const STALE_TIME_MS = 30_000;
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** Keeps the query out of the stored cache. */
+      isTransient?: boolean;
+    };
+  }
+}
+
 export function createQueryClient(): QueryClient {
-  return new QueryClient({ defaultOptions: { queries: { retry: false } } });
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        // A failed query keeps its data and is refetched on reconnection.
+        networkMode: 'offlineFirst',
+        retry: false,
+        staleTime: STALE_TIME_MS,
+        // Screens that are not open must stay readable offline.
+        gcTime: Infinity,
+      },
+      // Only entries are queued; any other write fails at once when offline.
+      mutations: { networkMode: 'always' },
+    },
+  });
 }

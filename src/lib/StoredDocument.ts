@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../services/KeyValueStorage';
+import { SerialExecutor } from './SerialExecutor';
 
 interface Envelope<Data> {
   version: number;
@@ -7,7 +8,8 @@ interface Envelope<Data> {
 
 /** A JSON value under one storage key, tagged with its format version. */
 export class StoredDocument<Data> {
-  private lastWrite: Promise<void> = Promise.resolve();
+  /** Keeps an older value from being written after a newer one. */
+  private readonly writes = new SerialExecutor();
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -32,16 +34,10 @@ export class StoredDocument<Data> {
 
   write(data: Data): Promise<void> {
     const json = JSON.stringify({ version: this.version, data });
-    return this.enqueueWrite(() => this.storage.setItem(this.key, json));
+    return this.writes.run(() => this.storage.setItem(this.key, json));
   }
 
   remove(): Promise<void> {
-    return this.enqueueWrite(() => this.storage.removeItem(this.key));
-  }
-
-  /** Runs writes in call order, so that an older value never lands last. */
-  private enqueueWrite(write: () => Promise<void>): Promise<void> {
-    this.lastWrite = this.lastWrite.then(write, write);
-    return this.lastWrite;
+    return this.writes.run(() => this.storage.removeItem(this.key));
   }
 }

@@ -1,8 +1,14 @@
+import type { AuthorizationBrowser } from './AuthorizationBrowser';
+import type { BackgroundScheduler } from './BackgroundScheduler';
+import type { Connectivity } from './Connectivity';
 import type { DatePicker } from './DatePicker';
 import type { DeviceLocale } from './DeviceLocale';
+import type { EventStreamTransport } from './EventStreamTransport';
 import type { FilePicker } from './FilePicker';
 import type { FileSharing } from './FileSharing';
+import type { HealthSource } from './HealthSource';
 import type { KeyValueStorage } from './KeyValueStorage';
+import type { PushService } from './PushService';
 import type { TextSharing } from './TextSharing';
 
 export interface AppConfig {
@@ -13,11 +19,17 @@ export interface AppConfig {
 
 /** Everything that the app needs from a device. Entry points provide it. */
 export interface Services {
+  authorizationBrowser: AuthorizationBrowser;
+  backgroundScheduler: BackgroundScheduler;
   config: AppConfig;
+  connectivity: Connectivity;
   datePicker: DatePicker;
+  eventStreamTransport: EventStreamTransport;
   filePicker: FilePicker;
   fileSharing: FileSharing;
+  healthSource: HealthSource;
   locale: DeviceLocale;
+  pushService: PushService;
   /** The keychain or keystore. */
   secureStorage: KeyValueStorage;
   storage: KeyValueStorage;

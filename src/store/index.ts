@@ -5,10 +5,17 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { connectionsSlice } from './connectionsSlice';
+import { entryQueueSlice } from './entryQueueSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 
-const reducer = combineSlices(preferencesSlice, sessionSlice);
+const reducer = combineSlices(
+  connectionsSlice,
+  entryQueueSlice,
+  preferencesSlice,
+  sessionSlice,
+);
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;

@@ -6,7 +6,6 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
-
 import type { FilePicker, PickedFile } from '../FilePicker';
 
 /** Has no character that a file URI escapes, so that the copy's URI is also its path. */

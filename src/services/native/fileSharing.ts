@@ -5,7 +5,6 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
-
 import {
   DownloadError,
   type FileSharing,

@@ -1,22 +1,38 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { version } from '../../../package.json';
+import { getInstallationId } from '../installationId';
 import type { Services } from '../Services';
+import { xhrEventStreamTransport } from '../xhrEventStreamTransport';
+import { backgroundFetchScheduler } from './backgroundFetchScheduler';
 import { nativeDatePicker } from './datePicker';
 import { nativeDeviceLocale } from './deviceLocale';
 import { nativeFilePicker } from './filePicker';
 import { nativeFileSharing } from './fileSharing';
+import { healthConnectSource } from './healthConnectSource';
+import { healthKitSource } from './healthKitSource';
+import { createLocalPushService } from './localPushService';
+import { netInfoConnectivity } from './netInfoConnectivity';
 import { nativeSecureStorage } from './secureStorage';
+import { systemAuthorizationBrowser } from './systemAuthorizationBrowser';
 import { nativeTextSharing } from './textSharing';
 
 export function createNativeServices(apiUrl: string): Services {
+  const storage = createAsyncStorage('tallywell');
   return {
+    authorizationBrowser: systemAuthorizationBrowser,
+    backgroundScheduler: backgroundFetchScheduler,
     config: { apiUrl, appVersion: version },
+    connectivity: netInfoConnectivity,
     datePicker: nativeDatePicker,
+    eventStreamTransport: xhrEventStreamTransport,
     filePicker: nativeFilePicker,
     fileSharing: nativeFileSharing,
+    healthSource: Platform.OS === 'ios' ? healthKitSource : healthConnectSource,
     locale: nativeDeviceLocale,
+    pushService: createLocalPushService(() => getInstallationId(storage)),
     secureStorage: nativeSecureStorage,
-    storage: createAsyncStorage('tallywell'),
+    storage,
     textSharing: nativeTextSharing,
   };
 }

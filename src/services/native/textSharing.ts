@@ -1,6 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import Share from 'react-native-share';
-
 import type { TextSharing } from '../TextSharing';
 
 export const nativeTextSharing: TextSharing = {
