@@ -39,9 +39,9 @@ CREATE TABLE challenges (
     CHECK (start_date <= end_date)
 );
 
-CREATE INDEX challenges_end_date_index ON challenges (organization_id, end_date, id);
-CREATE INDEX challenges_team_index ON challenges (team_id) WHERE team_id IS NOT NULL;
-CREATE INDEX challenges_created_by_index ON challenges (created_by);
+CREATE INDEX challenges_end_date ON challenges (end_date);
+CREATE INDEX challenges_team ON challenges (organization_id, team_id);
+CREATE INDEX challenges_created_by ON challenges (created_by);
 
 -- A published challenge outlives its author. A draft, which only its author can see, does not.
 CREATE FUNCTION delete_member_drafts() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -83,4 +83,4 @@ CREATE TABLE quiz_attempts (
         REFERENCES members (organization_id, id) ON DELETE CASCADE
 );
 
-CREATE INDEX quiz_attempts_challenge_index ON quiz_attempts (challenge_id);
+CREATE INDEX quiz_attempts_challenge ON quiz_attempts (challenge_id);
