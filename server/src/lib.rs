@@ -28,6 +28,7 @@ pub mod organizations;
 pub mod pagination;
 pub mod participations;
 pub mod prizes;
+pub mod quantity;
 pub mod quizzes;
 pub mod rate_limit;
 pub mod reports;

@@ -6,7 +6,18 @@ use utoipa::ToSchema;
 
 /// The activity that a challenge measures.
 #[derive(
-    Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Hash, Serialize, Deserialize, ToSchema, sqlx::Type,
+    Clone,
+    Copy,
+    Debug,
+    PartialEq,
+    Eq,
+    PartialOrd,
+    Ord,
+    Hash,
+    Serialize,
+    Deserialize,
+    ToSchema,
+    sqlx::Type,
 )]
 #[serde(rename_all = "camelCase")]
 #[sqlx(type_name = "challenge_kind", rename_all = "snake_case")]

@@ -7,6 +7,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::ChallengeKind;
+use crate::time_zone::TimeZone;
 
 /// How long after a challenge's end entries are still accepted.
 pub const LATE_ENTRY_PERIOD: TimeDelta = TimeDelta::hours(72);
@@ -54,8 +55,9 @@ pub enum ChallengeState {
     Ended,
 }
 
-/// A row of `challenges`.
-#[derive(Clone, Debug)]
+/// A row of `challenges`, with its fields in column order so that a query can select it whole.
+#[derive(Clone, Debug, sqlx::Type)]
+#[sqlx(type_name = "challenges")]
 pub struct Challenge {
     pub id: Uuid,
     pub organization_id: Uuid,
@@ -95,8 +97,26 @@ impl Challenge {
         (self.start_date..=self.end_date).contains(&date)
     }
 
-    /// The instant from which the standings are final and entries are refused.
-    pub fn get_final_at(&self, organization_zone: &crate::time_zone::TimeZone) -> DateTime<Utc> {
-        organization_zone.get_start_of_date(self.end_date + Days::new(1)) + LATE_ENTRY_PERIOD
+    /// The unit of `goal` and of a member's score.
+    pub const fn score_unit(&self) -> &'static str {
+        match self.goal_type {
+            GoalType::Daily => "days",
+            GoalType::Total | GoalType::Shared => self.kind.metric().unit(),
+        }
     }
+
+    /// The instant at which the challenge ends.
+    pub fn get_end(&self, organization_zone: &TimeZone) -> DateTime<Utc> {
+        get_final_at(self.end_date, organization_zone) - LATE_ENTRY_PERIOD
+    }
+
+    /// Whether the standings can no longer change at `now`.
+    pub fn is_final(&self, organization_zone: &TimeZone, now: DateTime<Utc>) -> bool {
+        self.published_at.is_some() && now >= get_final_at(self.end_date, organization_zone)
+    }
+}
+
+/// The instant from which a challenge with `end_date` has final standings and refuses entries.
+pub fn get_final_at(end_date: NaiveDate, organization_zone: &TimeZone) -> DateTime<Utc> {
+    organization_zone.to_start_of_day(end_date + Days::new(1)) + LATE_ENTRY_PERIOD
 }

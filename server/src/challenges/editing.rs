@@ -1,0 +1,247 @@
+//! The routes that create, change, publish and delete challenges.
+
+use axum::extract::State;
+use axum::http::StatusCode;
+use chrono::TimeDelta;
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use super::access::{get_current_state, get_owning_team, get_visible_challenge, is_editor};
+use super::definition::{ChallengeDefinition, CreateChallengeRequest, UpdateChallengeRequest};
+use super::queries::ChallengeUsage;
+use super::response::{ChallengeResponse, build_response};
+use super::validation::validate_definition;
+use super::{Challenge, ChallengeState, queries};
+use crate::auth::{Caller, Leader};
+use crate::billing::ensure_plan_is_current;
+use crate::error::{ApiError, ApiResult, FieldErrors};
+use crate::event_stream::{Audience, Event};
+use crate::http::{Json, Path};
+use crate::quizzes;
+use crate::rate_limit::RateLimit;
+use crate::state::AppState;
+
+const CREATION_LIMIT: RateLimit = RateLimit {
+    name: "createChallenge",
+    max_count: 200,
+    window: TimeDelta::days(1),
+};
+
+/// Creates a draft, or with `publish` a published challenge.
+#[utoipa::path(
+    post,
+    path = "/challenges",
+    tag = "challenges",
+    security(("bearer" = ["leader"])),
+    request_body = CreateChallengeRequest,
+    responses(
+        (status = 201, description = "The challenge", body = ChallengeResponse),
+        (status = 403, description = "planExpired, scopeNotAllowed"),
+    ),
+)]
+pub async fn create_challenge(
+    State(state): State<AppState>,
+    Leader(caller): Leader,
+    Json(request): Json<CreateChallengeRequest>,
+) -> ApiResult<(StatusCode, Json<ChallengeResponse>)> {
+    let now = state.clock.now();
+    ensure_plan_is_current(&caller, now)?;
+    let should_publish = request.publish.unwrap_or_default();
+    let definition = ChallengeDefinition::from(request);
+    let team_id = get_owning_team(definition.scope, &caller)?;
+    let definition = validate_definition(&definition, caller.organization_time_zone.to_date(now))?;
+
+    let mut transaction = state.pool.begin().await?;
+    CREATION_LIMIT
+        .consume(&mut *transaction, caller.member_id, now)
+        .await?;
+    let id = Uuid::new_v4();
+    let mut challenge =
+        queries::upsert_challenge(&mut transaction, &caller, id, team_id, &definition, now).await?;
+    quizzes::replace_questions(&mut transaction, &challenge, &definition.questions).await?;
+    if should_publish {
+        challenge = queries::publish_challenge(&mut transaction, id, team_id, now).await?;
+    }
+    transaction.commit().await?;
+
+    publish_change_event(&state, &challenge);
+    Ok((
+        StatusCode::CREATED,
+        Json(build_response(&state, &caller, challenge).await?),
+    ))
+}
+
+/// Changes a challenge. An active one takes only a new title and goal.
+#[utoipa::path(
+    patch,
+    path = "/challenges/{id}",
+    tag = "challenges",
+    security(("bearer" = ["leader"])),
+    params(("id" = Uuid, Path)),
+    request_body = UpdateChallengeRequest,
+    responses(
+        (status = 200, description = "The challenge", body = ChallengeResponse),
+        (status = 409, description = "challengeEnded"),
+    ),
+)]
+pub async fn update_challenge(
+    State(state): State<AppState>,
+    Leader(caller): Leader,
+    Path(id): Path<Uuid>,
+    Json(request): Json<UpdateChallengeRequest>,
+) -> ApiResult<Json<ChallengeResponse>> {
+    let now = state.clock.now();
+    let mut transaction = state.pool.begin().await?;
+    let stored = lock_editable_challenge(&mut transaction, &caller, id).await?;
+    let stored_state = get_current_state(&stored, &caller, now);
+    if stored_state == ChallengeState::Ended {
+        return Err(ApiError::conflict(
+            "challengeEnded",
+            "An ended challenge can't be edited.",
+        ));
+    }
+
+    let stored_definition = load_definition(&mut transaction, &stored).await?;
+    let definition = request.apply_to(stored_definition.clone());
+    let team_id = get_owning_team(definition.scope, &caller)?;
+    let definition = validate_definition(&definition, caller.organization_time_zone.to_date(now))?;
+    let changed_fields = definition.list_changed_fields(&stored_definition);
+    let usage = queries::get_usage(&mut transaction, id).await?;
+    ensure_fields_are_editable(&changed_fields, stored_state, &usage)?;
+
+    // An HR admin from another team can be an editor, and does not move the challenge.
+    let team_id = if changed_fields.contains(&"scope") {
+        team_id
+    } else {
+        stored.team_id
+    };
+    let challenge =
+        queries::upsert_challenge(&mut transaction, &caller, id, team_id, &definition, now).await?;
+    if changed_fields.contains(&"questions") {
+        quizzes::replace_questions(&mut transaction, &challenge, &definition.questions).await?;
+    }
+    transaction.commit().await?;
+
+    publish_change_event(&state, &challenge);
+    Ok(Json(build_response(&state, &caller, challenge).await?))
+}
+
+/// Publishes a draft. A challenge that is already published is returned unchanged.
+#[utoipa::path(
+    post,
+    path = "/challenges/{id}/publish",
+    tag = "challenges",
+    security(("bearer" = ["leader"])),
+    params(("id" = Uuid, Path)),
+    responses(
+        (status = 200, description = "The challenge", body = ChallengeResponse),
+        (status = 403, description = "planExpired, scopeNotAllowed"),
+    ),
+)]
+pub async fn publish_challenge(
+    State(state): State<AppState>,
+    Leader(caller): Leader,
+    Path(id): Path<Uuid>,
+) -> ApiResult<Json<ChallengeResponse>> {
+    let now = state.clock.now();
+    let mut transaction = state.pool.begin().await?;
+    let mut challenge = lock_editable_challenge(&mut transaction, &caller, id).await?;
+    if challenge.published_at.is_none() {
+        ensure_plan_is_current(&caller, now)?;
+        // The date, and the author's role and team, can have changed since the draft was saved.
+        let team_id = get_owning_team(challenge.scope, &caller)?;
+        let definition = load_definition(&mut transaction, &challenge).await?;
+        validate_definition(&definition, caller.organization_time_zone.to_date(now))?;
+        challenge = queries::publish_challenge(&mut transaction, id, team_id, now).await?;
+    }
+    transaction.commit().await?;
+
+    publish_change_event(&state, &challenge);
+    Ok(Json(build_response(&state, &caller, challenge).await?))
+}
+
+/// Deletes a draft.
+#[utoipa::path(
+    delete,
+    path = "/challenges/{id}",
+    tag = "challenges",
+    security(("bearer" = ["leader"])),
+    params(("id" = Uuid, Path)),
+    responses(
+        (status = 204, description = "The draft is deleted"),
+        (status = 409, description = "challengePublished"),
+    ),
+)]
+pub async fn delete_challenge(
+    State(state): State<AppState>,
+    Leader(caller): Leader,
+    Path(id): Path<Uuid>,
+) -> ApiResult<StatusCode> {
+    let mut transaction = state.pool.begin().await?;
+    let challenge = lock_editable_challenge(&mut transaction, &caller, id).await?;
+    if challenge.published_at.is_some() {
+        return Err(ApiError::conflict(
+            "challengePublished",
+            "Only a draft can be deleted.",
+        ));
+    }
+    queries::delete_challenge(&mut transaction, id).await?;
+    transaction.commit().await?;
+    Ok(StatusCode::NO_CONTENT)
+}
+
+async fn lock_editable_challenge(
+    connection: &mut PgConnection,
+    caller: &Caller,
+    challenge_id: Uuid,
+) -> ApiResult<Challenge> {
+    queries::lock_challenge(connection, caller.organization_id, challenge_id).await?;
+    let challenge = get_visible_challenge(connection, caller, challenge_id).await?;
+    if is_editor(&challenge, caller) {
+        Ok(challenge)
+    } else {
+        Err(ApiError::Forbidden)
+    }
+}
+
+async fn load_definition(
+    connection: &mut PgConnection,
+    challenge: &Challenge,
+) -> sqlx::Result<ChallengeDefinition> {
+    let questions = quizzes::list_questions(connection, challenge.id).await?;
+    Ok(ChallengeDefinition::from_challenge(challenge, questions))
+}
+
+fn ensure_fields_are_editable(
+    changed_fields: &[&'static str],
+    state: ChallengeState,
+    usage: &ChallengeUsage,
+) -> ApiResult<()> {
+    // A member in a time zone ahead of the organization's can have entries before it is active.
+    let has_started = state == ChallengeState::Active || usage.has_entries;
+    let mut errors = FieldErrors::default();
+    for &field in changed_fields {
+        if has_started && !matches!(field, "title" | "goal") {
+            errors.add(
+                field,
+                "Only the title and goal of an active challenge can be edited.",
+            );
+        } else if usage.has_participants && matches!(field, "kind" | "scope") {
+            // Members agreed to share one kind of activity with one audience.
+            errors.add(field, "This can't be changed after people have joined.");
+        }
+    }
+    errors.into_result()
+}
+
+fn publish_change_event(state: &AppState, challenge: &Challenge) {
+    if challenge.published_at.is_some() {
+        let audience = Audience::Organization(challenge.organization_id);
+        state.events.publish(
+            audience,
+            Event::Challenge {
+                challenge_id: challenge.id,
+            },
+        );
+    }
+}

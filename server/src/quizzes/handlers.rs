@@ -1,0 +1,106 @@
+use axum::extract::State;
+use axum::http::StatusCode;
+use uuid::Uuid;
+
+use super::model::{Quiz, QuizAttempt, QuizAttemptRequest};
+use super::queries;
+use super::question::score_answers;
+use crate::auth::Caller;
+use crate::challenges::{self, Challenge, ChallengeKind, ChallengeState};
+use crate::error::{ApiError, ApiResult};
+use crate::http::{Json, Path};
+use crate::state::AppState;
+
+/// Returns the questions of a quiz challenge and the caller's attempt.
+#[utoipa::path(
+    get,
+    path = "/quiz/{id}",
+    tag = "quizzes",
+    params(("id" = Uuid, Path, description = "The challenge's id")),
+    responses((status = 200, description = "The quiz", body = Quiz)),
+)]
+pub async fn get_quiz(
+    State(state): State<AppState>,
+    caller: Caller,
+    Path(challenge_id): Path<Uuid>,
+) -> ApiResult<Json<Quiz>> {
+    let challenge = get_quiz_challenge(&state, &caller, challenge_id).await?;
+    let challenge_state = challenges::get_current_state(&challenge, &caller, state.clock.now());
+    let attempt = queries::find_attempt(&state.pool, challenge_id, caller.member_id).await?;
+
+    let is_editor = challenges::is_editor(&challenge, &caller);
+    let (is_open, has_ended) = (
+        challenge_state == ChallengeState::Active,
+        challenge_state == ChallengeState::Ended,
+    );
+    let questions = if is_editor || is_open || has_ended {
+        let includes_answers = is_editor || (has_ended && attempt.is_some());
+        queries::list_displayed_questions(&state.pool, challenge_id, includes_answers).await?
+    } else {
+        Vec::new()
+    };
+    Ok(Json(Quiz {
+        challenge_id,
+        title: challenge.title,
+        is_open,
+        questions,
+        attempt,
+    }))
+}
+
+/// Scores and stores the caller's only attempt at a quiz.
+#[utoipa::path(
+    post,
+    path = "/quiz/{id}/attempt",
+    tag = "quizzes",
+    params(("id" = Uuid, Path, description = "The challenge's id")),
+    request_body = QuizAttemptRequest,
+    responses(
+        (status = 201, description = "The attempt", body = QuizAttempt),
+        (status = 409, description = "quizNotOpen, quizAlreadySubmitted, notJoined"),
+    ),
+)]
+pub async fn submit_quiz_attempt(
+    State(state): State<AppState>,
+    caller: Caller,
+    Path(challenge_id): Path<Uuid>,
+    Json(QuizAttemptRequest { answers }): Json<QuizAttemptRequest>,
+) -> ApiResult<(StatusCode, Json<QuizAttempt>)> {
+    let now = state.clock.now();
+    let challenge = get_quiz_challenge(&state, &caller, challenge_id).await?;
+    if challenges::get_current_state(&challenge, &caller, now) != ChallengeState::Active {
+        return Err(ApiError::conflict("quizNotOpen", "This quiz isn't open."));
+    }
+    let questions = queries::list_questions(&state.pool, challenge_id).await?;
+    let score = score_answers(&questions, &answers)
+        .map_err(|message| ApiError::invalid_field("answers", message))?;
+
+    let mut transaction = state.pool.begin().await?;
+    let attempt = queries::insert_attempt(
+        &mut transaction,
+        &challenge,
+        caller.member_id,
+        &answers,
+        score,
+        now,
+    )
+    .await?
+    .ok_or_else(|| {
+        ApiError::conflict("quizAlreadySubmitted", "You have already taken this quiz.")
+    })?;
+    transaction.commit().await?;
+    Ok((StatusCode::CREATED, Json(attempt)))
+}
+
+async fn get_quiz_challenge(
+    state: &AppState,
+    caller: &Caller,
+    challenge_id: Uuid,
+) -> ApiResult<Challenge> {
+    let challenge = challenges::get_visible_challenge(&state.pool, caller, challenge_id).await?;
+    if challenge.kind == ChallengeKind::Quiz {
+        Ok(challenge)
+    } else {
+        Err(ApiError::NotFound)
+    }
+}

@@ -1,0 +1,112 @@
+use chrono::{DateTime, Utc};
+use sqlx::{PgConnection, PgExecutor};
+use uuid::Uuid;
+
+use super::Question;
+use super::model::{QuizAttempt, QuizQuestion};
+use crate::challenges::Challenge;
+
+pub async fn list_questions(
+    executor: impl PgExecutor<'_>,
+    challenge_id: Uuid,
+) -> sqlx::Result<Vec<Question>> {
+    sqlx::query_as!(
+        Question,
+        "SELECT text, options, correct_index FROM quiz_questions
+         WHERE challenge_id = $1
+         ORDER BY question_index",
+        challenge_id,
+    )
+    .fetch_all(executor)
+    .await
+}
+
+pub async fn list_displayed_questions(
+    executor: impl PgExecutor<'_>,
+    challenge_id: Uuid,
+    includes_answers: bool,
+) -> sqlx::Result<Vec<QuizQuestion>> {
+    sqlx::query_as!(
+        QuizQuestion,
+        "SELECT id, text, options, CASE WHEN $2 THEN correct_index END AS correct_index
+         FROM quiz_questions
+         WHERE challenge_id = $1
+         ORDER BY question_index",
+        challenge_id,
+        includes_answers,
+    )
+    .fetch_all(executor)
+    .await
+}
+
+pub async fn replace_questions(
+    connection: &mut PgConnection,
+    challenge: &Challenge,
+    questions: &[Question],
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM quiz_questions WHERE challenge_id = $1",
+        challenge.id
+    )
+    .execute(&mut *connection)
+    .await?;
+    for (question_index, question) in (0..).zip(questions) {
+        sqlx::query!(
+            "INSERT INTO quiz_questions
+                 (id, organization_id, challenge_id, question_index, text, options, correct_index)
+             VALUES (gen_random_uuid(), $1, $2, $3, $4, $5, $6)",
+            challenge.organization_id,
+            challenge.id,
+            question_index,
+            question.text,
+            &question.options,
+            question.correct_index,
+        )
+        .execute(&mut *connection)
+        .await?;
+    }
+    Ok(())
+}
+
+pub async fn find_attempt(
+    executor: impl PgExecutor<'_>,
+    challenge_id: Uuid,
+    member_id: Uuid,
+) -> sqlx::Result<Option<QuizAttempt>> {
+    sqlx::query_as!(
+        QuizAttempt,
+        "SELECT answers, score, submitted_at FROM quiz_attempts
+         WHERE challenge_id = $1 AND member_id = $2",
+        challenge_id,
+        member_id,
+    )
+    .fetch_optional(executor)
+    .await
+}
+
+/// Returns `None` if the member already has an attempt.
+pub async fn insert_attempt(
+    connection: &mut PgConnection,
+    challenge: &Challenge,
+    member_id: Uuid,
+    answers: &[i32],
+    score: i32,
+    now: DateTime<Utc>,
+) -> sqlx::Result<Option<QuizAttempt>> {
+    sqlx::query_as!(
+        QuizAttempt,
+        "INSERT INTO quiz_attempts
+             (id, organization_id, challenge_id, member_id, answers, score, submitted_at)
+         VALUES (gen_random_uuid(), $1, $2, $3, $4, $5, $6)
+         ON CONFLICT (member_id, challenge_id) DO NOTHING
+         RETURNING answers, score, submitted_at",
+        challenge.organization_id,
+        challenge.id,
+        member_id,
+        answers,
+        score,
+        now,
+    )
+    .fetch_optional(connection)
+    .await
+}
