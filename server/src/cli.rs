@@ -1,12 +1,11 @@
 //! The subcommands of `tallywell-server`.
 
-use std::{io::IsTerminal, sync::Arc};
+use std::sync::Arc;
 
 use anyhow::anyhow;
 use chrono::NaiveDate;
 use clap::Parser;
 use sqlx::PgPool;
-use tracing_subscriber::EnvFilter;
 use uuid::Uuid;
 
 use crate::{
@@ -18,6 +17,7 @@ use crate::{
     mail::{Mail, Mailer},
     members, server,
     state::AppState,
+    telemetry,
 };
 
 /// The Tallywell API server. Settings come from environment variables; see docs/operations.md.
@@ -51,7 +51,7 @@ pub enum Command {
 
 impl Command {
     pub async fn run(self) -> anyhow::Result<()> {
-        initialize_logging();
+        telemetry::initialize_logging();
         let environment = Environment::from_process();
         match self {
             Self::Serve => {
@@ -90,24 +90,6 @@ impl Command {
             }
             Self::SendTestEmail { email } => send_test_email(&environment, &email).await,
         }
-    }
-}
-
-/// Logs to standard error: text on a terminal, otherwise one JSON object per line.
-fn initialize_logging() {
-    let filter = EnvFilter::try_from_default_env()
-        .unwrap_or_else(|_| EnvFilter::new("warn,tallywell_server=info"));
-    let subscriber = tracing_subscriber::fmt()
-        .with_env_filter(filter)
-        .with_writer(std::io::stderr);
-    if std::io::stderr().is_terminal() {
-        subscriber.init();
-    } else {
-        subscriber
-            .json()
-            .flatten_event(true)
-            .with_span_list(false)
-            .init();
     }
 }
 

@@ -36,6 +36,7 @@ pub mod results;
 pub mod server;
 pub mod state;
 pub mod teams;
+pub mod telemetry;
 pub mod time_zone;
 pub mod totals;
 pub mod validation;

@@ -11,7 +11,13 @@ use tokio::sync::Semaphore;
 use tokio_util::sync::CancellationToken;
 use url::Url;
 
-use crate::{auth::TokenKeys, clock::Clock, config::Config, event_stream::EventHub, mail::Mailer};
+use crate::{
+    auth::{PasswordHasher, TokenKeys},
+    clock::Clock,
+    config::Config,
+    event_stream::EventHub,
+    mail::Mailer,
+};
 
 #[derive(Clone)]
 pub struct AppState(Arc<Resources>);
@@ -21,6 +27,7 @@ pub struct Resources {
     pub pool: PgPool,
     pub clock: Arc<dyn Clock>,
     pub token_keys: TokenKeys,
+    pub password_hasher: PasswordHasher,
     pub mailer: Mailer,
     pub events: EventHub,
     /// One permit per open event stream.
@@ -34,6 +41,7 @@ impl AppState {
     pub fn new(config: Config, pool: PgPool, clock: Arc<dyn Clock>) -> anyhow::Result<Self> {
         Ok(Self(Arc::new(Resources {
             token_keys: TokenKeys::new(&config.jwt_secret)?,
+            password_hasher: PasswordHasher::default(),
             mailer: Mailer::new(&config.mail)?,
             events: EventHub::default(),
             stream_permits: Arc::new(Semaphore::new(config.max_event_streams)),

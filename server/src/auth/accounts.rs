@@ -1,5 +1,6 @@
 //! Queries on `auth.accounts`.
 
+use chrono::{DateTime, Utc};
 use sqlx::PgExecutor;
 use uuid::Uuid;
 
@@ -46,4 +47,70 @@ pub async fn find_email(
     )
     .fetch_optional(executor)
     .await
+}
+
+pub(super) struct Credentials {
+    pub account_id: Uuid,
+    pub password_hash: Option<String>,
+}
+
+pub(super) async fn find_credentials(
+    executor: impl PgExecutor<'_>,
+    email: &EmailAddress,
+) -> sqlx::Result<Option<Credentials>> {
+    sqlx::query_as!(
+        Credentials,
+        "SELECT id AS account_id, password_hash FROM auth.accounts WHERE email = $1",
+        email.as_str(),
+    )
+    .fetch_optional(executor)
+    .await
+}
+
+pub(super) async fn find_or_create_account(
+    executor: impl PgExecutor<'_>,
+    email: &EmailAddress,
+    now: DateTime<Utc>,
+) -> sqlx::Result<Credentials> {
+    // `DO NOTHING` would return no row for an existing account.
+    sqlx::query_as!(
+        Credentials,
+        "INSERT INTO auth.accounts (email, created_at) VALUES ($1, $2)
+        ON CONFLICT (email) DO UPDATE SET email = excluded.email
+        RETURNING id AS account_id, password_hash",
+        email.as_str(),
+        now,
+    )
+    .fetch_one(executor)
+    .await
+}
+
+pub(super) async fn update_password_hash(
+    executor: impl PgExecutor<'_>,
+    account_id: Uuid,
+    password_hash: &str,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE auth.accounts SET password_hash = $2 WHERE id = $1",
+        account_id,
+        password_hash
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}
+
+pub(super) async fn update_email(
+    executor: impl PgExecutor<'_>,
+    account_id: Uuid,
+    email: &EmailAddress,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE auth.accounts SET email = $2 WHERE id = $1",
+        account_id,
+        email.as_str()
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
 }

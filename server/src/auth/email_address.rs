@@ -2,6 +2,8 @@ use std::str::FromStr;
 
 use serde::{Deserialize, Serialize};
 
+use crate::error::{ApiError, ApiResult};
+
 const MAX_ADDRESS_BYTES: usize = 254;
 
 /// A trimmed, lower-case e-mail address. It has no `Display`, and its `Debug` is redacted, so
@@ -22,6 +24,11 @@ impl EmailAddress {
         } else {
             Err("Enter an e-mail address such as name@company.com.".into())
         }
+    }
+
+    /// Parses the `email` field of a request.
+    pub fn parse_field(text: &str) -> ApiResult<Self> {
+        Self::parse(text).map_err(|message| ApiError::invalid_field("email", message))
     }
 
     pub fn as_str(&self) -> &str {

@@ -9,6 +9,7 @@ use std::{
 
 use anyhow::{Context, ensure};
 use lettre::message::Mailbox;
+use semver::Version;
 use sqlx::postgres::PgConnectOptions;
 use url::Url;
 
@@ -26,6 +27,9 @@ pub struct Config {
     pub mail: MailConfig,
     pub listen_address: SocketAddr,
     pub metrics_address: Option<SocketAddr>,
+    /// The number of reverse proxies that append to `X-Forwarded-For`.
+    pub trusted_proxy_count: usize,
+    pub min_app_version: Option<Version>,
     pub max_event_streams: usize,
     pub public_url: Url,
     pub jwt_secret: String,
@@ -51,6 +55,10 @@ impl Config {
                 .parse_optional("LISTEN_ADDRESS")?
                 .unwrap_or((Ipv4Addr::LOCALHOST, DEFAULT_LISTEN_PORT).into()),
             metrics_address: environment.parse_optional("METRICS_ADDRESS")?,
+            trusted_proxy_count: environment
+                .parse_optional("TRUSTED_PROXY_COUNT")?
+                .unwrap_or(0),
+            min_app_version: environment.parse_optional("MIN_APP_VERSION")?,
             max_event_streams: environment
                 .parse_optional("MAX_EVENT_STREAMS")?
                 .unwrap_or(DEFAULT_MAX_EVENT_STREAMS),

@@ -10,6 +10,7 @@ pub(super) fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(health::routes())
         .merge(crate::achievements::routes())
         .merge(crate::analytics::routes())
+        .merge(crate::auth::routes())
         .merge(crate::billing::routes())
         .merge(crate::bulk_invitations::routes())
         .merge(crate::challenges::routes())

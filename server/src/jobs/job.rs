@@ -1,8 +1,10 @@
+use anyhow::Context;
 use chrono::TimeDelta;
 use serde::{Deserialize, Serialize};
 
+use super::queue;
 use crate::{
-    billing,
+    auth, billing,
     mail::{self, Mail, Recipient},
     members, rate_limit,
     state::AppState,
@@ -19,6 +21,8 @@ pub enum Job {
     CompleteDueRemovals,
     SendPlanNotices,
     DeleteExpiredRateLimitWindows,
+    DeleteExpiredCredentials,
+    DeleteFinishedJobs,
 }
 
 impl Job {
@@ -27,6 +31,8 @@ impl Job {
         (Self::CompleteDueRemovals, TimeDelta::minutes(5)),
         (Self::SendPlanNotices, TimeDelta::minutes(15)),
         (Self::DeleteExpiredRateLimitWindows, TimeDelta::hours(1)),
+        (Self::DeleteExpiredCredentials, TimeDelta::hours(1)),
+        (Self::DeleteFinishedJobs, TimeDelta::minutes(10)),
     ];
 
     pub async fn run(&self, state: &AppState) -> anyhow::Result<()> {
@@ -35,6 +41,17 @@ impl Job {
             Self::CompleteDueRemovals => members::complete_due_removals(state).await,
             Self::SendPlanNotices => billing::send_plan_notices(state).await,
             Self::DeleteExpiredRateLimitWindows => rate_limit::delete_expired_windows(state).await,
+            Self::DeleteExpiredCredentials => auth::delete_expired_credentials(state).await,
+            Self::DeleteFinishedJobs => queue::delete_finished_jobs(state).await,
         }
+    }
+
+    /// Returns the variant's name, without the payload.
+    pub(super) fn get_name(&self) -> anyhow::Result<String> {
+        let payload = serde_json::to_value(self)?;
+        Ok(payload["type"]
+            .as_str()
+            .context("the job has no type tag")?
+            .to_owned())
     }
 }

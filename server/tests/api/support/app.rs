@@ -3,7 +3,7 @@ use std::{net::SocketAddr, path::Path, sync::Arc};
 use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
 use sqlx::PgPool;
 use tallywell_server::{
-    clock::Clock, config::Config, database, event_stream, http, jobs::Job, state::AppState,
+    clock::Clock, config::Config, database, event_stream, jobs::Job, server, state::AppState,
 };
 use tempfile::TempDir;
 use tokio::net::TcpListener;
@@ -99,9 +99,7 @@ impl TestApp {
 
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
         let base_url = format!("http://{}", listener.local_addr().unwrap());
-        let service =
-            http::build_router(state.clone()).into_make_service_with_connect_info::<SocketAddr>();
-        tokio::spawn(axum::serve(listener, service).into_future());
+        tokio::spawn(server::serve_http(state.clone(), listener));
         tokio::spawn(event_stream::run_relay(state.clone()));
         Self {
             state,
