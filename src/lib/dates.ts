@@ -25,8 +25,13 @@ export function countDaysBetween(from: IsoDate, to: IsoDate): number {
   return dayjs(to).diff(from, 'day');
 }
 
+/** The number of dates from `from` to `to`, both included. Zero for an inverted range. */
+export function countDates(from: IsoDate, to: IsoDate): number {
+  return Math.max(countDaysBetween(from, to) + 1, 0);
+}
+
 /** Every date from `from` to `to`, both included. */
 export function listDates(from: IsoDate, to: IsoDate): IsoDate[] {
-  const length = Math.max(countDaysBetween(from, to) + 1, 0);
+  const length = countDates(from, to);
   return Array.from({ length }, (_, index) => addDays(from, index));
 }

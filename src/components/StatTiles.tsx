@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatNumber } from '../lib/format';
+import { Illustration, type IllustrationSource } from './Illustration';
+import { Text } from './Text';
+
+export interface Stat {
+  illustration: IllustrationSource;
+  value: number;
+  label: string;
+}
+
+/** A row of figures inside a card. */
+export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {stats.map(({ illustration, value, label }) => (
+        <View
+          key={label}
+          accessible
+          className="min-w-20 grow basis-0 items-center rounded-field bg-field px-1 py-2.5"
+        >
+          <Illustration source={illustration} size={24} />
+          <Text variant="subheading" weight="semibold" className="pt-1">
+            {formatNumber(value)}
+          </Text>
+          <Text variant="footnote" className="text-center">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
