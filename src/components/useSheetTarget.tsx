@@ -1,4 +1,10 @@
-import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Fragment,
+  useCallback,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import type { SheetControlProps } from './Sheet';
 
 interface SheetTarget<Target> {
@@ -16,11 +22,13 @@ export function useSheetTarget<Target>(): SheetTarget<Target> {
     key: number;
   } | null>(null);
   const [isOpen, setIsOpen] = useState(false);
+  // Stable, so that memoized rows can take it as a prop.
+  const open = useCallback((target: Target) => {
+    setCurrent(previous => ({ target, key: (previous?.key ?? 0) + 1 }));
+    setIsOpen(true);
+  }, []);
   return {
-    open(target) {
-      setCurrent(previous => ({ target, key: (previous?.key ?? 0) + 1 }));
-      setIsOpen(true);
-    },
+    open,
     render: renderSheet =>
       current && (
         <Fragment key={current.key}>

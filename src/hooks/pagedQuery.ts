@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   type InfiniteData,
@@ -29,6 +30,7 @@ export function usePagedQuery<ResponsePage extends Page>(
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
     meta: options,
+    subscribed: useIsFocused(),
   });
 }
 

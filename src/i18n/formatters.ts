@@ -1,11 +1,8 @@
 import dayjs from 'dayjs';
-import type { Metric } from '../lib/challengeKinds';
+import type { Unit } from '../lib/challengeProgress';
 import { toIsoDate } from '../lib/dates';
 import { formatDate, formatNumber, formatTime } from '../lib/format';
 import { i18n } from './index';
-
-/** A challenge with a daily goal scores in days, whatever its metric. */
-export type Unit = Metric | 'days';
 
 /** "6,840 steps", "5.2 km", "1 day". */
 export function formatQuantity(value: number, unit: Unit): string {
@@ -32,4 +29,28 @@ export function formatMoment(timestamp: string | number): string {
   }
   const date = formatDate(toIsoDate(new Date(timestamp)));
   return i18n.t('units:moment.earlier', { date, time });
+}
+
+/** A leaderboard row as a screen reader says it: "4th, BoldPenguin, 131,045 steps". */
+export function describeStanding(
+  rank: number,
+  name: string,
+  score: number,
+  unit: Unit,
+): string {
+  return i18n.t('leaderboard:standing', {
+    rank: formatRank(rank),
+    name,
+    score: formatQuantity(score, unit),
+  });
+}
+
+/** "950", "12k", "2.5M". Hermes on iOS has no compact notation. */
+export function formatCompactNumber(value: number): string {
+  if (value >= 1_000_000) {
+    return i18n.t('units:millions', { value: formatNumber(value / 1_000_000) });
+  }
+  return value >= 1000
+    ? i18n.t('units:thousands', { value: formatNumber(value / 1000) })
+    : formatNumber(value);
 }

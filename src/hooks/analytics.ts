@@ -1,0 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  fetchAnalytics,
+  type Analytics,
+  type AnalyticsFilter,
+} from '../api/analytics';
+import { queryKeys } from '../api/queryKeys';
+import { useApi } from './runtime';
+
+export function useAnalyticsQuery(
+  filter: AnalyticsFilter,
+): UseQueryResult<Analytics> {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.analytics(filter),
+    queryFn: () => fetchAnalytics(api, filter),
+    subscribed: useIsFocused(),
+  });
+}

@@ -1,0 +1,80 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  fetchChallenge,
+  fetchChallenges,
+  joinChallenge,
+  leaveChallenge,
+  type Challenge,
+  type ChallengeFilter,
+  type ChallengePage,
+} from '../api/challenges';
+import type { ApiClient } from '../api/client';
+import { queryKeys } from '../api/queryKeys';
+import { usePagedQuery, type PagedQuery } from './pagedQuery';
+import { useApi } from './runtime';
+
+type ParticipationMutation = UseMutationResult<Challenge, Error, string>;
+
+/** Refetches a challenge, everything under it, and the screens that list it. */
+export async function invalidateChallenge(
+  queryClient: QueryClient,
+  challengeId: string,
+): Promise<void> {
+  const keys = [
+    queryKeys.challenge(challengeId),
+    queryKeys.challengeLists,
+    queryKeys.home,
+  ];
+  await Promise.all(
+    keys.map(queryKey => queryClient.invalidateQueries({ queryKey })),
+  );
+}
+
+export function useChallengesQuery(
+  filter: ChallengeFilter,
+): PagedQuery<ChallengePage> {
+  return usePagedQuery(queryKeys.challengeList(filter), (api, cursor) =>
+    fetchChallenges(api, { ...filter, cursor }),
+  );
+}
+
+export function useChallengeQuery(
+  challengeId: string,
+): UseQueryResult<Challenge> {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.challenge(challengeId),
+    queryFn: () => fetchChallenge(api, challengeId),
+    subscribed: useIsFocused(),
+  });
+}
+
+function useParticipationMutation(
+  sendRequest: (api: ApiClient, challengeId: string) => Promise<Challenge>,
+): ParticipationMutation {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: challengeId => sendRequest(api, challengeId),
+    onSuccess: challenge => {
+      queryClient.setQueryData(queryKeys.challenge(challenge.id), challenge);
+      return invalidateChallenge(queryClient, challenge.id);
+    },
+  });
+}
+
+export function useJoinChallengeMutation(): ParticipationMutation {
+  return useParticipationMutation(joinChallenge);
+}
+
+export function useLeaveChallengeMutation(): ParticipationMutation {
+  return useParticipationMutation(leaveChallenge);
+}

@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Analytics } from '../../../api/analytics';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Text } from '../../../components/Text';
+import { formatNumber, formatPercent } from '../../../lib/format';
+import { BarRow } from './BarRow';
+
+const INITIAL_ROW_COUNT = 10;
+const ADDED_ROW_COUNT = 25;
+
+interface TeamRankingCardProps {
+  teams: Analytics['teams'];
+  /** Teams rank by score within one challenge, and by participation rate across challenges. */
+  isRankedByScore: boolean;
+}
+
+export function TeamRankingCard({
+  teams,
+  isRankedByScore,
+}: TeamRankingCardProps): ReactElement {
+  const { t } = useTranslation('analytics');
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const fullValue = isRankedByScore ? (teams[0]?.score ?? 0) : 100;
+  const formatValue = isRankedByScore ? formatNumber : formatPercent;
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+        <Text variant="subheading" role="heading">
+          {t('teams.title')}
+        </Text>
+        <Text variant="footnote">
+          {t(isRankedByScore ? 'teams.byScore' : 'teams.byRate')}
+        </Text>
+      </View>
+      {teams
+        .slice(0, rowCount)
+        .map(({ teamId, rank, name, score, participationRate }) => {
+          const value = isRankedByScore ? score : participationRate;
+          return (
+            <BarRow
+              key={teamId}
+              prefix={rank === null ? '' : formatNumber(rank)}
+              label={name}
+              value={value === null ? t('noValue') : formatValue(value)}
+              progress={(value ?? 0) / fullValue}
+            />
+          );
+        })}
+      {teams.length > rowCount && (
+        <Button
+          variant="text"
+          size="small"
+          label={t('teams.showMore')}
+          onPress={() => setRowCount(rowCount + ADDED_ROW_COUNT)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import balanceScale from '@iconify-icons/fluent-emoji-flat/balance-scale';
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../api/errorMessages';
+import type { Exclusion } from '../../api/exclusions';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { List } from '../../components/List';
+import { Row } from '../../components/Row';
+import { ScreenFrame } from '../../components/Screen';
+import { showToast } from '../../components/Toast';
+import { useExclusionsQuery, useRestoreMutation } from '../../hooks/exclusions';
+import { getPagedItems } from '../../hooks/pagedQuery';
+
+export function ExclusionsScreen({
+  route,
+}: StaticScreenProps<{ challengeId: string }>): ReactElement {
+  const { t } = useTranslation('leaderboard', { keyPrefix: 'exclusions' });
+  const navigation = useNavigation();
+  const query = useExclusionsQuery(route.params.challengeId);
+  const restore = useRestoreMutation();
+
+  const restoreRanking = ({ participationId, alias }: Exclusion): void =>
+    restore.mutate(participationId, {
+      onSuccess: () => showToast(t('restored', { alias })),
+      onError: error => showToast(getErrorMessage(error), 'error'),
+    });
+
+  return (
+    <ScreenFrame header={<Header title={t('title')} />}>
+      <List
+        isGrouped
+        query={query}
+        items={getPagedItems(query)}
+        getKey={exclusion => exclusion.participationId}
+        renderItem={exclusion => (
+          <Row
+            title={exclusion.alias}
+            subtitle={exclusion.reason}
+            leading={<Avatar name={exclusion.avatar} />}
+            trailing={
+              <Button
+                size="small"
+                variant="secondary"
+                label={t('restore')}
+                accessibilityLabel={t('restoreNamed', {
+                  alias: exclusion.alias,
+                })}
+                isLoading={
+                  restore.isPending &&
+                  restore.variables === exclusion.participationId
+                }
+                onPress={() => restoreRanking(exclusion)}
+              />
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            illustration={balanceScale}
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+            action={{ label: t('emptyAction'), onPress: navigation.goBack }}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+}

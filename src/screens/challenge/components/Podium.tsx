@@ -1,0 +1,115 @@
+import { useId, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import type { IndividualStanding } from '../../../api/leaderboards';
+import { Avatar } from '../../../components/Avatar';
+import { Text } from '../../../components/Text';
+import { describeStanding } from '../../../i18n/formatters';
+import type { Unit } from '../../../lib/challengeProgress';
+import { formatNumber } from '../../../lib/format';
+import { MEDAL_COLORS } from '../../../themes/palettes';
+
+export const PODIUM_SIZE = 3;
+
+/** Indexes into the standings, left to right. */
+const COLUMN_ORDER = [1, 0, 2];
+const BRONZE = { color: MEDAL_COLORS[2], pedestalHeight: 38, avatarSize: 44 };
+/** By rank, so that tied members stand equally high. */
+const RANK_STYLES = [
+  { color: MEDAL_COLORS[0], pedestalHeight: 64, avatarSize: 54 },
+  { color: MEDAL_COLORS[1], pedestalHeight: 48, avatarSize: 44 },
+  BRONZE,
+];
+
+interface PodiumProps {
+  standings: IndividualStanding[];
+  unit: Unit;
+  ownParticipationId: string | undefined;
+  onSelect: (standing: IndividualStanding) => void;
+}
+
+export function Podium({
+  standings,
+  unit,
+  ownParticipationId,
+  onSelect,
+}: PodiumProps): ReactElement {
+  return (
+    <View className="flex-row items-end gap-2 pb-1">
+      {COLUMN_ORDER.flatMap(index => standings[index] ?? []).map(standing => (
+        <PodiumColumn
+          key={standing.participationId}
+          standing={standing}
+          unit={unit}
+          isOwn={standing.participationId === ownParticipationId}
+          onPress={() => onSelect(standing)}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface PodiumColumnProps {
+  standing: IndividualStanding;
+  unit: Unit;
+  isOwn: boolean;
+  onPress: () => void;
+}
+
+function PodiumColumn({
+  standing,
+  unit,
+  isOwn,
+  onPress,
+}: PodiumColumnProps): ReactElement {
+  const { t } = useTranslation('leaderboard');
+  const gradientId = useId();
+  const { rank, alias, avatar, total } = standing;
+  const { color, pedestalHeight, avatarSize } = RANK_STYLES[rank - 1] ?? BRONZE;
+  const name = isOwn ? t('you', { alias }) : alias;
+  return (
+    <Pressable
+      role="button"
+      aria-label={describeStanding(rank, name, total, unit)}
+      disabled={isOwn}
+      onPress={onPress}
+      className="flex-1 items-center active:opacity-70"
+    >
+      <View
+        className="mb-1 rounded-full border-2"
+        style={{ borderColor: color }}
+      >
+        <Avatar name={avatar} size={avatarSize} />
+      </View>
+      <Text
+        variant="compact"
+        color={isOwn ? 'primary' : 'text'}
+        numberOfLines={isOwn ? 2 : 1}
+        className="max-w-full text-center"
+      >
+        {name}
+      </Text>
+      <Text variant="micro">{formatNumber(total)}</Text>
+      <View
+        className="mt-1 items-center justify-center self-stretch overflow-hidden rounded-t-tile"
+        style={{ height: pedestalHeight }}
+      >
+        <View className="absolute inset-0">
+          <Svg width="100%" height="100%">
+            <Defs>
+              <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+                <Stop offset={0} stopColor={color} stopOpacity={0.4} />
+                <Stop offset={1} stopColor={color} stopOpacity={0.03} />
+              </LinearGradient>
+            </Defs>
+            <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+          </Svg>
+        </View>
+        <Text variant="heading" maxFontSizeMultiplier={1}>
+          {formatNumber(rank)}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,182 @@
+import clsx from 'clsx';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import type {
+  IndividualStanding,
+  OwnStanding,
+  TeamStanding,
+} from '../../../api/leaderboards';
+import { Avatar } from '../../../components/Avatar';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Text } from '../../../components/Text';
+import { joinDetails } from '../../../i18n/challengeText';
+import { describeStanding, formatRank } from '../../../i18n/formatters';
+import type { Unit } from '../../../lib/challengeProgress';
+import { formatNumber } from '../../../lib/format';
+
+const ROW_CLASSES =
+  '-mx-2 min-h-13 flex-row items-center gap-2.5 rounded-field px-2 py-1.5';
+
+interface StandingContentProps {
+  rank: number;
+  name: string;
+  detail: string;
+  score: number;
+  leading?: ReactNode;
+  children?: ReactNode;
+}
+
+function StandingContent({
+  rank,
+  name,
+  detail,
+  score,
+  leading,
+  children,
+}: StandingContentProps): ReactElement {
+  return (
+    <>
+      <Text variant="caption" weight="medium" className="min-w-5 text-center">
+        {formatNumber(rank)}
+      </Text>
+      {leading}
+      <View className="flex-1 gap-1.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="grow basis-[5rem]">
+            <Text weight="medium" numberOfLines={1}>
+              {name}
+            </Text>
+            <Text variant="footnote">{detail}</Text>
+          </View>
+          <Text weight="medium">{formatNumber(score)}</Text>
+        </View>
+        {children}
+      </View>
+    </>
+  );
+}
+
+interface IndividualRowProps {
+  standing: IndividualStanding;
+  unit: Unit;
+  onSelect: (standing: IndividualStanding) => void;
+}
+
+/** Memoized, like the other rows, so that a live update draws only the standings that changed. */
+export const IndividualRow = memo(function IndividualRowView({
+  standing,
+  unit,
+  onSelect,
+}: IndividualRowProps): ReactElement {
+  const { rank, alias, avatar, teamName, total } = standing;
+  return (
+    <Pressable
+      role="button"
+      aria-label={joinDetails(
+        describeStanding(rank, alias, total, unit),
+        teamName,
+      )}
+      onPress={() => onSelect(standing)}
+      className={clsx(ROW_CLASSES, 'active:bg-field')}
+    >
+      <StandingContent
+        rank={rank}
+        name={alias}
+        detail={teamName}
+        score={total}
+        leading={<Avatar name={avatar} size={36} />}
+      />
+    </Pressable>
+  );
+});
+
+export const OwnRow = memo(function OwnRowView({
+  standing,
+  unit,
+}: {
+  standing: OwnStanding;
+  unit: Unit;
+}): ReactElement {
+  const { t } = useTranslation('leaderboard');
+  const { rank, avatar, teamName, total, nextRank, isHidden } = standing;
+  const name = t('you', { alias: standing.alias });
+  const detail = joinDetails(
+    isHidden ? t('hidden') : teamName,
+    nextRank &&
+      t('behind', {
+        gap: formatNumber(nextRank.gap),
+        rank: formatRank(nextRank.rank),
+      }),
+  );
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={joinDetails(
+        describeStanding(rank, name, total, unit),
+        detail,
+      )}
+      className={clsx(ROW_CLASSES, 'bg-primarySoft')}
+    >
+      <StandingContent
+        rank={rank}
+        name={name}
+        detail={detail}
+        score={total}
+        leading={<Avatar name={avatar} size={36} />}
+      />
+    </View>
+  );
+});
+
+interface TeamRowProps {
+  standing: TeamStanding;
+  unit: Unit;
+  /** Shows the division behind the score. */
+  isAverage: boolean;
+  isOwn: boolean;
+  /** The score that fills the bar. */
+  topScore: number;
+}
+
+export const TeamRow = memo(function TeamRowView({
+  standing,
+  unit,
+  isAverage,
+  isOwn,
+  topScore,
+}: TeamRowProps): ReactElement {
+  const { t } = useTranslation('leaderboard');
+  const { rank, score, total, memberCount } = standing;
+  const name = isOwn ? t('yourTeam', { name: standing.name }) : standing.name;
+  const members = t('memberCount', {
+    count: memberCount,
+    value: formatNumber(memberCount),
+  });
+  const detail = isAverage
+    ? t('average', { total: formatNumber(total), members })
+    : members;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={joinDetails(
+        describeStanding(rank, name, score, unit),
+        detail,
+      )}
+      className={clsx(ROW_CLASSES, 'pb-3', isOwn && 'bg-primarySoft')}
+    >
+      <StandingContent rank={rank} name={name} detail={detail} score={score}>
+        <ProgressBar progress={score / topScore} height={6} />
+      </StandingContent>
+    </View>
+  );
+});
+
+/** A card around one row, for a screen's footer. */
+export function PinnedRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View className="rounded-card bg-primarySoft px-4 py-1">{children}</View>
+  );
+}

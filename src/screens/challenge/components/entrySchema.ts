@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { i18n } from '../../../i18n';
+import { formatQuantity } from '../../../i18n/formatters';
+import {
+  DAILY_LIMITS,
+  isDecimalMetric,
+  KIND_METRICS,
+  type ManualKind,
+} from '../../../lib/challengeKinds';
+import type { IsoDate } from '../../../lib/dates';
+import { parseNumber } from '../../../lib/parseNumber';
+
+type EntrySchema = z.ZodType<
+  { date: IsoDate; value: number },
+  { date: IsoDate; value: string }
+>;
+
+/** Validates the Log entry form and turns its typed amount into a number. */
+export function createEntrySchema(
+  kind: ManualKind,
+  loggableDates: IsoDate[],
+): EntrySchema {
+  const metric = KIND_METRICS[kind];
+  const limit = DAILY_LIMITS[kind];
+  const rangeMessage = i18n.t('logEntry:error.range', {
+    limit: formatQuantity(limit, metric),
+  });
+
+  const amountSchema = z.string().transform((text, context) => {
+    const { value, error } = parseNumber(text, {
+      allowsDecimals: isDecimalMetric(metric),
+    });
+    if (value !== undefined && value <= limit) {
+      return value;
+    }
+    const isOutOfRange =
+      error === undefined || error === 'negative' || error === 'empty';
+    context.addIssue({
+      code: 'custom',
+
+      message: isOutOfRange
+        ? rangeMessage
+        : i18n.t(`units:numberError.${error}`),
+    });
+    return z.NEVER;
+  });
+
+  return z.object({
+    date: z
+      .string()
+      .refine(
+        date => loggableDates.includes(date),
+        i18n.t('logEntry:error.date'),
+      ),
+    value: amountSchema,
+  });
+}

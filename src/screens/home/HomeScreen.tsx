@@ -1,0 +1,92 @@
+import seedling from '@iconify-icons/fluent-emoji-flat/seedling';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import type { Home } from '../../api/home';
+import { Avatar } from '../../components/Avatar';
+import { EmptyState } from '../../components/EmptyState';
+import { LargeHeader } from '../../components/Header';
+import { QueryFallback, StaleDataNotice } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useHomeQuery } from '../../hooks/home';
+import { useMembership } from '../../hooks/me';
+import { useSyncActivity } from '../../hooks/accountSync';
+import { getToday } from '../../lib/dates';
+import { formatDate } from '../../lib/format';
+import { ProgressCard } from './components/ProgressCard';
+import { StreakCard } from './components/StreakCard';
+
+export function HomeScreen(): ReactElement {
+  const query = useHomeQuery();
+  const syncActivity = useSyncActivity();
+  return (
+    <Screen
+      header={<HomeHeader />}
+      onRefresh={() => Promise.all([syncActivity(), query.refetch()])}
+    >
+      <StaleDataNotice query={query} />
+      {query.data ? (
+        <HomeContent home={query.data} />
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </Screen>
+  );
+}
+
+function HomeHeader(): ReactElement {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const { member } = useMembership();
+  return (
+    <LargeHeader
+      overline={formatDate(getToday(), 'long')}
+      title={t('greeting', { alias: member.alias })}
+      actions={
+        <>
+          <Pressable
+            role="button"
+            aria-label={t('openProfile')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Profile' })}
+            className="active:opacity-70"
+          >
+            <Avatar name={member.avatar} size={44} />
+          </Pressable>
+        </>
+      }
+    />
+  );
+}
+
+function HomeContent({ home }: { home: Home }): ReactElement {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  if (home.challenges.length === 0) {
+    return (
+      <EmptyState
+        illustration={seedling}
+        title={t('empty.title')}
+        message={t('empty.message')}
+        action={{
+          label: t('empty.action'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Browse' }),
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      <StreakCard
+        streakDays={home.streakDays}
+        week={home.week}
+        today={home.today}
+      />
+      <SectionTitle title={t('yourChallenges')} />
+      {home.challenges.map(challenge => (
+        <ProgressCard key={challenge.id} challenge={challenge} />
+      ))}
+    </>
+  );
+}
