@@ -66,3 +66,10 @@ CREATE UNIQUE INDEX activity_entries_date
     ON activity_entries (participation_id, date, source, coalesce(external_id, ''));
 CREATE UNIQUE INDEX activity_entries_external_id
     ON activity_entries (participation_id, source, external_id) WHERE external_id IS NOT NULL;
+
+-- Whether a participation counts in the standings, and so in the divisor of a team average. One
+-- that has left with counted entries does: a total is never divided among fewer than earned it.
+CREATE FUNCTION is_counted(participation participations) RETURNS boolean
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN (participation).exclusion_reason IS NULL
+    AND ((participation).left_at IS NULL OR NOT isempty((participation).active_dates));

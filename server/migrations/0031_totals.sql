@@ -2,11 +2,28 @@
 -- `recompute-totals` rebuilds it.
 
 CREATE FUNCTION to_datemultirange(dates date[]) RETURNS datemultirange
-LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
 BEGIN
     RETURN (SELECT coalesce(range_agg(daterange(date, date + 1)), '{}') FROM unnest(dates) AS date);
 END
 $$;
+
+-- What a date with the counted `value` adds to participations.total.
+CREATE FUNCTION get_date_score(challenge challenges, value numeric) RETURNS numeric
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN coalesce((value >= (challenge).daily_target)::integer, value);
+
+-- A shared goal belongs to the whole challenge, so no participation meets it alone.
+CREATE FUNCTION is_personal_goal_met(challenge challenges, total numeric) RETURNS boolean
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN (challenge).goal_type <> 'shared' AND total >= (challenge).goal;
+
+CREATE FUNCTION is_shared_goal_met(challenge challenges) RETURNS boolean
+LANGUAGE sql STABLE PARALLEL SAFE
+RETURN (challenge).goal_type = 'shared' AND (challenge).goal <= (
+    SELECT coalesce(sum(total), 0) FROM participations
+    WHERE challenge_id = (challenge).id AND exclusion_reason IS NULL
+);
 
 -- The dates on which the member was active in any challenge.
 ALTER TABLE members

@@ -1,7 +1,28 @@
-use utoipa_axum::router::OpenApiRouter;
+//! Individual and team standings.
+//!
+//! A challenge is ranked in memory, from the stored totals. A large challenge's standings are
+//! shared between requests for a moment, and each request merges in the caller's own current row.
+
+mod board;
+mod cache;
+mod handlers;
+mod overview;
+mod queries;
+mod ranking;
+mod standings;
+
+pub use board::Board;
+pub use cache::{StandingsCache, load_standings, publish_standings_change};
+pub use overview::{ChallengeOverview, ParticipationResponse, get_overviews};
+pub use ranking::Ranked;
+pub use standings::{Standings, TeamTally};
+use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::state::AppState;
 
 pub fn routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .routes(routes!(handlers::get_leaderboard))
+        .routes(routes!(handlers::list_individual_standings))
+        .routes(routes!(handlers::list_team_standings))
 }

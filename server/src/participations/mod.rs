@@ -1,7 +1,20 @@
-use utoipa_axum::router::OpenApiRouter;
+//! Joining and leaving a challenge, and exclusion from its ranking.
+
+mod exclusions;
+mod handlers;
+mod joined_spans;
+mod queries;
+
+pub use joined_spans::{JoinedSpan, JoinedSpans};
+pub use queries::leave;
+use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::state::AppState;
 
 pub fn routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .routes(routes!(handlers::join_challenge))
+        .routes(routes!(handlers::leave_challenge))
+        .routes(routes!(exclusions::list_exclusions))
+        .routes(routes!(exclusions::exclude_participation, exclusions::restore_participation))
 }

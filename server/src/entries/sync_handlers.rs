@@ -1,0 +1,166 @@
+use axum::extract::State;
+use chrono::{DateTime, NaiveDate, Utc};
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::sync::{Deletion, SyncBatch, SyncOutcome};
+use super::sync_items::{SyncItem, is_synced_kind};
+use crate::auth::Caller;
+use crate::challenges::ChallengeKind;
+use crate::error::{ApiResult, FieldErrors};
+use crate::http::Json;
+use crate::leaderboards;
+use crate::state::AppState;
+use crate::totals::{self, EntrySource};
+
+const MAX_BATCH_SIZE: usize = 1_000;
+
+#[derive(Deserialize, ToSchema)]
+#[serde(tag = "source", rename_all = "camelCase")]
+pub enum SyncRequest {
+    #[serde(rename_all = "camelCase")]
+    HealthStore {
+        #[schema(value_type = Vec<SyncItem>, max_items = 1000)]
+        #[serde(default)]
+        items: Vec<serde_json::Value>,
+        #[schema(max_items = 1000)]
+        #[serde(default)]
+        deleted_external_ids: Vec<String>,
+    },
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SyncResponse {
+    #[serde(flatten)]
+    outcome: SyncOutcome,
+    synced_at: DateTime<Utc>,
+}
+
+/// The dates, in the member's time zone, on which a challenge accepts synced items of `kind`.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SyncWindow {
+    challenge_id: Uuid,
+    kind: ChallengeKind,
+    from: NaiveDate,
+    to: NaiveDate,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct SyncWindowList {
+    items: Vec<SyncWindow>,
+}
+
+/// Lists the kinds and dates that the phone should upload.
+#[utoipa::path(
+    get,
+    path = "/sync/windows",
+    tag = "entries",
+    responses((status = 200, body = SyncWindowList)),
+)]
+pub async fn list_sync_windows(
+    State(state): State<AppState>,
+    caller: Caller,
+) -> ApiResult<Json<SyncWindowList>> {
+    Ok(Json(SyncWindowList { items: load_sync_windows(&state, &caller).await? }))
+}
+
+/// Stores synced activity in every joined challenge that counts it. An invalid item is skipped
+/// and reported, and the rest are stored.
+#[utoipa::path(
+    post,
+    path = "/sync",
+    tag = "entries",
+    request_body = SyncRequest,
+    responses((status = 200, body = SyncResponse)),
+)]
+pub async fn sync_activity(
+    State(state): State<AppState>,
+    caller: Caller,
+    Json(request): Json<SyncRequest>,
+) -> ApiResult<Json<SyncResponse>> {
+    let now = state.clock.now();
+    let today = caller.time_zone.to_date(now);
+    let batch = match request {
+        SyncRequest::HealthStore { items, deleted_external_ids } => {
+            build_health_store_batch(&items, deleted_external_ids, today)?
+        }
+    };
+
+    let mut transaction = state.pool.begin().await?;
+    let mut before = totals::lock_caller_activity(&mut transaction, &caller).await?;
+    totals::load_entries(&mut transaction, &mut before, &batch.list_dates(), &batch.list_external_ids()).await?;
+    let open_participations: Vec<_> = before
+        .participations
+        .iter()
+        .filter(|participation| !participation.is_final(&caller.organization_time_zone, now))
+        .collect();
+    let mut after = before.clone();
+    let outcome = batch.apply(&open_participations, &mut after.entries);
+    let changed_challenge_ids = totals::save_activity(&mut transaction, &before, &after, now).await?;
+    transaction.commit().await?;
+
+    for challenge_id in changed_challenge_ids {
+        leaderboards::publish_standings_change(&state, caller.organization_id, challenge_id);
+    }
+    Ok(Json(SyncResponse { outcome, synced_at: now }))
+}
+
+/// Deletes all of a member's Strava entries, including those of challenges with final standings.
+pub async fn erase_strava_entries(
+    state: &AppState,
+    organization_id: Uuid,
+    member_id: Uuid,
+) -> ApiResult<()> {
+    let mut transaction = state.pool.begin().await?;
+    let before = totals::lock_all_activity(&mut transaction, organization_id, member_id).await?;
+    let mut after = before.clone();
+    after.entries.retain(|entry| entry.source != EntrySource::Strava);
+    let changed_challenge_ids =
+        totals::save_activity(&mut transaction, &before, &after, state.clock.now()).await?;
+    transaction.commit().await?;
+
+    for challenge_id in changed_challenge_ids {
+        leaderboards::publish_standings_change(state, organization_id, challenge_id);
+    }
+    Ok(())
+}
+
+fn build_health_store_batch(
+    items: &[serde_json::Value],
+    deleted_external_ids: Vec<String>,
+    today: NaiveDate,
+) -> ApiResult<SyncBatch> {
+    let mut errors = FieldErrors::default();
+    for (field, length) in [("items", items.len()), ("deletedExternalIds", deleted_external_ids.len())] {
+        if length > MAX_BATCH_SIZE {
+            errors.add(field, format!("One sync holds at most {MAX_BATCH_SIZE} items."));
+        }
+    }
+    errors.into_result()?;
+    let items = items.iter().map(SyncItem::parse);
+    let deletion = Deletion::ExternalIds(deleted_external_ids);
+    Ok(SyncBatch::new(EntrySource::HealthStore, items, deletion, today))
+}
+
+async fn load_sync_windows(state: &AppState, caller: &Caller) -> sqlx::Result<Vec<SyncWindow>> {
+    let now = state.clock.now();
+    let participations = totals::list_participations(&state.pool, caller.member_id).await?;
+    let mut windows: Vec<_> = participations
+        .iter()
+        .filter(|participation| is_synced_kind(participation.kind))
+        .filter(|participation| !participation.is_final(&caller.organization_time_zone, now))
+        .flat_map(|participation| {
+            participation.get_counted_ranges().map(|range| SyncWindow {
+                challenge_id: participation.challenge_id,
+                kind: participation.kind,
+                from: range.from,
+                to: range.to,
+            })
+        })
+        .collect();
+    windows.sort_by_key(|window| (window.from, window.challenge_id));
+    Ok(windows)
+}

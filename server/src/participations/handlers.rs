@@ -1,0 +1,113 @@
+use axum::extract::State;
+use chrono::{DateTime, NaiveDate, Utc};
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use super::queries;
+use crate::auth::Caller;
+use crate::challenges::{self, Challenge, ChallengeResponse, ChallengeState};
+use crate::error::{ApiError, ApiResult};
+use crate::http::{Json, Path};
+use crate::state::AppState;
+use crate::totals::{self, MemberActivity};
+use crate::{billing, leaderboards};
+
+/// Joins a challenge, or resumes an earlier participation in it. Joining twice changes nothing.
+#[utoipa::path(
+    post,
+    path = "/challenges/{id}/join",
+    tag = "participations",
+    params(("id" = Uuid, Path)),
+    responses(
+        (status = 200, body = ChallengeResponse),
+        (status = 403, description = "planExpired"),
+        (status = 409, description = "challengeNotOpen"),
+    ),
+)]
+pub async fn join_challenge(
+    State(state): State<AppState>,
+    caller: Caller,
+    Path(challenge_id): Path<Uuid>,
+) -> ApiResult<Json<ChallengeResponse>> {
+    let now = state.clock.now();
+    let today = caller.time_zone.to_date(now);
+    let mut transaction = state.pool.begin().await?;
+    let before = lock_activity_around(&mut transaction, &caller, today).await?;
+    let challenge = get_open_challenge(&mut transaction, &caller, challenge_id, now).await?;
+    billing::require_current_plan(&caller, now)?;
+
+    let mut after = before.clone();
+    match after.find_participation_mut(challenge_id) {
+        Some(participation) => queries::rejoin(&mut transaction, participation, today).await?,
+        None => {
+            queries::insert_participation(&mut transaction, &before, challenge_id, today, now).await?;
+        }
+    }
+    totals::save_activity(&mut transaction, &before, &after, now).await?;
+    transaction.commit().await?;
+
+    leaderboards::publish_standings_change(&state, caller.organization_id, challenge_id);
+    Ok(Json(challenges::build_response(&state, &caller, challenge).await?))
+}
+
+/// Leaves a challenge. Entries up to and including today still count.
+#[utoipa::path(
+    post,
+    path = "/challenges/{id}/leave",
+    tag = "participations",
+    params(("id" = Uuid, Path)),
+    responses(
+        (status = 200, body = ChallengeResponse),
+        (status = 409, description = "challengeNotOpen"),
+    ),
+)]
+pub async fn leave_challenge(
+    State(state): State<AppState>,
+    caller: Caller,
+    Path(challenge_id): Path<Uuid>,
+) -> ApiResult<Json<ChallengeResponse>> {
+    let now = state.clock.now();
+    let today = caller.time_zone.to_date(now);
+    let mut transaction = state.pool.begin().await?;
+    let before = lock_activity_around(&mut transaction, &caller, today).await?;
+    let challenge = get_open_challenge(&mut transaction, &caller, challenge_id, now).await?;
+
+    let mut after = before.clone();
+    if let Some(participation) = after.find_participation_mut(challenge_id) {
+        queries::leave(&mut transaction, participation, today, now).await?;
+    }
+    totals::save_activity(&mut transaction, &before, &after, now).await?;
+    transaction.commit().await?;
+
+    leaderboards::publish_standings_change(&state, caller.organization_id, challenge_id);
+    Ok(Json(challenges::build_response(&state, &caller, challenge).await?))
+}
+
+/// Locks the caller's activity, with the entries that joining or leaving on `today` can affect.
+/// An entry can be dated up to two days after `today` if the member has since travelled west.
+async fn lock_activity_around(
+    connection: &mut PgConnection,
+    caller: &Caller,
+    today: NaiveDate,
+) -> ApiResult<MemberActivity> {
+    let dates: Vec<_> = today.iter_days().take(3).collect();
+    let mut activity = totals::lock_caller_activity(connection, caller).await?;
+    totals::load_entries(connection, &mut activity, &dates, &[]).await?;
+    Ok(activity)
+}
+
+/// Returns a challenge that the caller can see and that is scheduled or active.
+async fn get_open_challenge(
+    connection: &mut PgConnection,
+    caller: &Caller,
+    challenge_id: Uuid,
+    now: DateTime<Utc>,
+) -> ApiResult<Challenge> {
+    let challenge = challenges::get_visible_challenge(connection, caller, challenge_id).await?;
+    let detail = match challenge.get_state(caller.organization_time_zone.to_date(now)) {
+        ChallengeState::Scheduled | ChallengeState::Active => return Ok(challenge),
+        ChallengeState::Draft => "This challenge hasn't been published yet.",
+        ChallengeState::Ended => "This challenge has ended.",
+    };
+    Err(ApiError::conflict("challengeNotOpen", detail))
+}
