@@ -18,6 +18,7 @@ use crate::{
     members, server,
     state::AppState,
     telemetry,
+    totals,
 };
 
 /// The Tallywell API server. Settings come from environment variables; see docs/operations.md.
@@ -30,6 +31,8 @@ pub enum Command {
     Migrate,
     /// Print the OpenAPI document.
     ExportOpenapi,
+    /// Rebuild every total from the entries.
+    RecomputeTotals,
     /// Set an organization's subscription to last through a date.
     ExtendSubscription {
         /// The id in the organization's subscription request.
@@ -64,6 +67,10 @@ impl Command {
             Self::ExportOpenapi => {
                 println!("{}", http::build_openapi().to_pretty_json()?);
                 Ok(())
+            }
+            Self::RecomputeTotals => {
+                let pool = connect_database(&environment).await?;
+                Ok(totals::recompute_totals(&pool, SystemClock.now()).await?)
             }
             Self::ExtendSubscription {
                 organization_id,

@@ -30,7 +30,10 @@ impl DateRange {
 
         let range = Self { from, to };
         if to < from {
-            Err(ApiError::invalid_field("to", "The end date can't be before the start date."))
+            Err(ApiError::invalid_field(
+                "to",
+                "The end date can't be before the start date.",
+            ))
         } else if range.count_days() > MAX_DAY_COUNT {
             let message = format!("Choose a range of at most {MAX_DAY_COUNT} days.");
             Err(ApiError::invalid_field("to", message))
@@ -42,7 +45,10 @@ impl DateRange {
     /// The week, Monday to Sunday, that contains `date`.
     pub fn from_week_of(date: NaiveDate) -> Self {
         let week = date.week(Weekday::Mon);
-        Self { from: week.first_day(), to: week.last_day() }
+        Self {
+            from: week.first_day(),
+            to: week.last_day(),
+        }
     }
 
     pub fn contains(self, date: NaiveDate) -> bool {
@@ -54,7 +60,9 @@ impl DateRange {
     }
 
     pub fn iter_dates(self) -> impl Iterator<Item = NaiveDate> {
-        self.from.iter_days().take_while(move |date| *date <= self.to)
+        self.from
+            .iter_days()
+            .take_while(move |date| *date <= self.to)
     }
 
     /// The dates in both ranges, if there are any.
@@ -67,7 +75,10 @@ impl DateRange {
     #[must_use]
     pub fn get_previous(self) -> Self {
         let to = self.from - Days::new(1);
-        Self { from: to - (self.to - self.from), to }
+        Self {
+            from: to - (self.to - self.from),
+            to,
+        }
     }
 
     /// Splits the range at each Monday. The first and last part may be shorter than a week.
@@ -113,7 +124,10 @@ pub(crate) mod tests {
     }
 
     pub fn build_range(from_day: u32, to_day: u32) -> DateRange {
-        DateRange { from: build_date(from_day), to: build_date(to_day) }
+        DateRange {
+            from: build_date(from_day),
+            to: build_date(to_day),
+        }
     }
 
     #[test]

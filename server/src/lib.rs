@@ -11,6 +11,7 @@ pub mod cli;
 pub mod clock;
 pub mod config;
 pub mod database;
+pub mod dates;
 pub mod entries;
 pub mod error;
 pub mod event_stream;

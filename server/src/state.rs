@@ -16,6 +16,7 @@ use crate::{
     clock::Clock,
     config::Config,
     event_stream::EventHub,
+    leaderboards::StandingsCache,
     mail::Mailer,
 };
 
@@ -30,6 +31,7 @@ pub struct Resources {
     pub password_hasher: PasswordHasher,
     pub mailer: Mailer,
     pub events: EventHub,
+    pub standings: StandingsCache,
     /// One permit per open event stream.
     pub stream_permits: Arc<Semaphore>,
     /// Cancelled when the server starts to shut down.
@@ -44,6 +46,7 @@ impl AppState {
             password_hasher: PasswordHasher::default(),
             mailer: Mailer::new(&config.mail)?,
             events: EventHub::default(),
+            standings: StandingsCache::default(),
             stream_permits: Arc::new(Semaphore::new(config.max_event_streams)),
             shutdown: CancellationToken::new(),
             report_store: open_object_store(&config.report_store_url)

@@ -20,6 +20,7 @@ use crate::http::{Json, Path};
 use crate::quizzes;
 use crate::rate_limit::RateLimit;
 use crate::state::AppState;
+use crate::totals;
 
 const CREATION_LIMIT: RateLimit = RateLimit {
     name: "createChallenge",
@@ -92,6 +93,7 @@ pub async fn update_challenge(
 ) -> ApiResult<Json<ChallengeResponse>> {
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
+    totals::lock_organization(&mut transaction, caller.organization_id).await?;
     let stored = lock_editable_challenge(&mut transaction, &caller, id).await?;
     let stored_state = get_current_state(&stored, &caller, now);
     if stored_state == ChallengeState::Ended {
@@ -117,6 +119,9 @@ pub async fn update_challenge(
     };
     let challenge =
         queries::upsert_challenge(&mut transaction, &caller, id, team_id, &definition, now).await?;
+    if changed_fields.contains(&"goal") {
+        totals::refresh_goal_met(&mut transaction, &challenge, now).await?;
+    }
     if changed_fields.contains(&"questions") {
         quizzes::replace_questions(&mut transaction, &challenge, &definition.questions).await?;
     }

@@ -16,9 +16,10 @@ use super::{
 use crate::auth::Caller;
 use crate::billing::Plan;
 use crate::error::{ApiError, ApiResult};
+use crate::leaderboards::{self, ChallengeOverview};
 use crate::state::AppState;
 
-#[derive(Debug, Serialize, ToSchema)]
+#[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 #[schema(as = Challenge)]
 pub struct ChallengeResponse {
@@ -56,6 +57,8 @@ pub struct ChallengeResponse {
     can_edit: bool,
     /// Whether the challenge ends after the organization's trial or subscription.
     outlasts_plan: bool,
+    #[serde(flatten)]
+    overview: ChallengeOverview,
 }
 
 pub async fn build_response(
@@ -82,11 +85,17 @@ pub async fn build_responses(
             .into_iter()
             .map(|details| (details.id, details))
             .collect();
+    let overviews = leaderboards::get_overviews(state, caller, &challenges).await?;
     let now = state.clock.now();
-    let responses = challenges.into_iter().filter_map(|challenge| {
-        let details = details_by_id.remove(&challenge.id)?;
-        Some(ChallengeResponse::new(challenge, details, caller, now))
-    });
+    let responses = challenges
+        .into_iter()
+        .zip(overviews)
+        .filter_map(|(challenge, overview)| {
+            let details = details_by_id.remove(&challenge.id)?;
+            Some(ChallengeResponse::new(
+                challenge, details, overview, caller, now,
+            ))
+        });
     Ok(responses.collect())
 }
 
@@ -94,6 +103,7 @@ impl ChallengeResponse {
     fn new(
         challenge: Challenge,
         details: ChallengeDetails,
+        overview: ChallengeOverview,
         caller: &Caller,
         now: DateTime<Utc>,
     ) -> Self {
@@ -123,6 +133,7 @@ impl ChallengeResponse {
             end_date: challenge.end_date,
             question_count: details.question_count,
             quiz_score: details.quiz_score,
+            overview,
         }
     }
 }

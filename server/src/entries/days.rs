@@ -63,7 +63,7 @@ pub struct DayEntry {
     path = "/challenges/{id}/days",
     tag = "entries",
     params(("id" = Uuid, Path)),
-    responses((status = 200, body = DayList)),
+    responses((status = 200, description = "The dates", body = DayList)),
 )]
 pub async fn list_days(
     State(state): State<AppState>,
@@ -77,7 +77,10 @@ pub async fn list_days(
         loggable_spans: Vec::new(),
     };
     let participations = totals::list_participations(&state.pool, caller.member_id).await?;
-    if let Some(participation) = participations.iter().find(|row| row.challenge_id == challenge_id) {
+    if let Some(participation) = participations
+        .iter()
+        .find(|row| row.challenge_id == challenge_id)
+    {
         let mut entries = totals::list_entries(&state.pool, &[participation.id]).await?;
         // A removed manual entry is stored as 0. A quiz attempt that scored 0 is still shown.
         entries.retain(|entry| !entry.value.is_zero() || challenge.kind == ChallengeKind::Quiz);
@@ -91,14 +94,17 @@ pub async fn list_days(
 }
 
 fn build_day(participation: &Participation, date: NaiveDate, resolved: ResolvedDate<'_>) -> Day {
-    let entries = resolved.entries.into_iter().map(|(entry, status)| DayEntry {
-        id: entry.id,
-        source: entry.source,
-        value: entry.value,
-        started_at: entry.started_at,
-        ended_at: entry.ended_at,
-        status,
-    });
+    let entries = resolved
+        .entries
+        .into_iter()
+        .map(|(entry, status)| DayEntry {
+            id: entry.id,
+            source: entry.source,
+            value: entry.value,
+            started_at: entry.started_at,
+            ended_at: entry.ended_at,
+            status,
+        });
     Day {
         date,
         counted_value: resolved.counted_value,
@@ -120,6 +126,12 @@ fn list_loggable_spans(
     {
         return Vec::new();
     }
-    let until_today = DateRange { from: participation.start_date, to: caller.time_zone.to_date(now) };
-    participation.get_counted_ranges().filter_map(|range| range.intersect(until_today)).collect()
+    let until_today = DateRange {
+        from: participation.start_date,
+        to: caller.time_zone.to_date(now),
+    };
+    participation
+        .get_counted_ranges()
+        .filter_map(|range| range.intersect(until_today))
+        .collect()
 }

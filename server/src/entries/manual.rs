@@ -5,6 +5,7 @@ use rust_decimal::Decimal;
 use uuid::Uuid;
 
 use crate::challenges::ChallengeKind;
+use crate::quantity::format_quantity;
 use crate::totals::{Entry, EntrySource, Participation};
 use crate::validation::validate_instant;
 
@@ -27,7 +28,11 @@ pub fn validate_value(kind: ChallengeKind, value: Decimal) -> Result<Decimal, St
     let metric = kind.metric();
     let value = value.normalize();
     if value < Decimal::ZERO || value > limit {
-        Err(format!("Enter between 0 and {} {}.", format_number(limit), metric.unit()))
+        Err(format!(
+            "Enter between 0 and {} {}.",
+            format_quantity(limit),
+            metric.unit()
+        ))
     } else if metric.is_integer() && !value.is_integer() {
         Err(format!("Enter a whole number of {}.", metric.unit()))
     } else if value.scale() > MAX_DECIMAL_PLACES {
@@ -43,12 +48,18 @@ pub fn validate_entry_date(
     date: NaiveDate,
     today: NaiveDate,
 ) -> Result<NaiveDate, String> {
-    let Participation { start_date, end_date, .. } = participation;
+    let Participation {
+        start_date,
+        end_date,
+        ..
+    } = participation;
     if date > today {
         Err("You can't log a date in the future.".into())
     } else if date < *start_date || date > *end_date {
         let [start, end] = [start_date, end_date].map(|date| date.format("%-d %b %Y"));
-        Err(format!("Choose a date from {start} to {end}, when this challenge runs."))
+        Err(format!(
+            "Choose a date from {start} to {end}, when this challenge runs."
+        ))
     } else if !participation.counts_date(date) {
         Err("You weren't in this challenge on that date. Choose a date when you were.".into())
     } else {
@@ -62,7 +73,9 @@ pub fn validate_recorded_at(
     now: DateTime<Utc>,
 ) -> Result<DateTime<Utc>, String> {
     if recorded_at > now + MAX_CLOCK_SKEW {
-        return Err("Your phone's clock is more than a day ahead. Correct it and try again.".into());
+        return Err(
+            "Your phone's clock is more than a day ahead. Correct it and try again.".into(),
+        );
     }
     validate_instant(recorded_at).map(|instant| instant.trunc_subsecs(6))
 }

@@ -54,7 +54,7 @@ pub struct EntryResponse {
     tag = "entries",
     request_body = EntryRequest,
     responses(
-        (status = 200, body = EntryResponse),
+        (status = 200, description = "The entry", body = EntryResponse),
         (status = 409, description = "notJoined, standingsFinal"),
     ),
 )]
@@ -66,20 +66,27 @@ pub async fn put_entry(
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
     let mut before = totals::lock_caller_activity(&mut transaction, &caller).await?;
-    let participation = get_participation(&mut transaction, &caller, &before, request.challenge_id).await?;
-    participation.require_not_final(&caller.organization_time_zone, now)?;
+    let participation =
+        get_participation(&mut transaction, &caller, &before, request.challenge_id).await?;
+    participation.ensure_not_final(&caller.organization_time_zone, now)?;
     let manual = validate_request(&request, &participation, caller.time_zone.to_date(now), now)?;
 
     totals::load_entries(&mut transaction, &mut before, &[manual.date], &[]).await?;
     let mut after = before.clone();
     let entry = manual::put_manual_entry(&mut after.entries, participation.id, &manual);
-    let changed_challenge_ids = totals::save_activity(&mut transaction, &before, &after, now).await?;
+    let changed_challenge_ids =
+        totals::save_activity(&mut transaction, &before, &after, now).await?;
     transaction.commit().await?;
 
     for challenge_id in changed_challenge_ids {
         leaderboards::publish_standings_change(&state, caller.organization_id, challenge_id);
     }
-    Ok(Json(build_response(&entry, &participation, &before, &after)))
+    Ok(Json(build_response(
+        &entry,
+        &participation,
+        &before,
+        &after,
+    )))
 }
 
 /// Stores a quiz attempt's `score` as today's entry. Call it first in the transaction.
@@ -103,7 +110,12 @@ pub async fn record_quiz_score(
 
     totals::load_entries(connection, &mut before, &[date], &[]).await?;
     let mut after = before.clone();
-    let manual = ManualEntry { client_id: None, date, value: score.into(), recorded_at: now };
+    let manual = ManualEntry {
+        client_id: None,
+        date,
+        value: score.into(),
+        recorded_at: now,
+    };
     manual::put_manual_entry(&mut after.entries, participation.id, &manual);
     totals::save_activity(connection, &before, &after, now).await?;
     Ok(())
@@ -137,9 +149,18 @@ fn validate_request(
     let mut errors = FieldErrors::default();
     let manual = ManualEntry {
         client_id: Some(request.client_id),
-        date: errors.check("date", manual::validate_entry_date(participation, request.date, today)),
-        value: errors.check("value", manual::validate_value(participation.kind, request.value)),
-        recorded_at: errors.check("recordedAt", manual::validate_recorded_at(request.recorded_at, now)),
+        date: errors.check(
+            "date",
+            manual::validate_entry_date(participation, request.date, today),
+        ),
+        value: errors.check(
+            "value",
+            manual::validate_value(participation.kind, request.value),
+        ),
+        recorded_at: errors.check(
+            "recordedAt",
+            manual::validate_recorded_at(request.recorded_at, now),
+        ),
     };
     errors.into_result()?;
     Ok(manual)

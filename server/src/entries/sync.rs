@@ -78,7 +78,11 @@ impl SyncBatch {
     }
 
     pub fn list_external_ids(&self) -> Vec<String> {
-        let mut ids: Vec<_> = self.items.iter().map(|item| item.external_id.clone()).collect();
+        let mut ids: Vec<_> = self
+            .items
+            .iter()
+            .map(|item| item.external_id.clone())
+            .collect();
         if let Deletion::ExternalIds(deleted_ids) = &self.deletion {
             ids.extend_from_slice(deleted_ids);
         }
@@ -88,7 +92,11 @@ impl SyncBatch {
     /// Changes the `entries` of `participations`, which are those whose standings are not final.
     pub fn apply(self, participations: &[&Participation], entries: &mut Vec<Entry>) -> SyncOutcome {
         let deleted_count = self.delete_entries(participations, entries);
-        let mut outcome = SyncOutcome { deleted_count, skipped: self.skipped, ..SyncOutcome::default() };
+        let mut outcome = SyncOutcome {
+            deleted_count,
+            skipped: self.skipped,
+            ..SyncOutcome::default()
+        };
         for item in &self.items {
             match apply_item(self.source, item, participations, entries) {
                 Ok(true) => outcome.stored_count += 1,
@@ -103,14 +111,23 @@ impl SyncBatch {
     fn delete_entries(&self, participations: &[&Participation], entries: &mut Vec<Entry>) -> usize {
         let is_deleted = |entry: &mut Entry| {
             entry.source == self.source
-                && participations.iter().any(|participation| participation.id == entry.participation_id)
-                && entry.external_id.as_ref().is_some_and(|id| match &self.deletion {
-                    Deletion::ExternalIds(deleted_ids) => deleted_ids.contains(id),
-                    Deletion::Unlisted(range) => range.contains(entry.date) && !self.listed_ids.contains(id),
-                })
+                && participations
+                    .iter()
+                    .any(|participation| participation.id == entry.participation_id)
+                && entry
+                    .external_id
+                    .as_ref()
+                    .is_some_and(|id| match &self.deletion {
+                        Deletion::ExternalIds(deleted_ids) => deleted_ids.contains(id),
+                        Deletion::Unlisted(range) => {
+                            range.contains(entry.date) && !self.listed_ids.contains(id)
+                        }
+                    })
         };
-        let deleted_ids: HashSet<_> =
-            entries.extract_if(.., is_deleted).map(|entry| entry.external_id).collect();
+        let deleted_ids: HashSet<_> = entries
+            .extract_if(.., is_deleted)
+            .map(|entry| entry.external_id)
+            .collect();
         deleted_ids.len()
     }
 }
@@ -127,7 +144,10 @@ fn apply_item(
     if item.value.is_zero() {
         return Ok(false);
     }
-    let mut skip_cause = (SkipReason::NoChallenge, "None of your challenges counts this kind and date.".to_owned());
+    let mut skip_cause = (
+        SkipReason::NoChallenge,
+        "None of your challenges counts this kind and date.".to_owned(),
+    );
     let mut has_changed = None;
     for participation in participations {
         let stored = entries
@@ -141,8 +161,12 @@ fn apply_item(
         if participation.kind != item.kind || !participation.counts_date(item.date) {
             continue;
         }
-        let stays_on_date = stored.as_ref().is_some_and(|stored| stored.date == item.date);
-        if !stays_on_date && count_entries(entries, participation.id, item.date) >= MAX_ENTRIES_PER_DATE {
+        let stays_on_date = stored
+            .as_ref()
+            .is_some_and(|stored| stored.date == item.date);
+        if !stays_on_date
+            && count_entries(entries, participation.id, item.date) >= MAX_ENTRIES_PER_DATE
+        {
             let message = format!("A date holds at most {MAX_ENTRIES_PER_DATE} entries.");
             skip_cause = (SkipReason::TooManyEntries, message);
             entries.extend(stored);

@@ -58,13 +58,15 @@ pub struct SyncWindowList {
     get,
     path = "/sync/windows",
     tag = "entries",
-    responses((status = 200, body = SyncWindowList)),
+    responses((status = 200, description = "The windows", body = SyncWindowList)),
 )]
 pub async fn list_sync_windows(
     State(state): State<AppState>,
     caller: Caller,
 ) -> ApiResult<Json<SyncWindowList>> {
-    Ok(Json(SyncWindowList { items: load_sync_windows(&state, &caller).await? }))
+    Ok(Json(SyncWindowList {
+        items: load_sync_windows(&state, &caller).await?,
+    }))
 }
 
 /// Stores synced activity in every joined challenge that counts it. An invalid item is skipped
@@ -74,7 +76,7 @@ pub async fn list_sync_windows(
     path = "/sync",
     tag = "entries",
     request_body = SyncRequest,
-    responses((status = 200, body = SyncResponse)),
+    responses((status = 200, description = "What was stored and skipped", body = SyncResponse)),
 )]
 pub async fn sync_activity(
     State(state): State<AppState>,
@@ -84,14 +86,21 @@ pub async fn sync_activity(
     let now = state.clock.now();
     let today = caller.time_zone.to_date(now);
     let batch = match request {
-        SyncRequest::HealthStore { items, deleted_external_ids } => {
-            build_health_store_batch(&items, deleted_external_ids, today)?
-        }
+        SyncRequest::HealthStore {
+            items,
+            deleted_external_ids,
+        } => build_health_store_batch(&items, deleted_external_ids, today)?,
     };
 
     let mut transaction = state.pool.begin().await?;
     let mut before = totals::lock_caller_activity(&mut transaction, &caller).await?;
-    totals::load_entries(&mut transaction, &mut before, &batch.list_dates(), &batch.list_external_ids()).await?;
+    totals::load_entries(
+        &mut transaction,
+        &mut before,
+        &batch.list_dates(),
+        &batch.list_external_ids(),
+    )
+    .await?;
     let open_participations: Vec<_> = before
         .participations
         .iter()
@@ -99,13 +108,17 @@ pub async fn sync_activity(
         .collect();
     let mut after = before.clone();
     let outcome = batch.apply(&open_participations, &mut after.entries);
-    let changed_challenge_ids = totals::save_activity(&mut transaction, &before, &after, now).await?;
+    let changed_challenge_ids =
+        totals::save_activity(&mut transaction, &before, &after, now).await?;
     transaction.commit().await?;
 
     for challenge_id in changed_challenge_ids {
         leaderboards::publish_standings_change(&state, caller.organization_id, challenge_id);
     }
-    Ok(Json(SyncResponse { outcome, synced_at: now }))
+    Ok(Json(SyncResponse {
+        outcome,
+        synced_at: now,
+    }))
 }
 
 /// Deletes all of a member's Strava entries, including those of challenges with final standings.
@@ -117,7 +130,9 @@ pub async fn erase_strava_entries(
     let mut transaction = state.pool.begin().await?;
     let before = totals::lock_all_activity(&mut transaction, organization_id, member_id).await?;
     let mut after = before.clone();
-    after.entries.retain(|entry| entry.source != EntrySource::Strava);
+    after
+        .entries
+        .retain(|entry| entry.source != EntrySource::Strava);
     let changed_challenge_ids =
         totals::save_activity(&mut transaction, &before, &after, state.clock.now()).await?;
     transaction.commit().await?;
@@ -134,15 +149,26 @@ fn build_health_store_batch(
     today: NaiveDate,
 ) -> ApiResult<SyncBatch> {
     let mut errors = FieldErrors::default();
-    for (field, length) in [("items", items.len()), ("deletedExternalIds", deleted_external_ids.len())] {
+    for (field, length) in [
+        ("items", items.len()),
+        ("deletedExternalIds", deleted_external_ids.len()),
+    ] {
         if length > MAX_BATCH_SIZE {
-            errors.add(field, format!("One sync holds at most {MAX_BATCH_SIZE} items."));
+            errors.add(
+                field,
+                format!("One sync holds at most {MAX_BATCH_SIZE} items."),
+            );
         }
     }
     errors.into_result()?;
     let items = items.iter().map(SyncItem::parse);
     let deletion = Deletion::ExternalIds(deleted_external_ids);
-    Ok(SyncBatch::new(EntrySource::HealthStore, items, deletion, today))
+    Ok(SyncBatch::new(
+        EntrySource::HealthStore,
+        items,
+        deletion,
+        today,
+    ))
 }
 
 async fn load_sync_windows(state: &AppState, caller: &Caller) -> sqlx::Result<Vec<SyncWindow>> {

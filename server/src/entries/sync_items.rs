@@ -70,26 +70,42 @@ impl SyncItem {
     /// Checks the item, and rounds it to the precision that is stored.
     pub(super) fn normalize(mut self, today: NaiveDate) -> Result<Self, SkippedItem> {
         if let Err(message) = self.validate() {
-            return Err(SkippedItem::new(&self.external_id, SkipReason::Invalid, message));
+            return Err(SkippedItem::new(
+                &self.external_id,
+                SkipReason::Invalid,
+                message,
+            ));
         }
         if self.date > today {
             let message = "The date is in the future.";
-            return Err(SkippedItem::new(&self.external_id, SkipReason::FutureDate, message));
+            return Err(SkippedItem::new(
+                &self.external_id,
+                SkipReason::FutureDate,
+                message,
+            ));
         }
 
-        let decimal_places = if self.kind.metric().is_integer() { 0 } else { MAX_DECIMAL_PLACES };
+        let decimal_places = if self.kind.metric().is_integer() {
+            0
+        } else {
+            MAX_DECIMAL_PLACES
+        };
         self.value = self
             .value
             .round_dp_with_strategy(decimal_places, RoundingStrategy::MidpointAwayFromZero);
         [self.started_at, self.ended_at] = [self.started_at, self.ended_at].map(|instant| {
-            instant.filter(|_| is_workout_kind(self.kind)).map(|instant| instant.trunc_subsecs(0))
+            instant
+                .filter(|_| is_workout_kind(self.kind))
+                .map(|instant| instant.trunc_subsecs(0))
         });
         Ok(self)
     }
 
     fn validate(&self) -> Result<(), String> {
         if !(1..=MAX_EXTERNAL_ID_LENGTH).contains(&self.external_id.chars().count()) {
-            return Err(format!("The externalId must have 1 to {MAX_EXTERNAL_ID_LENGTH} characters."));
+            return Err(format!(
+                "The externalId must have 1 to {MAX_EXTERNAL_ID_LENGTH} characters."
+            ));
         }
         let limit = get_synced_limit(self.kind).ok_or("This kind of activity can't be synced.")?;
         if self.value < Decimal::ZERO || self.value > limit {

@@ -40,8 +40,22 @@ pub struct IndividualStanding {
 
 impl IndividualStanding {
     pub(super) fn new(rank: usize, total: Decimal, profile: Profile) -> Self {
-        let Profile { participation_id, member_id, alias, avatar, team_name } = profile;
-        Self { rank, participation_id, member_id, alias, avatar, team_name, total }
+        let Profile {
+            participation_id,
+            member_id,
+            alias,
+            avatar,
+            team_name,
+        } = profile;
+        Self {
+            rank,
+            participation_id,
+            member_id,
+            alias,
+            avatar,
+            team_name,
+            total,
+        }
     }
 }
 
@@ -78,13 +92,23 @@ impl<'a> Board<'a> {
         let mut boards = Vec::with_capacity(challenges.len());
         for challenge in challenges {
             let snapshot = get_snapshot(state, challenge).await?;
-            boards.push(Self { challenge, snapshot, own: own_participations.remove(&challenge.id) });
+            boards.push(Self {
+                challenge,
+                snapshot,
+                own: own_participations.remove(&challenge.id),
+            });
         }
         Ok(boards)
     }
 
-    pub async fn load(state: &AppState, caller: &Caller, challenge: &'a Challenge) -> ApiResult<Self> {
-        Ok(Self::load_all(state, caller, slice::from_ref(challenge)).await?.remove(0))
+    pub async fn load(
+        state: &AppState,
+        caller: &Caller,
+        challenge: &'a Challenge,
+    ) -> ApiResult<Self> {
+        Ok(Self::load_all(state, caller, slice::from_ref(challenge))
+            .await?
+            .remove(0))
     }
 
     /// Progress towards a shared goal, or `None` under any other goal type.
@@ -93,7 +117,9 @@ impl<'a> Board<'a> {
     }
 
     pub fn view(&self) -> StandingsView<'_> {
-        self.snapshot.standings.view_as(self.own.as_ref().map(|own| own.participant))
+        self.snapshot
+            .standings
+            .view_as(self.own.as_ref().map(|own| own.participant))
     }
 
     /// The caller's rank, unless they are excluded or not a participant.
@@ -105,7 +131,11 @@ impl<'a> Board<'a> {
         let own = self.own.as_ref()?;
         let view = self.view();
         let row = view.rank_team(own.participant.team_id)?;
-        Some(build_team_standing(&view, row, own.profile.team_name.clone()))
+        Some(build_team_standing(
+            &view,
+            row,
+            own.profile.team_name.clone(),
+        ))
     }
 
     pub async fn list_individuals(
@@ -114,7 +144,10 @@ impl<'a> Board<'a> {
         request: &PageRequest,
     ) -> ApiResult<Page<IndividualStanding>> {
         let Page { items, next_cursor } = get_ranked_page(self.view().individuals, request)?;
-        Ok(Page { items: self.label_individuals(pool, &items).await?, next_cursor })
+        Ok(Page {
+            items: self.label_individuals(pool, &items).await?,
+            next_cursor,
+        })
     }
 
     /// A row whose member was deleted after the snapshot is left out.
@@ -127,10 +160,16 @@ impl<'a> Board<'a> {
             let member_ids = list_labelled_ids(self.snapshot.standings.individuals());
             queries::load_profiles(pool, self.challenge.id, &member_ids).await
         };
-        let top_profiles = self.snapshot.top_profiles.get_or_try_init(load_top_profiles).await?;
+        let top_profiles = self
+            .snapshot
+            .top_profiles
+            .get_or_try_init(load_top_profiles)
+            .await?;
         let own_profile = self.own.as_ref().map(|own| &own.profile);
         let find_known = |id: Uuid| {
-            own_profile.filter(|profile| profile.member_id == id).or_else(|| top_profiles.get(&id))
+            own_profile
+                .filter(|profile| profile.member_id == id)
+                .or_else(|| top_profiles.get(&id))
         };
 
         let missing_ids = list_missing_ids(rows, |id| find_known(id).is_some());
@@ -139,7 +178,9 @@ impl<'a> Board<'a> {
             other_profiles = queries::load_profiles(pool, self.challenge.id, &missing_ids).await?;
         }
         let standings = rows.iter().filter_map(|row| {
-            let profile = find_known(row.id).cloned().or_else(|| other_profiles.remove(&row.id))?;
+            let profile = find_known(row.id)
+                .cloned()
+                .or_else(|| other_profiles.remove(&row.id))?;
             Some(IndividualStanding::new(row.rank, row.score, profile))
         });
         Ok(standings.collect())
@@ -151,11 +192,19 @@ impl<'a> Board<'a> {
         request: &PageRequest,
     ) -> ApiResult<Page<TeamStanding>> {
         let view = self.view();
-        let Page { items: rows, next_cursor } = get_ranked_page(view.teams, request)?;
+        let Page {
+            items: rows,
+            next_cursor,
+        } = get_ranked_page(view.teams, request)?;
         let load_top_names = || async {
-            queries::load_team_names(pool, &list_labelled_ids(self.snapshot.standings.teams())).await
+            queries::load_team_names(pool, &list_labelled_ids(self.snapshot.standings.teams()))
+                .await
         };
-        let top_names = self.snapshot.top_team_names.get_or_try_init(load_top_names).await?;
+        let top_names = self
+            .snapshot
+            .top_team_names
+            .get_or_try_init(load_top_names)
+            .await?;
 
         let missing_ids = list_missing_ids(&rows, |id| top_names.contains_key(&id));
         let mut other_names = HashMap::new();
@@ -163,16 +212,27 @@ impl<'a> Board<'a> {
             other_names = queries::load_team_names(pool, &missing_ids).await?;
         }
         let items = rows.into_iter().filter_map(|row| {
-            let name = top_names.get(&row.id).cloned().or_else(|| other_names.remove(&row.id))?;
+            let name = top_names
+                .get(&row.id)
+                .cloned()
+                .or_else(|| other_names.remove(&row.id))?;
             Some(build_team_standing(&view, row, name))
         });
-        Ok(Page { items: items.collect(), next_cursor })
+        Ok(Page {
+            items: items.collect(),
+            next_cursor,
+        })
     }
 }
 
 fn get_ranked_page(ranking: Ranking<'_>, request: &PageRequest) -> ApiResult<Page<Ranked>> {
-    let rows = ranking.iter_after(request.decode_cursor()?).take(request.get_page_size() + 1);
-    Ok(request.build_page(rows.collect(), |row| Scored { id: row.id, score: row.score }))
+    let rows = ranking
+        .iter_after(request.decode_cursor()?)
+        .take(request.get_page_size() + 1);
+    Ok(request.build_page(rows.collect(), |row| Scored {
+        id: row.id,
+        score: row.score,
+    }))
 }
 
 fn list_labelled_ids(rows: impl Iterator<Item = Ranked>) -> Vec<Uuid> {
@@ -180,7 +240,10 @@ fn list_labelled_ids(rows: impl Iterator<Item = Ranked>) -> Vec<Uuid> {
 }
 
 fn list_missing_ids(rows: &[Ranked], is_known: impl Fn(Uuid) -> bool) -> Vec<Uuid> {
-    rows.iter().map(|row| row.id).filter(|id| !is_known(*id)).collect()
+    rows.iter()
+        .map(|row| row.id)
+        .filter(|id| !is_known(*id))
+        .collect()
 }
 
 fn build_team_standing(view: &StandingsView<'_>, row: Ranked, name: String) -> TeamStanding {

@@ -34,7 +34,12 @@ pub struct Snapshot {
 struct SnapshotExpiry;
 
 impl Expiry<Uuid, Arc<Snapshot>> for SnapshotExpiry {
-    fn expire_after_create(&self, _: &Uuid, snapshot: &Arc<Snapshot>, now: Instant) -> Option<Duration> {
+    fn expire_after_create(
+        &self,
+        _: &Uuid,
+        snapshot: &Arc<Snapshot>,
+        now: Instant,
+    ) -> Option<Duration> {
         Some(snapshot.expires_at.saturating_duration_since(now))
     }
 
@@ -102,7 +107,9 @@ pub async fn load_standings(
 /// from before it has expired.
 pub fn publish_standings_change(state: &AppState, organization_id: Uuid, challenge_id: Uuid) {
     let audience = Audience::Organization(organization_id);
-    state.events.publish_after(MAX_LIFETIME, audience, Event::Standings { challenge_id });
+    state
+        .events
+        .publish_after(MAX_LIFETIME, audience, Event::Standings { challenge_id });
 }
 
 /// The lifetime grows with the cost of ranking, which bounds the share of time spent on it.
@@ -111,5 +118,7 @@ fn get_lifetime(participation_count: usize) -> Duration {
         return Duration::ZERO;
     }
     let factor = u32::try_from(participation_count).unwrap_or(u32::MAX);
-    LIFETIME_PER_PARTICIPATION.saturating_mul(factor).min(MAX_LIFETIME)
+    LIFETIME_PER_PARTICIPATION
+        .saturating_mul(factor)
+        .min(MAX_LIFETIME)
 }

@@ -56,7 +56,7 @@ pub struct NextRank {
     path = "/challenges/{id}/leaderboard",
     tag = "leaderboards",
     params(("id" = Uuid, Path)),
-    responses((status = 200, body = Leaderboard)),
+    responses((status = 200, description = "The leaderboard", body = Leaderboard)),
 )]
 pub async fn get_leaderboard(
     State(state): State<AppState>,
@@ -82,7 +82,7 @@ pub async fn get_leaderboard(
     path = "/challenges/{id}/leaderboard/individuals",
     tag = "leaderboards",
     params(("id" = Uuid, Path), PageRequest),
-    responses((status = 200, body = Page<IndividualStanding>)),
+    responses((status = 200, description = "A page of members", body = Page<IndividualStanding>)),
 )]
 pub async fn list_individual_standings(
     State(state): State<AppState>,
@@ -101,7 +101,7 @@ pub async fn list_individual_standings(
     path = "/challenges/{id}/leaderboard/teams",
     tag = "leaderboards",
     params(("id" = Uuid, Path), PageRequest),
-    responses((status = 200, body = Page<TeamStanding>)),
+    responses((status = 200, description = "A page of teams", body = Page<TeamStanding>)),
 )]
 pub async fn list_team_standings(
     State(state): State<AppState>,
@@ -121,8 +121,9 @@ fn build_current_member(board: &Board<'_>) -> Option<CurrentMemberStanding> {
     Some(CurrentMemberStanding {
         standing: IndividualStanding::new(board.get_own_rank()?, total, own.profile.clone()),
         is_hidden: own.participant.is_hidden,
-        next_rank: individuals
-            .find_next_score(total)
-            .map(|score| NextRank { rank: individuals.get_rank(score), gap: score - total }),
+        next_rank: individuals.find_next_score(total).map(|score| NextRank {
+            rank: individuals.get_rank(score),
+            gap: score - total,
+        }),
     })
 }

@@ -59,12 +59,19 @@ pub async fn get_overviews(
     let mut overviews = Vec::with_capacity(challenges.len());
     for board in Board::load_all(state, caller, challenges).await? {
         let view = board.view();
-        let top_rows: Vec<_> = view.individuals.iter_after(None).take(AVATAR_COUNT).collect();
+        let top_rows: Vec<_> = view
+            .individuals
+            .iter_after(None)
+            .take(AVATAR_COUNT)
+            .collect();
         let top_standings = board.label_individuals(&state.pool, &top_rows).await?;
         let rank = board.get_own_rank();
         overviews.push(ChallengeOverview {
             participant_count: view.participant_count,
-            participant_avatars: top_standings.iter().map(|standing| standing.avatar).collect(),
+            participant_avatars: top_standings
+                .iter()
+                .map(|standing| standing.avatar)
+                .collect(),
             shared_total: board.get_shared_total(),
             participation: board.own.map(|own| ParticipationResponse {
                 id: own.profile.participation_id,

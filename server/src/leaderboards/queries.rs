@@ -57,7 +57,10 @@ pub async fn load_profiles(
     )
     .fetch_all(executor)
     .await?;
-    Ok(profiles.into_iter().map(|profile| (profile.member_id, profile)).collect())
+    Ok(profiles
+        .into_iter()
+        .map(|profile| (profile.member_id, profile))
+        .collect())
 }
 
 /// Returns the names by team id.

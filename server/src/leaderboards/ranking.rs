@@ -15,7 +15,10 @@ pub struct Scored {
 
 impl Ord for Scored {
     fn cmp(&self, other: &Self) -> Ordering {
-        other.score.cmp(&self.score).then_with(|| self.id.cmp(&other.id))
+        other
+            .score
+            .cmp(&self.score)
+            .then_with(|| self.id.cmp(&other.id))
     }
 }
 
@@ -42,19 +45,29 @@ pub struct Ranking<'a> {
 
 impl<'a> Ranking<'a> {
     pub fn new(rows: &'a [Scored]) -> Self {
-        Self { rows, removed: None, added: None }
+        Self {
+            rows,
+            removed: None,
+            added: None,
+        }
     }
 
     /// Replaces `removed`, which must be one of the rows, with `added`.
     #[must_use]
     pub fn replace(self, removed: Option<Scored>, added: Option<Scored>) -> Self {
-        Self { removed, added, ..self }
+        Self {
+            removed,
+            added,
+            ..self
+        }
     }
 
     /// The rank that `score` has, or would have.
     pub fn get_rank(self, score: Decimal) -> usize {
-        let count_if_higher = |row: Option<Scored>| usize::from(row.is_some_and(|row| row.score > score));
-        1 + self.count_higher_rows(score) + count_if_higher(self.added) - count_if_higher(self.removed)
+        let count_if_higher =
+            |row: Option<Scored>| usize::from(row.is_some_and(|row| row.score > score));
+        1 + self.count_higher_rows(score) + count_if_higher(self.added)
+            - count_if_higher(self.removed)
     }
 
     /// The lowest score above `score`.
@@ -75,7 +88,11 @@ impl<'a> Ranking<'a> {
         (above.iter().copied().filter(is_kept))
             .chain(added)
             .chain(below.iter().copied().filter(is_kept))
-            .map(move |Scored { id, score }| Ranked { rank: self.get_rank(score), id, score })
+            .map(move |Scored { id, score }| Ranked {
+                rank: self.get_rank(score),
+                id,
+                score,
+            })
     }
 
     fn count_higher_rows(self, score: Decimal) -> usize {
@@ -93,7 +110,10 @@ mod tests {
     fn build_rows(scores: &[u8]) -> Vec<Scored> {
         let mut rows: Vec<_> = (0..)
             .zip(scores)
-            .map(|(index, score)| Scored { id: Uuid::from_u128(index), score: (*score).into() })
+            .map(|(index, score)| Scored {
+                id: Uuid::from_u128(index),
+                score: (*score).into(),
+            })
             .collect();
         rows.sort();
         rows
@@ -102,7 +122,10 @@ mod tests {
     #[test]
     fn tied_scores_share_a_rank_and_skip_the_next() {
         let rows = build_rows(&[5, 9, 5, 1]);
-        let ranks: Vec<_> = Ranking::new(&rows).iter_after(None).map(|row| row.rank).collect();
+        let ranks: Vec<_> = Ranking::new(&rows)
+            .iter_after(None)
+            .map(|row| row.rank)
+            .collect();
         assert_eq!(ranks, [1, 2, 2, 4]);
     }
 

@@ -23,11 +23,18 @@ pub struct Participant {
 impl Participant {
     /// The participant's row on the individual leaderboard, if it has one.
     fn to_listed_row(self) -> Option<Scored> {
-        (self.is_counted && !self.is_hidden).then_some(Scored { id: self.member_id, score: self.total })
+        (self.is_counted && !self.is_hidden).then_some(Scored {
+            id: self.member_id,
+            score: self.total,
+        })
     }
 
     fn get_counted_total(self) -> Decimal {
-        if self.is_counted { self.total } else { Decimal::ZERO }
+        if self.is_counted {
+            self.total
+        } else {
+            Decimal::ZERO
+        }
     }
 }
 
@@ -59,7 +66,8 @@ impl TeamTally {
     }
 
     fn to_row(self, team_id: Uuid, scoring: Scoring) -> Option<Scored> {
-        self.get_score(scoring).map(|score| Scored { id: team_id, score })
+        self.get_score(scoring)
+            .map(|score| Scored { id: team_id, score })
     }
 }
 
@@ -82,15 +90,23 @@ impl Standings {
         let mut tallies = HashMap::<_, TeamTally>::new();
         for participant in &participants {
             individuals.extend(participant.to_listed_row());
-            tallies.entry(participant.team_id).or_default().add(*participant);
+            tallies
+                .entry(participant.team_id)
+                .or_default()
+                .add(*participant);
         }
         individuals.sort_unstable();
-        let mut teams: Vec<_> =
-            tallies.iter().filter_map(|(id, tally)| tally.to_row(*id, scoring)).collect();
+        let mut teams: Vec<_> = tallies
+            .iter()
+            .filter_map(|(id, tally)| tally.to_row(*id, scoring))
+            .collect();
         teams.sort_unstable();
         Self {
             scoring,
-            joined_count: participants.iter().filter(|participant| participant.is_joined).count(),
+            joined_count: participants
+                .iter()
+                .filter(|participant| participant.is_joined)
+                .count(),
             shared_total: tallies.values().map(|tally| tally.total).sum(),
             participants,
             individuals,
@@ -154,8 +170,10 @@ impl Standings {
         view.shared_total += own.get_counted_total();
         tally.add(own);
 
-        view.individuals =
-            view.individuals.replace(stored.and_then(Participant::to_listed_row), own.to_listed_row());
+        view.individuals = view.individuals.replace(
+            stored.and_then(Participant::to_listed_row),
+            own.to_listed_row(),
+        );
         view.teams = view.teams.replace(
             stored_tally.to_row(own.team_id, self.scoring),
             tally.to_row(own.team_id, self.scoring),
@@ -165,7 +183,10 @@ impl Standings {
     }
 
     fn find_participant(&self, member_id: Uuid) -> Option<Participant> {
-        let index = self.participants.binary_search_by_key(&member_id, |row| row.member_id).ok()?;
+        let index = self
+            .participants
+            .binary_search_by_key(&member_id, |row| row.member_id)
+            .ok()?;
         Some(self.participants[index])
     }
 }
@@ -192,12 +213,18 @@ impl StandingsView<'_> {
     /// The team's rank and score, if it has counted participants.
     pub fn rank_team(&self, team_id: Uuid) -> Option<Ranked> {
         let score = self.get_team(team_id).get_score(self.standings.scoring)?;
-        Some(Ranked { rank: self.teams.get_rank(score), id: team_id, score })
+        Some(Ranked {
+            rank: self.teams.get_rank(score),
+            id: team_id,
+            score,
+        })
     }
 
     /// The participant's rank, if it is counted.
     pub fn rank_participant(&self, participant: Participant) -> Option<usize> {
-        participant.is_counted.then(|| self.individuals.get_rank(participant.total))
+        participant
+            .is_counted
+            .then(|| self.individuals.get_rank(participant.total))
     }
 }
 
@@ -220,21 +247,31 @@ mod tests {
     }
 
     fn build_standings() -> Standings {
-        let participants = vec![build_participant(1, RED_TEAM, 30), build_participant(2, BLUE_TEAM, 20)];
+        let participants = vec![
+            build_participant(1, RED_TEAM, 30),
+            build_participant(2, BLUE_TEAM, 20),
+        ];
         Standings::new(Scoring::Total, participants)
     }
 
     #[test]
     fn a_view_ranks_the_caller_by_their_current_total() {
         let own = build_participant(1, RED_TEAM, 10);
-        assert_eq!(build_standings().view_as(Some(own)).rank_participant(own), Some(2));
+        assert_eq!(
+            build_standings().view_as(Some(own)).rank_participant(own),
+            Some(2)
+        );
     }
 
     #[test]
     fn a_view_ranks_the_callers_team_by_their_current_total() {
         let standings = build_standings();
         let view = standings.view_as(Some(build_participant(2, BLUE_TEAM, 45)));
-        let expected = Ranked { rank: 1, id: BLUE_TEAM, score: 45.into() };
+        let expected = Ranked {
+            rank: 1,
+            id: BLUE_TEAM,
+            score: 45.into(),
+        };
         assert_eq!(view.teams.iter_after(None).next(), Some(expected));
     }
 

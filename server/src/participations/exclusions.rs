@@ -28,7 +28,7 @@ pub struct ExclusionRequest {
     tag = "participations",
     security(("bearer" = ["hr"])),
     params(("id" = Uuid, Path), PageRequest),
-    responses((status = 200, body = Page<Exclusion>)),
+    responses((status = 200, description = "A page of exclusions", body = Page<Exclusion>)),
 )]
 pub async fn list_exclusions(
     State(state): State<AppState>,
@@ -39,7 +39,8 @@ pub async fn list_exclusions(
     challenges::get_visible_challenge(&state.pool, &caller, challenge_id).await?;
     let after_id = page.decode_cursor()?;
     let rows =
-        queries::list_exclusions(&state.pool, challenge_id, after_id, page.get_fetch_limit()).await?;
+        queries::list_exclusions(&state.pool, challenge_id, after_id, page.get_fetch_limit())
+            .await?;
     Ok(Json(page.build_page(rows, |row| row.participation_id)))
 }
 
@@ -51,7 +52,10 @@ pub async fn list_exclusions(
     security(("bearer" = ["hr"])),
     params(("id" = Uuid, Path)),
     request_body = ExclusionRequest,
-    responses((status = 204), (status = 409, description = "standingsFinal")),
+    responses(
+        (status = 204, description = "The ranking is updated"),
+        (status = 409, description = "standingsFinal"),
+    ),
 )]
 pub async fn exclude_participation(
     State(state): State<AppState>,
@@ -72,7 +76,10 @@ pub async fn exclude_participation(
     tag = "participations",
     security(("bearer" = ["hr"])),
     params(("id" = Uuid, Path)),
-    responses((status = 204), (status = 409, description = "standingsFinal")),
+    responses(
+        (status = 204, description = "The ranking is updated"),
+        (status = 409, description = "standingsFinal"),
+    ),
 )]
 pub async fn restore_participation(
     State(state): State<AppState>,
@@ -98,10 +105,13 @@ async fn set_exclusion(
         .ok_or(ApiError::NotFound)?;
     challenges::get_visible_challenge(&mut *transaction, caller, key.challenge_id).await?;
 
-    let before = totals::lock_all_activity(&mut transaction, organization_id, key.member_id).await?;
+    let before =
+        totals::lock_all_activity(&mut transaction, organization_id, key.member_id).await?;
     let mut after = before.clone();
-    let participation = after.find_participation_mut(key.challenge_id).ok_or(ApiError::NotFound)?;
-    participation.require_not_final(&caller.organization_time_zone, now)?;
+    let participation = after
+        .find_participation_mut(key.challenge_id)
+        .ok_or(ApiError::NotFound)?;
+    participation.ensure_not_final(&caller.organization_time_zone, now)?;
     participation.is_excluded = reason.is_some();
     queries::update_exclusion(&mut transaction, participation_id, reason).await?;
     totals::save_activity(&mut transaction, &before, &after, now).await?;

@@ -19,7 +19,7 @@ use crate::{billing, leaderboards};
     tag = "participations",
     params(("id" = Uuid, Path)),
     responses(
-        (status = 200, body = ChallengeResponse),
+        (status = 200, description = "The challenge", body = ChallengeResponse),
         (status = 403, description = "planExpired"),
         (status = 409, description = "challengeNotOpen"),
     ),
@@ -34,20 +34,23 @@ pub async fn join_challenge(
     let mut transaction = state.pool.begin().await?;
     let before = lock_activity_around(&mut transaction, &caller, today).await?;
     let challenge = get_open_challenge(&mut transaction, &caller, challenge_id, now).await?;
-    billing::require_current_plan(&caller, now)?;
+    billing::ensure_plan_is_current(&caller, now)?;
 
     let mut after = before.clone();
     match after.find_participation_mut(challenge_id) {
         Some(participation) => queries::rejoin(&mut transaction, participation, today).await?,
         None => {
-            queries::insert_participation(&mut transaction, &before, challenge_id, today, now).await?;
+            queries::insert_participation(&mut transaction, &before, challenge_id, today, now)
+                .await?;
         }
     }
     totals::save_activity(&mut transaction, &before, &after, now).await?;
     transaction.commit().await?;
 
     leaderboards::publish_standings_change(&state, caller.organization_id, challenge_id);
-    Ok(Json(challenges::build_response(&state, &caller, challenge).await?))
+    Ok(Json(
+        challenges::build_response(&state, &caller, challenge).await?,
+    ))
 }
 
 /// Leaves a challenge. Entries up to and including today still count.
@@ -57,7 +60,7 @@ pub async fn join_challenge(
     tag = "participations",
     params(("id" = Uuid, Path)),
     responses(
-        (status = 200, body = ChallengeResponse),
+        (status = 200, description = "The challenge", body = ChallengeResponse),
         (status = 409, description = "challengeNotOpen"),
     ),
 )]
@@ -80,7 +83,9 @@ pub async fn leave_challenge(
     transaction.commit().await?;
 
     leaderboards::publish_standings_change(&state, caller.organization_id, challenge_id);
-    Ok(Json(challenges::build_response(&state, &caller, challenge).await?))
+    Ok(Json(
+        challenges::build_response(&state, &caller, challenge).await?,
+    ))
 }
 
 /// Locks the caller's activity, with the entries that joining or leaving on `today` can affect.

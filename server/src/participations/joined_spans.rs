@@ -29,7 +29,10 @@ impl JoinedSpans {
     pub fn join(&mut self, today: NaiveDate) {
         match self.0.last_mut() {
             Some(span) if span.to.is_none_or(|to| today <= to + Days::new(1)) => span.to = None,
-            _ => self.0.push(JoinedSpan { from: today, to: None }),
+            _ => self.0.push(JoinedSpan {
+                from: today,
+                to: None,
+            }),
         }
     }
 
@@ -44,7 +47,10 @@ impl JoinedSpans {
     /// The parts of the spans that lie within `bounds`.
     pub fn clip(&self, bounds: DateRange) -> impl Iterator<Item = DateRange> {
         self.0.iter().filter_map(move |span| {
-            bounds.intersect(DateRange { from: span.from, to: span.to.unwrap_or(bounds.to) })
+            bounds.intersect(DateRange {
+                from: span.from,
+                to: span.to.unwrap_or(bounds.to),
+            })
         })
     }
 
@@ -63,7 +69,13 @@ impl From<Vec<PgRange<NaiveDate>>> for JoinedSpans {
             from,
             to: (to != NaiveDate::MAX).then_some(to),
         };
-        Self(ranges.into_iter().map(DateRange::from).map(to_span).collect())
+        Self(
+            ranges
+                .into_iter()
+                .map(DateRange::from)
+                .map(to_span)
+                .collect(),
+        )
     }
 }
 

@@ -16,5 +16,8 @@ pub fn routes() -> OpenApiRouter<AppState> {
         .routes(routes!(handlers::join_challenge))
         .routes(routes!(handlers::leave_challenge))
         .routes(routes!(exclusions::list_exclusions))
-        .routes(routes!(exclusions::exclude_participation, exclusions::restore_participation))
+        .routes(routes!(
+            exclusions::exclude_participation,
+            exclusions::restore_participation
+        ))
 }

@@ -10,6 +10,7 @@ use crate::challenges::{self, Challenge, ChallengeKind, ChallengeState};
 use crate::error::{ApiError, ApiResult};
 use crate::http::{Json, Path};
 use crate::state::AppState;
+use crate::{entries, leaderboards};
 
 /// Returns the questions of a quiz challenge and the caller's attempt.
 #[utoipa::path(
@@ -76,6 +77,7 @@ pub async fn submit_quiz_attempt(
         .map_err(|message| ApiError::invalid_field("answers", message))?;
 
     let mut transaction = state.pool.begin().await?;
+    entries::record_quiz_score(&mut transaction, &caller, challenge_id, score, now).await?;
     let attempt = queries::insert_attempt(
         &mut transaction,
         &challenge,
@@ -89,6 +91,8 @@ pub async fn submit_quiz_attempt(
         ApiError::conflict("quizAlreadySubmitted", "You have already taken this quiz.")
     })?;
     transaction.commit().await?;
+
+    leaderboards::publish_standings_change(&state, caller.organization_id, challenge_id);
     Ok((StatusCode::CREATED, Json(attempt)))
 }
 

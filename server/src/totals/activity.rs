@@ -71,7 +71,7 @@ impl Participation {
         now >= challenges::get_final_at(self.end_date, organization_zone)
     }
 
-    pub fn require_not_final(
+    pub fn ensure_not_final(
         &self,
         organization_zone: &TimeZone,
         now: DateTime<Utc>,

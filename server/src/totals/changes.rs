@@ -69,7 +69,12 @@ impl From<&MemberActivity> for Contribution {
         for participation in &activity.participations {
             for (date, resolved) in resolve_dates(participation, &activity.entries) {
                 if resolved.is_active {
-                    contribution.add(activity.team_id, participation, date, resolved.counted_value);
+                    contribution.add(
+                        activity.team_id,
+                        participation,
+                        date,
+                        resolved.counted_value,
+                    );
                 }
             }
         }
@@ -87,8 +92,13 @@ impl Contribution {
     ) {
         let participation_id = participation.id;
         let score = participation.get_score(value);
-        self.daily_values
-            .insert(ParticipationDate { participation_id, date }, value);
+        self.daily_values.insert(
+            ParticipationDate {
+                participation_id,
+                date,
+            },
+            value,
+        );
         *self.totals.entry(participation_id).or_default() += score;
         self.active_dates.insert(date);
 
@@ -102,13 +112,22 @@ impl Contribution {
             team_id: participation.team_id,
             date,
         };
-        self.aggregates
-            .insert(key, Aggregate { active_members: 1, sum_value, sum_score });
+        self.aggregates.insert(
+            key,
+            Aggregate {
+                active_members: 1,
+                sum_value,
+                sum_score,
+            },
+        );
 
         if let Some(team_id) = current_team_id {
             let key = TeamDate { team_id, date };
             self.team_activity.insert(key, 1);
-            let largest = self.team_totals.entry((key, participation.kind)).or_default();
+            let largest = self
+                .team_totals
+                .entry((key, participation.kind))
+                .or_default();
             *largest = sum_value.max(*largest);
         }
     }
@@ -151,7 +170,9 @@ impl Changes {
     }
 
     pub fn has_rollup_changes(&self) -> bool {
-        !(self.aggregates.is_empty() && self.team_activity.is_empty() && self.team_totals.is_empty())
+        !(self.aggregates.is_empty()
+            && self.team_activity.is_empty()
+            && self.team_totals.is_empty())
     }
 
     /// The teams with a rollup row that may have dropped to zero.
@@ -162,8 +183,16 @@ impl Changes {
         let team_ids: BTreeSet<_> = aggregates
             .filter(|(_, delta)| delta.active_members < 0)
             .map(|(key, _)| key.team_id)
-            .chain(team_activity.filter(|(_, delta)| *delta < 0).map(|(key, _)| key.team_id))
-            .chain(team_totals.filter(|(_, delta)| delta.is_sign_negative()).map(|((key, _), _)| key.team_id))
+            .chain(
+                team_activity
+                    .filter(|(_, delta)| *delta < 0)
+                    .map(|(key, _)| key.team_id),
+            )
+            .chain(
+                team_totals
+                    .filter(|(_, delta)| delta.is_sign_negative())
+                    .map(|((key, _), _)| key.team_id),
+            )
             .collect();
         Vec::from_iter(team_ids)
     }

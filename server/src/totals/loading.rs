@@ -45,7 +45,8 @@ pub async fn lock_all_activity(
     member_id: Uuid,
 ) -> sqlx::Result<MemberActivity> {
     let mut activity = lock_activity(connection, organization_id, member_id).await?;
-    let participation_ids = collect_column(&activity.participations, |participation| participation.id);
+    let participation_ids =
+        collect_column(&activity.participations, |participation| participation.id);
     activity.entries = list_entries(connection, &participation_ids).await?;
     Ok(activity)
 }
@@ -75,20 +76,6 @@ pub async fn load_entries(
     .fetch_all(connection)
     .await?;
     Ok(())
-}
-
-/// Whether any member has an entry in the challenge.
-pub async fn has_entries(executor: impl PgExecutor<'_>, challenge_id: Uuid) -> sqlx::Result<bool> {
-    sqlx::query_scalar!(
-        r#"SELECT EXISTS (
-               SELECT FROM participations
-               JOIN activity_entries ON activity_entries.participation_id = participations.id
-               WHERE challenge_id = $1
-           ) AS "has_entries!""#,
-        challenge_id,
-    )
-    .fetch_one(executor)
-    .await
 }
 
 pub async fn list_participations(

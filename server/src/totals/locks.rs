@@ -14,9 +14,12 @@ pub async fn lock_organization(
     connection: &mut PgConnection,
     organization_id: Uuid,
 ) -> sqlx::Result<()> {
-    sqlx::query!("SELECT FROM pg_advisory_xact_lock($1)", get_lock_key(organization_id))
-        .execute(connection)
-        .await?;
+    sqlx::query!(
+        "SELECT FROM pg_advisory_xact_lock($1)",
+        get_lock_key(organization_id)
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }
 

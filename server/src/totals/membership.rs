@@ -40,7 +40,13 @@ pub async fn move_member(
     )
     .execute(&mut *connection)
     .await?;
-    save_rollups(connection, organization_id, &(&before).into(), &(&after).into()).await
+    save_rollups(
+        connection,
+        organization_id,
+        &(&before).into(),
+        &(&after).into(),
+    )
+    .await
 }
 
 /// Does what [`move_member`] does for every member of `from_team_id`, without reading entries.
@@ -135,5 +141,11 @@ pub async fn erase_member(
     member_id: Uuid,
 ) -> sqlx::Result<()> {
     let before = lock_all_activity(connection, organization_id, member_id).await?;
-    save_rollups(connection, organization_id, &(&before).into(), &Contribution::default()).await
+    save_rollups(
+        connection,
+        organization_id,
+        &(&before).into(),
+        &Contribution::default(),
+    )
+    .await
 }

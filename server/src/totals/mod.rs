@@ -20,7 +20,9 @@ mod resolution;
 mod saving;
 
 pub use activity::{Entry, EntrySource, MemberActivity, Participation};
-pub use loading::{has_entries, list_entries, list_participations, load_entries, lock_all_activity, lock_caller_activity};
+pub use loading::{
+    list_entries, list_participations, load_entries, lock_all_activity, lock_caller_activity,
+};
 pub use locks::lock_organization;
 pub use membership::{erase_member, merge_team, move_member, remove_member};
 pub use recompute::{recompute_totals, refresh_goal_met};

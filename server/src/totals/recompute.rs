@@ -55,7 +55,7 @@ async fn rebuild_daily_totals(
     connection: &mut PgConnection,
     organization_id: Uuid,
 ) -> sqlx::Result<()> {
-    let mut last_id = None;
+    let mut last_id: Option<Uuid> = None;
     loop {
         let participations = sqlx::query_as!(
             Participation,
@@ -81,11 +81,16 @@ async fn rebuild_daily_totals(
         let participation_ids = collect_column(&participations, |participation| participation.id);
         let mut entries_by_participation = HashMap::<_, Vec<_>>::new();
         for entry in list_entries(&mut *connection, &participation_ids).await? {
-            entries_by_participation.entry(entry.participation_id).or_default().push(entry);
+            entries_by_participation
+                .entry(entry.participation_id)
+                .or_default()
+                .push(entry);
         }
         let mut rows = Vec::new();
         for participation in &participations {
-            let entries = entries_by_participation.remove(&participation.id).unwrap_or_default();
+            let entries = entries_by_participation
+                .remove(&participation.id)
+                .unwrap_or_default();
             for (date, resolved) in resolve_dates(participation, &entries) {
                 if resolved.is_active {
                     rows.push((participation.id, date, resolved.counted_value));

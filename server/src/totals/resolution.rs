@@ -69,7 +69,9 @@ pub fn resolve_dates<'a>(
             entries_by_date.entry(entry.date).or_default().push(entry);
         }
     }
-    let Participation { kind, daily_cap, .. } = *participation;
+    let Participation {
+        kind, daily_cap, ..
+    } = *participation;
     entries_by_date
         .into_iter()
         .map(|(date, entries)| (date, resolve_date(kind, daily_cap, entries)))
@@ -249,7 +251,10 @@ mod tests {
     fn the_daily_cap_limits_the_combined_value() {
         let entries = [build_entry(Manual, 20), build_entry(HealthStore, 20)];
         let resolved = resolve_date(Meditation, Some(30.into()), entries.iter().collect());
-        assert_eq!((resolved.counted_value, resolved.is_capped), (30.into(), true));
+        assert_eq!(
+            (resolved.counted_value, resolved.is_capped),
+            (30.into(), true)
+        );
     }
 
     #[test]

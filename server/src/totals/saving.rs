@@ -40,7 +40,12 @@ pub(super) async fn save_rollups(
     before: &Contribution,
     after: &Contribution,
 ) -> sqlx::Result<()> {
-    update_rollups(connection, organization_id, &Changes::between(before, after)).await
+    update_rollups(
+        connection,
+        organization_id,
+        &Changes::between(before, after),
+    )
+    .await
 }
 
 /// One field of each of `rows`, as an array parameter for `unnest`.
@@ -54,7 +59,11 @@ async fn save_entries(
     after: &MemberActivity,
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
-    let mut stored: HashMap<_, _> = before.entries.iter().map(|entry| (entry.id, entry)).collect();
+    let mut stored: HashMap<_, _> = before
+        .entries
+        .iter()
+        .map(|entry| (entry.id, entry))
+        .collect();
     let changed: Vec<_> = after
         .entries
         .iter()
@@ -63,9 +72,12 @@ async fn save_entries(
     let deleted_ids: Vec<_> = stored.into_keys().collect();
 
     if !deleted_ids.is_empty() {
-        sqlx::query!("DELETE FROM activity_entries WHERE id = ANY($1)", &deleted_ids)
-            .execute(&mut *connection)
-            .await?;
+        sqlx::query!(
+            "DELETE FROM activity_entries WHERE id = ANY($1)",
+            &deleted_ids
+        )
+        .execute(&mut *connection)
+        .await?;
     }
     if !changed.is_empty() {
         upsert_entries(connection, before.organization_id, &changed, now).await?;
@@ -134,7 +146,7 @@ async fn update_member_totals(
          ), updated_member AS (
              UPDATE members
              SET active_dates = active_dates + to_datemultirange($9) - to_datemultirange($10)
-             WHERE id = $2 AND cardinality($9 || $10) > 0
+             WHERE id = $2 AND cardinality($9::date[] || $10::date[]) > 0
          )
          UPDATE participations p
          SET total = p.total + changed.delta,
@@ -174,7 +186,12 @@ async fn update_rollups(
     if !changes.has_rollup_changes() {
         return Ok(());
     }
-    let Changes { aggregates, team_activity, team_totals, .. } = changes;
+    let Changes {
+        aggregates,
+        team_activity,
+        team_totals,
+        ..
+    } = changes;
     sqlx::query!(
         "WITH updated_aggregates AS (
              INSERT INTO daily_aggregates AS stored (
