@@ -17,8 +17,7 @@ use crate::{
     mail::{Mail, Mailer},
     members, server,
     state::AppState,
-    telemetry,
-    totals,
+    telemetry, totals,
 };
 
 /// The Tallywell API server. Settings come from environment variables; see docs/operations.md.

@@ -149,8 +149,8 @@ mod tests {
             let expected = Ranking::new(&new_rows);
 
             prop_assert_eq!(
-                Vec::from_iter(actual.iter_after(cursor)),
-                Vec::from_iter(expected.iter_after(cursor))
+                actual.iter_after(cursor).collect::<Vec<_>>(),
+                expected.iter_after(cursor).collect::<Vec<_>>()
             );
             for score in (0..6).map(Decimal::from) {
                 prop_assert_eq!(actual.find_next_score(score), expected.find_next_score(score));
