@@ -1,6 +1,7 @@
 //! The test harness: a server on a loopback port, with its own database, clock and SMTP server.
 
 mod app;
+mod challenges;
 mod client;
 mod clock;
 mod database;
@@ -12,6 +13,7 @@ use std::time::Duration;
 
 pub use self::{
     app::{PUBLIC_URL, TestApp, build_environment},
+    challenges::pluck_values,
     client::{Client, TestResponse, get_id},
     clock::{START_TIME, TestClock},
     database::TestDatabase,

@@ -1,0 +1,93 @@
+//! Challenges, participations and entries, made through the API.
+
+use chrono::NaiveDate;
+use serde_json::{Value, json};
+use uuid::Uuid;
+
+use super::{Client, TestApp, get_id};
+
+impl TestApp {
+    /// Returns the body of an organization-wide reading challenge with a goal of 300 minutes, from
+    /// today to six days ahead, with the fields of `overrides` replaced.
+    pub fn build_challenge(&self, overrides: Value) -> Value {
+        let mut body = json!({
+            "title": "Ten Pages a Day",
+            "kind": "reading",
+            "goal": 300,
+            "scope": "org",
+            "scoring": "total",
+            "startDate": self.get_date(0),
+            "endDate": self.get_date(6),
+        });
+        let Value::Object(overrides) = overrides else {
+            panic!("overrides is not an object");
+        };
+        body.as_object_mut().unwrap().extend(overrides);
+        body
+    }
+
+    pub async fn create_draft(&self, author: &Client, overrides: Value) -> Uuid {
+        let response = author
+            .post("/challenges", self.build_challenge(overrides))
+            .await;
+        get_id(&response.expect_status(201))
+    }
+
+    pub async fn publish_challenge(&self, author: &Client, overrides: Value) -> Uuid {
+        let challenge_id = self.create_draft(author, overrides).await;
+        author
+            .post_empty(&format!("/challenges/{challenge_id}/publish"))
+            .await
+            .expect_status(200);
+        challenge_id
+    }
+
+    /// Logs `value` for today.
+    pub async fn log_entry(&self, member: &Client, challenge_id: Uuid, value: impl Into<Value>) {
+        self.log_dated_entry(member, challenge_id, self.get_date(0), value)
+            .await;
+    }
+
+    /// Moves the clock on by a second, so that the entry replaces an earlier one for `date`.
+    pub async fn log_dated_entry(
+        &self,
+        member: &Client,
+        challenge_id: Uuid,
+        date: NaiveDate,
+        value: impl Into<Value>,
+    ) {
+        self.clock.advance(chrono::TimeDelta::seconds(1));
+        let entry = json!({
+            "clientId": Uuid::new_v4(),
+            "challengeId": challenge_id,
+            "date": date,
+            "value": value.into(),
+            "recordedAt": self.now(),
+        });
+        member.put("/entries", entry).await.expect_status(200);
+    }
+}
+
+impl Client {
+    pub async fn join_challenge(&self, challenge_id: Uuid) {
+        self.post_empty(&format!("/challenges/{challenge_id}/join"))
+            .await
+            .expect_status(200);
+    }
+
+    pub async fn get_challenge(&self, challenge_id: Uuid) -> Value {
+        self.get(&format!("/challenges/{challenge_id}"))
+            .await
+            .expect_status(200)
+    }
+}
+
+/// Returns the value at the JSON `pointer` in each element of `array`.
+#[track_caller]
+pub fn pluck_values(array: &Value, pointer: &str) -> Value {
+    let elements = array.as_array().expect("the value is not an array");
+    elements
+        .iter()
+        .map(|element| element.pointer(pointer).cloned().unwrap_or_default())
+        .collect()
+}
