@@ -98,7 +98,8 @@ CREATE TABLE invites (
         REFERENCES invitation_batches (organization_id, id) ON DELETE CASCADE
 );
 
-CREATE INDEX invites_organization ON invites (organization_id, created_at DESC, id DESC);
+CREATE INDEX invites_listed ON invites (organization_id, created_at DESC, id DESC)
+    WHERE batch_id IS NULL;
 CREATE INDEX invites_team ON invites (organization_id, team_id);
 CREATE INDEX invites_batch ON invites (batch_id) WHERE batch_id IS NOT NULL;
 

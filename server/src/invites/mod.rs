@@ -10,8 +10,8 @@ mod queries;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 pub use self::code::InviteCode;
-pub use self::model::{NewInvite, build_invite_url};
-pub use self::queries::{insert_invite, replace_preselected_team};
+pub use self::model::build_invite_url;
+pub use self::queries::{insert_batch_invites, replace_preselected_team};
 use crate::state::AppState;
 
 pub fn routes() -> OpenApiRouter<AppState> {

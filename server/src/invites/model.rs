@@ -85,7 +85,6 @@ impl InviteRow {
 pub struct NewInvite {
     pub organization_id: Uuid,
     pub team_id: Option<Uuid>,
-    pub batch_id: Option<Uuid>,
     pub expires_at: DateTime<Utc>,
     pub max_uses: i32,
 }
@@ -120,7 +119,6 @@ impl CreateInviteRequest {
         Ok(NewInvite {
             organization_id,
             team_id: self.team_id,
-            batch_id: None,
             expires_at: self.expires_at,
             max_uses: self.max_uses,
         })

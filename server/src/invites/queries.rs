@@ -1,3 +1,5 @@
+use std::collections::HashSet;
+
 use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
@@ -24,15 +26,14 @@ pub async fn insert_invite(
         let inserted = sqlx::query_as!(
             InviteRow,
             "INSERT INTO invites
-                 (organization_id, code, team_id, batch_id, expires_at, max_uses, created_at)
-             VALUES ($1, $2, $3, $4, $5, $6, $7)
+                 (organization_id, code, team_id, expires_at, max_uses, created_at)
+             VALUES ($1, $2, $3, $4, $5, $6)
              ON CONFLICT (code) DO NOTHING
              RETURNING id, organization_id, code, team_id, expires_at, max_uses, uses, created_at,
                        revoked_at, (SELECT name FROM teams WHERE id = $3) AS team_name",
             invite.organization_id,
             code.as_str(),
             invite.team_id,
-            invite.batch_id,
             invite.expires_at,
             invite.max_uses,
             now,
@@ -43,6 +44,45 @@ pub async fn insert_invite(
             return Ok(row);
         }
     }
+}
+
+/// Inserts a single-use invite of the batch for each of `team_ids`, and returns the codes in the
+/// same order. A code that another invite has is drawn again.
+pub async fn insert_batch_invites(
+    connection: &mut PgConnection,
+    batch_id: Uuid,
+    team_ids: &[Option<Uuid>],
+) -> sqlx::Result<Vec<String>> {
+    let mut codes = vec![String::new(); team_ids.len()];
+    let mut pending_indexes: Vec<usize> = (0..team_ids.len()).collect();
+    while !pending_indexes.is_empty() {
+        let (pending_codes, pending_team_ids): (Vec<String>, Vec<Option<Uuid>>) = pending_indexes
+            .iter()
+            .map(|&index| (InviteCode::generate().as_str().to_owned(), team_ids[index]))
+            .unzip();
+        let mut inserted: HashSet<(String, Option<Uuid>)> = sqlx::query!(
+            "INSERT INTO invites
+                 (organization_id, batch_id, expires_at, created_at, max_uses, code, team_id)
+             SELECT organization_id, id, expires_at, created_at, 1, code, team_id
+             FROM invitation_batches, unnest($2::text[], $3::uuid[]) AS invite (code, team_id)
+             WHERE id = $1
+             ON CONFLICT (code) DO NOTHING
+             RETURNING code, team_id",
+            batch_id,
+            &pending_codes,
+            &pending_team_ids as &[Option<Uuid>],
+        )
+        .map(|row| (row.code, row.team_id))
+        .fetch_all(&mut *connection)
+        .await?
+        .into_iter()
+        .collect();
+        for (&index, code) in pending_indexes.iter().zip(pending_codes) {
+            codes[index] = code;
+        }
+        pending_indexes.retain(|&index| !inserted.remove(&(codes[index].clone(), team_ids[index])));
+    }
+    Ok(codes)
 }
 
 /// Lists the invites that were not e-mailed, newest first, after the `(created_at, id)` cursor.

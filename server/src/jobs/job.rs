@@ -4,9 +4,9 @@ use serde::{Deserialize, Serialize};
 
 use super::queue;
 use crate::{
-    auth, billing,
+    auth, billing, bulk_invitations,
     mail::{self, Mail, Recipient},
-    members, rate_limit,
+    members, notifications, rate_limit,
     state::AppState,
 };
 
@@ -20,6 +20,9 @@ pub enum Job {
     },
     CompleteDueRemovals,
     SendPlanNotices,
+    SendDueReminders,
+    DeleteExpiredNotifications,
+    DeleteExpiredInvitations,
     DeleteExpiredRateLimitWindows,
     DeleteExpiredCredentials,
     DeleteFinishedJobs,
@@ -30,6 +33,9 @@ impl Job {
     pub const PERIODIC: &[(Self, TimeDelta)] = &[
         (Self::CompleteDueRemovals, TimeDelta::minutes(5)),
         (Self::SendPlanNotices, TimeDelta::minutes(15)),
+        (Self::SendDueReminders, TimeDelta::minutes(1)),
+        (Self::DeleteExpiredNotifications, TimeDelta::days(1)),
+        (Self::DeleteExpiredInvitations, TimeDelta::days(1)),
         (Self::DeleteExpiredRateLimitWindows, TimeDelta::hours(1)),
         (Self::DeleteExpiredCredentials, TimeDelta::hours(1)),
         (Self::DeleteFinishedJobs, TimeDelta::minutes(10)),
@@ -40,6 +46,13 @@ impl Job {
             Self::SendMail { recipient, mail } => mail::deliver(state, recipient, mail).await,
             Self::CompleteDueRemovals => members::complete_due_removals(state).await,
             Self::SendPlanNotices => billing::send_plan_notices(state).await,
+            Self::SendDueReminders => notifications::send_due_reminders(state).await,
+            Self::DeleteExpiredNotifications => {
+                notifications::delete_expired_notifications(state).await
+            }
+            Self::DeleteExpiredInvitations => {
+                bulk_invitations::delete_expired_invitations(state).await
+            }
             Self::DeleteExpiredRateLimitWindows => rate_limit::delete_expired_windows(state).await,
             Self::DeleteExpiredCredentials => auth::delete_expired_credentials(state).await,
             Self::DeleteFinishedJobs => queue::delete_finished_jobs(state).await,

@@ -5,6 +5,7 @@ mod handlers;
 mod model;
 mod overview;
 mod queries;
+mod time_zones;
 
 use utoipa_axum::{router::OpenApiRouter, routes};
 
@@ -22,4 +23,5 @@ pub fn routes() -> OpenApiRouter<AppState> {
             handlers::delete_organization
         ))
         .routes(routes!(handlers::get_organization_overview))
+        .routes(routes!(time_zones::list_time_zones))
 }

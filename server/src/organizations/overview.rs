@@ -7,6 +7,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::queries::count_members;
+use crate::moderation::count_reported_content;
 use crate::teams::FIRST_TEAM_NAME;
 
 #[derive(Debug, Serialize, ToSchema)]
@@ -46,9 +47,7 @@ pub async fn get_overview(
              (SELECT count(*) FROM invites
               WHERE organization_id = $1 AND batch_id IS NULL AND revoked_at IS NULL
                 AND expires_at > $2 AND uses < max_uses) AS "active_invite_count!",
-             (SELECT count(*) FROM member_blocks WHERE organization_id = $1) AS "block_count!",
-             (SELECT count(DISTINCT target_id) FROM content_reports
-              WHERE organization_id = $1) AS "open_report_count!""#,
+             (SELECT count(*) FROM member_blocks WHERE organization_id = $1) AS "block_count!""#,
         organization_id,
         now,
     )
@@ -59,7 +58,7 @@ pub async fn get_overview(
         team_count: counts.team_count,
         active_invite_count: counts.active_invite_count,
         block_count: counts.block_count,
-        open_report_count: counts.open_report_count,
+        open_report_count: count_reported_content(pool, organization_id).await?,
         launch_checklist: find_launch_checklist(pool, organization_id).await?,
     })
 }
@@ -73,7 +72,9 @@ pub async fn find_launch_checklist(
         LaunchChecklist,
         r#"SELECT
              EXISTS (SELECT FROM teams WHERE organization_id = $1 AND name <> $2) AS "has_teams!",
-             EXISTS (SELECT FROM invites WHERE organization_id = $1) AS "has_invitations!",
+             EXISTS (SELECT FROM invites WHERE organization_id = $1)
+                 OR EXISTS (SELECT FROM invitation_batches WHERE organization_id = $1)
+                 AS "has_invitations!",
              EXISTS (SELECT FROM challenges
                      WHERE organization_id = $1 AND published_at IS NOT NULL) AS "has_challenge!"
            FROM organizations WHERE id = $1 AND NOT is_checklist_dismissed"#,

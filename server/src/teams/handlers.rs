@@ -3,7 +3,7 @@ use axum::http::StatusCode;
 use uuid::Uuid;
 
 use super::model::{DeleteTeamQuery, MAX_TEAM_COUNT, Team, TeamList, TeamRequest, parse_team_name};
-use super::queries;
+use super::queries::{self, NAME_CONSTRAINT};
 use crate::auth::{Caller, HrAdmin};
 use crate::error::{ApiError, ApiResult, OnConstraint};
 use crate::event_stream::{Audience, Event};
@@ -11,8 +11,6 @@ use crate::http::{Json, Path, Query};
 use crate::organizations::DisplayName;
 use crate::state::AppState;
 use crate::{invites, members};
-
-const NAME_CONSTRAINT: &str = "teams_name_key";
 
 /// Lists every team of the caller's organization.
 #[utoipa::path(

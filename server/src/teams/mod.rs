@@ -10,7 +10,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 pub use self::model::{FIRST_TEAM_NAME, MAX_TEAM_COUNT, TeamOption, parse_team_name};
-pub use self::queries::{insert_teams, list_team_ids_by_key, list_team_options, rename_team};
+pub use self::queries::{NAME_CONSTRAINT, insert_teams, list_team_options, lock_teams_by_key};
 use crate::error::{ApiError, ApiResult};
 use crate::organizations::DisplayName;
 use crate::state::AppState;

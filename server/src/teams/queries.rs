@@ -7,6 +7,8 @@ use uuid::Uuid;
 use super::model::{Team, TeamOption};
 use crate::organizations::DisplayName;
 
+pub const NAME_CONSTRAINT: &str = "teams_name_key";
+
 /// Returns the ids of the new teams in the order of `names`.
 pub async fn insert_teams(
     connection: &mut PgConnection,
@@ -83,13 +85,14 @@ pub async fn list_team_options(
     .await
 }
 
-/// Maps the key of each team's name to the team's id.
-pub async fn list_team_ids_by_key(
+/// Maps the key of each team's name to the team's id. The teams cannot be deleted or renamed
+/// until the transaction ends.
+pub async fn lock_teams_by_key(
     executor: impl PgExecutor<'_>,
     organization_id: Uuid,
 ) -> sqlx::Result<HashMap<String, Uuid>> {
     let rows = sqlx::query!(
-        "SELECT name_key, id FROM teams WHERE organization_id = $1 AND deleted_at IS NULL",
+        "SELECT name_key, id FROM teams WHERE organization_id = $1 AND deleted_at IS NULL FOR SHARE",
         organization_id,
     )
     .fetch_all(executor)
