@@ -5,7 +5,6 @@ mod avatar;
 mod blocks;
 mod directory;
 mod enrollment;
-pub mod membership;
 mod profile;
 mod queries;
 mod removal;

@@ -7,7 +7,7 @@ use uuid::Uuid;
 use super::{find_profile, queries};
 use crate::auth::{self, Caller, EmailAddress, Role};
 use crate::error::{ApiError, ApiResult};
-use crate::members::membership::lock_organization;
+use crate::totals::lock_organization;
 
 /// Begins a transaction that holds the organization's lock, and in which the caller is still an
 /// HR admin. Without it, two HR admins who demote each other at once would leave none.

@@ -10,7 +10,7 @@ use crate::event_stream::{Audience, Event};
 use crate::http::{Json, Path, Query};
 use crate::organizations::DisplayName;
 use crate::state::AppState;
-use crate::{invites, members};
+use crate::{invites, members, totals};
 
 /// Lists every team of the caller's organization.
 #[utoipa::path(
@@ -125,14 +125,8 @@ pub async fn delete_team(
         Some(target_id) if target_id != team_id => {
             super::lock_team(&mut transaction, organization_id, target_id).await?;
             let today = caller.organization_time_zone.to_date(now);
-            members::membership::merge_team(
-                &mut transaction,
-                organization_id,
-                team_id,
-                target_id,
-                today,
-            )
-            .await?;
+            totals::merge_team(&mut transaction, organization_id, team_id, target_id, today)
+                .await?;
         }
         None if member_ids.is_empty() => {}
         _ => {

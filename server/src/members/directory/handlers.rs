@@ -12,7 +12,7 @@ use crate::members::queries::set_role;
 use crate::members::roles::ensure_not_last_hr_admin;
 use crate::pagination::PageRequest;
 use crate::state::AppState;
-use crate::teams;
+use crate::{teams, totals};
 
 /// Lists the organization's members by alias.
 #[utoipa::path(
@@ -77,14 +77,7 @@ pub async fn update_member(
     if let Some(team_id) = request.team_id.filter(|&team_id| team_id != member.team_id) {
         teams::lock_team(&mut transaction, organization_id, team_id).await?;
         let today = caller.organization_time_zone.to_date(state.clock.now());
-        crate::members::membership::move_member(
-            &mut transaction,
-            organization_id,
-            member_id,
-            team_id,
-            today,
-        )
-        .await?;
+        totals::move_member(&mut transaction, organization_id, member_id, team_id, today).await?;
     }
     if let Some(role) = request.role {
         if member_id == caller.member_id && role != Role::Hr {

@@ -13,12 +13,12 @@ use crate::http::{Json, Path};
 use crate::mail::{self, Mail, Recipient};
 use crate::members::blocks::{self, AddressRequest};
 use crate::members::directory::find_member;
-use crate::members::membership::lock_organization;
 use crate::members::roles::ensure_not_last_hr_admin;
 use crate::members::{begin_hr_transaction, find_profile};
 use crate::organizations::get_organization;
 use crate::rate_limit::RateLimit;
 use crate::state::AppState;
+use crate::totals::lock_organization;
 
 /// Any address creates a block, so this bounds the rows that one organization can add.
 const ADDRESS_REMOVAL_LIMIT: RateLimit = RateLimit {

@@ -16,8 +16,8 @@ use uuid::Uuid;
 use super::roles::ensure_not_last_hr_admin;
 use crate::error::ApiResult;
 use crate::event_stream::{Audience, Event};
-use crate::members::membership::lock_organization;
 use crate::state::AppState;
+use crate::totals::{self, lock_organization};
 
 pub fn routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -52,6 +52,7 @@ pub async fn delete_account_members(
     for membership in queries::list_memberships(connection, account_id).await? {
         lock_organization(connection, membership.organization_id).await?;
         ensure_not_last_hr_admin(connection, membership.organization_id, account_id).await?;
+        totals::erase_member(connection, membership.organization_id, membership.id).await?;
         queries::delete_member(connection, membership.id).await?;
     }
     Ok(())
@@ -60,9 +61,12 @@ pub async fn delete_account_members(
 /// Shows members whose access has ended as "Former member". Their past totals stay.
 async fn complete_removal(
     connection: &mut PgConnection,
-    _organization_id: Uuid,
+    organization_id: Uuid,
     member_ids: &[Uuid],
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
+    for &member_id in member_ids {
+        totals::remove_member(connection, organization_id, member_id, now).await?;
+    }
     queries::mark_removed(connection, member_ids, now).await
 }
