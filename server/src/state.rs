@@ -18,6 +18,7 @@ use crate::{
     event_stream::EventHub,
     leaderboards::StandingsCache,
     mail::Mailer,
+    strava::StravaClient,
 };
 
 #[derive(Clone)]
@@ -30,6 +31,8 @@ pub struct Resources {
     pub token_keys: TokenKeys,
     pub password_hasher: PasswordHasher,
     pub mailer: Mailer,
+    /// `None` unless the operator has configured Strava.
+    pub strava: Option<StravaClient>,
     pub events: EventHub,
     pub standings: StandingsCache,
     /// One permit per open event stream.
@@ -45,6 +48,7 @@ impl AppState {
             token_keys: TokenKeys::new(&config.jwt_secret)?,
             password_hasher: PasswordHasher::default(),
             mailer: Mailer::new(&config.mail)?,
+            strava: config.strava.clone().map(StravaClient::new).transpose()?,
             events: EventHub::default(),
             standings: StandingsCache::default(),
             stream_permits: Arc::new(Semaphore::new(config.max_event_streams)),

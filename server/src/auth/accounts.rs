@@ -1,7 +1,7 @@
 //! Queries on `auth.accounts`.
 
 use chrono::{DateTime, Utc};
-use sqlx::PgExecutor;
+use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::EmailAddress;
@@ -111,6 +111,36 @@ pub(super) async fn update_email(
         email.as_str()
     )
     .execute(executor)
+    .await?;
+    Ok(())
+}
+
+/// Blocks the account from joining an organization until the transaction ends.
+pub(super) async fn lock_account(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "SELECT id FROM auth.accounts WHERE id = $1 FOR UPDATE",
+        account_id
+    )
+    .fetch_optional(connection)
+    .await?;
+    Ok(())
+}
+
+/// Also deletes the address's sign-in secrets, which reference no account.
+pub(super) async fn delete_account(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "WITH account AS (DELETE FROM auth.accounts WHERE id = $1 RETURNING email)
+        DELETE FROM auth.email_secrets USING account
+        WHERE email_secrets.email = account.email AND account_id IS NULL",
+        account_id,
+    )
+    .execute(connection)
     .await?;
     Ok(())
 }

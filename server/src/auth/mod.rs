@@ -2,6 +2,7 @@
 
 mod access_token;
 mod accounts;
+mod deletion;
 mod email_address;
 mod email_change;
 mod email_secrets;
@@ -36,6 +37,15 @@ pub fn routes() -> OpenApiRouter<AppState> {
         .routes(routes!(session_handlers::sign_out))
         .routes(routes!(email_change::request_email_change))
         .routes(routes!(email_change::verify_email_change))
+        .routes(routes!(deletion::delete_me))
+        .route(
+            "/delete-account",
+            get(deletion::show_request_page).post(deletion::request_deletion),
+        )
+        .route(
+            "/delete-account/{token}",
+            get(deletion::show_confirmation_page).post(deletion::confirm_deletion),
+        )
         .route("/sign-in/{token}", get(magic_link::show_sign_in_page))
 }
 

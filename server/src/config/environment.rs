@@ -14,13 +14,17 @@ impl Environment {
     }
 
     /// An empty variable counts as unset.
+    pub(super) fn is_set(&self, name: &str) -> bool {
+        self.0.get(name).is_some_and(|value| !value.is_empty())
+    }
+
     pub(super) fn parse_optional<T>(&self, name: &str) -> anyhow::Result<Option<T>>
     where
         T: FromStr<Err: Display>,
     {
         self.0
             .get(name)
-            .filter(|value| !value.is_empty())
+            .filter(|_| self.is_set(name))
             .map(|value| value.parse())
             .transpose()
             .map_err(|error| anyhow!("{name} is invalid: {error}"))

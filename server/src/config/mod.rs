@@ -1,6 +1,7 @@
 //! Settings, read from environment variables and validated at start.
 
 mod environment;
+mod strava;
 
 use std::{
     net::{Ipv4Addr, SocketAddr},
@@ -13,8 +14,8 @@ use semver::Version;
 use sqlx::postgres::PgConnectOptions;
 use url::Url;
 
-pub use self::environment::Environment;
 use self::environment::is_loopback;
+pub use self::{environment::Environment, strava::StravaConfig};
 use crate::auth::EmailAddress;
 
 const MIN_JWT_SECRET_BYTES: usize = 32;
@@ -25,6 +26,7 @@ const DEFAULT_LISTEN_PORT: u16 = 8080;
 pub struct Config {
     pub database: DatabaseConfig,
     pub mail: MailConfig,
+    pub strava: Option<StravaConfig>,
     pub listen_address: SocketAddr,
     pub metrics_address: Option<SocketAddr>,
     /// The number of reverse proxies that append to `X-Forwarded-For`.
@@ -35,6 +37,8 @@ pub struct Config {
     pub jwt_secret: String,
     pub operator_email: EmailAddress,
     pub report_store_url: Url,
+    pub apple_team_id: Option<String>,
+    pub android_certificate_fingerprints: Vec<String>,
     pub app_store_url: Option<Url>,
     pub play_store_url: Option<Url>,
     /// The domains whose addresses may create an organization; empty allows every address.
@@ -51,6 +55,7 @@ impl Config {
         Ok(Self {
             database: DatabaseConfig::read(environment)?,
             mail,
+            strava: StravaConfig::read(environment)?,
             listen_address: environment
                 .parse_optional("LISTEN_ADDRESS")?
                 .unwrap_or((Ipv4Addr::LOCALHOST, DEFAULT_LISTEN_PORT).into()),
@@ -68,6 +73,9 @@ impl Config {
             jwt_secret: read_jwt_secret(environment)?,
             operator_email,
             report_store_url: read_report_store_url(environment)?,
+            apple_team_id: environment.parse_optional("APPLE_TEAM_ID")?,
+            android_certificate_fingerprints: environment
+                .parse_list("ANDROID_CERTIFICATE_FINGERPRINTS")?,
             app_store_url: environment.parse_web_url("APP_STORE_URL")?,
             play_store_url: environment.parse_web_url("PLAY_STORE_URL")?,
             organization_creator_domains: environment.parse_list("ORGANIZATION_CREATOR_DOMAINS")?,

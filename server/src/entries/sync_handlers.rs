@@ -8,10 +8,13 @@ use super::sync::{Deletion, SyncBatch, SyncOutcome};
 use super::sync_items::{SyncItem, is_synced_kind};
 use crate::auth::Caller;
 use crate::challenges::ChallengeKind;
+use crate::connections::{self, Provider};
+use crate::dates::DateRange;
 use crate::error::{ApiResult, FieldErrors};
 use crate::http::Json;
 use crate::leaderboards;
 use crate::state::AppState;
+use crate::strava;
 use crate::totals::{self, EntrySource};
 
 const MAX_BATCH_SIZE: usize = 1_000;
@@ -28,6 +31,9 @@ pub enum SyncRequest {
         #[serde(default)]
         deleted_external_ids: Vec<String>,
     },
+    /// The server lists the activities itself, and does not store the token.
+    #[serde(rename_all = "camelCase")]
+    Strava { access_token: String },
 }
 
 #[derive(Serialize, ToSchema)]
@@ -76,7 +82,12 @@ pub async fn list_sync_windows(
     path = "/sync",
     tag = "entries",
     request_body = SyncRequest,
-    responses((status = 200, description = "What was stored and skipped", body = SyncResponse)),
+    responses(
+        (status = 200, description = "What was stored and skipped", body = SyncResponse),
+        (status = 409, description = "stravaAccessTokenRefused, stravaScopeMissing, stravaNotConfigured"),
+        (status = 429, description = "stravaRateLimited"),
+        (status = 503, description = "stravaUnavailable"),
+    ),
 )]
 pub async fn sync_activity(
     State(state): State<AppState>,
@@ -85,11 +96,18 @@ pub async fn sync_activity(
 ) -> ApiResult<Json<SyncResponse>> {
     let now = state.clock.now();
     let today = caller.time_zone.to_date(now);
-    let batch = match request {
+    let (provider, batch) = match request {
         SyncRequest::HealthStore {
             items,
             deleted_external_ids,
-        } => build_health_store_batch(&items, deleted_external_ids, today)?,
+        } => (
+            Provider::HealthStore,
+            build_health_store_batch(&items, deleted_external_ids, today)?,
+        ),
+        SyncRequest::Strava { access_token } => (
+            Provider::Strava,
+            fetch_strava_batch(&state, &caller, &access_token, today).await?,
+        ),
     };
 
     let mut transaction = state.pool.begin().await?;
@@ -110,6 +128,7 @@ pub async fn sync_activity(
     let outcome = batch.apply(&open_participations, &mut after.entries);
     let changed_challenge_ids =
         totals::save_activity(&mut transaction, &before, &after, now).await?;
+    connections::record_sync(&mut *transaction, &caller, provider, now).await?;
     transaction.commit().await?;
 
     for challenge_id in changed_challenge_ids {
@@ -167,6 +186,29 @@ fn build_health_store_batch(
         EntrySource::HealthStore,
         items,
         deletion,
+        today,
+    ))
+}
+
+/// Lists every date of the caller's workout challenges again, to catch late uploads and edits.
+async fn fetch_strava_batch(
+    state: &AppState,
+    caller: &Caller,
+    access_token: &str,
+    today: NaiveDate,
+) -> ApiResult<SyncBatch> {
+    let from = load_sync_windows(state, caller)
+        .await?
+        .iter()
+        .filter(|window| totals::is_workout_kind(window.kind))
+        .map(|window| window.from)
+        .fold(today, NaiveDate::min);
+    let dates = DateRange { from, to: today };
+    let items = strava::fetch_activities(state, caller, access_token, dates).await?;
+    Ok(SyncBatch::new(
+        EntrySource::Strava,
+        items.into_iter().map(Ok),
+        Deletion::Unlisted(dates),
         today,
     ))
 }

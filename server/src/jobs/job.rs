@@ -1,6 +1,7 @@
 use anyhow::Context;
 use chrono::TimeDelta;
 use serde::{Deserialize, Serialize};
+use uuid::Uuid;
 
 use super::queue;
 use crate::{
@@ -8,6 +9,7 @@ use crate::{
     mail::{self, Mail, Recipient},
     members, notifications, rate_limit,
     state::AppState,
+    strava,
 };
 
 /// Delivery is at least once, so running a job twice must not repeat its database effect.
@@ -23,6 +25,10 @@ pub enum Job {
     SendDueReminders,
     DeleteExpiredNotifications,
     DeleteExpiredInvitations,
+    EraseRevokedAthlete {
+        organization_id: Uuid,
+        member_id: Uuid,
+    },
     DeleteExpiredRateLimitWindows,
     DeleteExpiredCredentials,
     DeleteFinishedJobs,
@@ -53,6 +59,10 @@ impl Job {
             Self::DeleteExpiredInvitations => {
                 bulk_invitations::delete_expired_invitations(state).await
             }
+            Self::EraseRevokedAthlete {
+                organization_id,
+                member_id,
+            } => strava::erase_revoked_athlete(state, *organization_id, *member_id).await,
             Self::DeleteExpiredRateLimitWindows => rate_limit::delete_expired_windows(state).await,
             Self::DeleteExpiredCredentials => auth::delete_expired_credentials(state).await,
             Self::DeleteFinishedJobs => queue::delete_finished_jobs(state).await,
