@@ -7,6 +7,7 @@ import { findFreePort, getLoopbackUrl, LOOPBACK_HOST } from './ports';
 import { startServerProcess } from './serverProcess';
 
 const JWT_SECRET = 'development-only-secret-0123456789abcdef';
+const STRAVA_WEBHOOK_SECRET = 'development-only-webhook-secret';
 
 interface BackendOptions {
   binaryPath: string;
@@ -47,7 +48,7 @@ export async function startBackend({
   const inbox = await startInbox(ports.inbox ?? 0);
   const strava = await startFakeStrava({
     port: ports.strava ?? 0,
-    webhookUrl: `${apiUrl}/strava/webhook`,
+    webhookUrl: `${apiUrl}/strava/webhook/${STRAVA_WEBHOOK_SECRET}`,
   });
   const control = await startControlServer({
     port: ports.control ?? 0,
@@ -62,6 +63,7 @@ export async function startBackend({
     REPORT_STORE_URL: pathToFileURL(reportDirectory).href,
     RUST_LOG: process.env.RUST_LOG ?? 'warn',
     SMTP_URL: inbox.smtpUrl,
+    STRAVA_WEBHOOK_SECRET,
     ...strava.serverEnvironment,
     ...environment,
   });
