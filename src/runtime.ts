@@ -5,6 +5,7 @@ import { Session } from './api/Session';
 import { createTransport } from './api/transport';
 import type { Services } from './services/Services';
 import { createStore, type AppStore } from './store';
+import { restorePreferences } from './store/preferencesStorage';
 import { updateRequired } from './store/sessionSlice';
 
 /** The app's long-lived objects, shared by the screens and background tasks. */
@@ -26,4 +27,12 @@ export function createRuntime(services: Services): Runtime {
   const session = new Session({ queryClient, secureStorage, store, transport });
   const api = createApiClient(config.apiUrl, transport, session);
   return { api, queryClient, services, session, store };
+}
+
+/** Loads what the first screen depends on from the device's storage. */
+export async function restoreRuntime(runtime: Runtime): Promise<void> {
+  await Promise.all([
+    restorePreferences(runtime.store, runtime.services.storage),
+    runtime.session.restore(),
+  ]);
 }

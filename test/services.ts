@@ -1,4 +1,5 @@
 import { FakePushService } from '../dev/fakes/FakePushService';
+import { createInvoiceBilling } from '../src/services/invoiceBilling';
 import type { Services } from '../src/services/Services';
 import { fakeDatePicker } from './datePicker';
 import { FakeAuthorizationBrowser } from './fakes/FakeAuthorizationBrowser';
@@ -37,12 +38,13 @@ export function createTestServices(): TestServices {
     backgroundScheduler: new FakeBackgroundScheduler(),
     config: { apiUrl: 'https://api.example.com', appVersion: '1.0.0' },
     connectivity: new FakeConnectivity(),
+    createBilling: createInvoiceBilling,
     datePicker: fakeDatePicker,
     eventStreamTransport: new FakeEventStreamTransport(),
     filePicker: createMockFilePicker(),
     fileSharing: createMockFileSharing(),
     healthSource: new FakeHealthSource(),
-    locale: { getLanguageTag: () => 'en-US', getTimeZone: () => 'UTC' },
+    locale: { getTimeZone: () => 'UTC' },
     pushService: new FakePushService(),
     secureStorage: createMemoryStorage(),
     storage: createMemoryStorage(),

@@ -1,8 +1,10 @@
-import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { RequestListener } from 'node:http';
 import { createConnectMiddleware } from 'metro';
 import sirv from 'sirv';
+import {
+  startLoopbackServer,
+  type LoopbackServer,
+} from '../stack/loopbackServer';
 import {
   ENTRY_MODULE,
   buildPage,
@@ -19,11 +21,6 @@ interface PreviewOptions {
   settings: PreviewSettings;
 }
 
-export interface PreviewServer {
-  url: string;
-  stop(): Promise<void>;
-}
-
 function createPageListener(options: PreviewOptions): RequestListener {
   const serveFile = sirv(options.directory, { dev: true, single: true });
   return (request, response) => {
@@ -36,32 +33,17 @@ function createPageListener(options: PreviewOptions): RequestListener {
   };
 }
 
-async function startServer(
-  port: number,
-  listener: RequestListener,
-): Promise<PreviewServer> {
-  const server = createServer(listener).listen(port, '127.0.0.1');
-  await once(server, 'listening');
-  return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    async stop() {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
-  };
-}
-
 /** Serves the output of `buildPreview`. */
 export function startStaticPreview(
   options: PreviewOptions,
-): Promise<PreviewServer> {
-  return startServer(options.port, createPageListener(options));
+): Promise<LoopbackServer> {
+  return startLoopbackServer(options.port, createPageListener(options));
 }
 
 /** Serves the preview through Metro, so that a reload shows the current source. */
 export async function startLivePreview(
   options: PreviewOptions,
-): Promise<PreviewServer> {
+): Promise<LoopbackServer> {
   await buildPage(options.directory);
   const config = await loadMetroConfig();
   const metro = await createConnectMiddleware(
@@ -70,17 +52,22 @@ export async function startLivePreview(
   );
   const servePage = createPageListener(options);
 
-  const server = await startServer(options.port, async (request, response) => {
-    if (request.url === '/app.js') {
-      request.url = `/${ENTRY_MODULE}.bundle?platform=web&dev=true`;
-      metro.metroServer.processRequest(request, response, () => response.end());
-      return;
-    }
-    if (request.url === '/styles.css') {
-      await buildStylesheet(options.directory).catch(console.error);
-    }
-    servePage(request, response);
-  });
+  const server = await startLoopbackServer(
+    options.port,
+    async (request, response) => {
+      if (request.url === '/app.js') {
+        request.url = `/${ENTRY_MODULE}.bundle?platform=web&dev=true`;
+        metro.metroServer.processRequest(request, response, () =>
+          response.end(),
+        );
+        return;
+      }
+      if (request.url === '/styles.css') {
+        await buildStylesheet(options.directory).catch(console.error);
+      }
+      servePage(request, response);
+    },
+  );
 
   return {
     url: server.url,

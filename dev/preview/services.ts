@@ -1,8 +1,9 @@
-import { version } from '../../package.json';
+import { version } from '../../app.json';
 import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
 import type { Services } from '../../src/services/Services';
 import { xhrEventStreamTransport } from '../../src/services/xhrEventStreamTransport';
 import { FakeBackgroundScheduler } from '../../test/fakes/FakeBackgroundScheduler';
+import { createFakeBillingFactory } from '../billing/fakeBilling';
 import { FakePushService } from '../fakes/FakePushService';
 import { createSampleHealthSource } from '../fakes/sampleHealthSource';
 import { browser } from './browser';
@@ -33,13 +34,13 @@ export function createPreviewServices(settings: PreviewSettings): Services {
     backgroundScheduler: new FakeBackgroundScheduler(),
     config: { apiUrl: settings.apiUrl, appVersion: version },
     connectivity: previewConnectivity,
+    createBilling: createFakeBillingFactory(settings.controlUrl),
     datePicker: previewDatePicker,
     eventStreamTransport: xhrEventStreamTransport,
     filePicker: previewFilePicker,
     fileSharing: previewFileSharing,
     healthSource: createSampleHealthSource(),
     locale: {
-      getLanguageTag: () => browser.navigator.language,
       getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     },
     pushService: new FakePushService(),

@@ -1,17 +1,16 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { jwtDecode } from 'jwt-decode';
+import { StoredDocument } from '../lib/StoredDocument';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import type { AppStore } from '../store';
 import { sessionExpired, signedIn, signedOut } from '../store/sessionSlice';
 import { ApiError, hasStatus } from './ApiError';
+import type { Tokens } from './auth';
 import type { Transport } from './transport';
-import type { ResponseData } from './types';
 
-const STORAGE_KEY = 'session';
 /** An access token is refreshed this long before it expires. */
 const EXPIRY_MARGIN_MS = 30_000;
 
-type Tokens = ResponseData<'post', '/auth/refresh'>;
 type SignOutListener = (accountId: string) => Promise<void> | void;
 
 interface SessionDependencies {
@@ -34,26 +33,37 @@ export class Session {
   private tokens: Tokens | null = null;
   private pendingRefresh: Promise<string> | null = null;
   private readonly signOutListeners = new Set<SignOutListener>();
+  private readonly storedTokens: StoredDocument<Tokens>;
 
-  constructor(private readonly dependencies: SessionDependencies) {}
+  constructor(private readonly dependencies: SessionDependencies) {
+    this.storedTokens = new StoredDocument(
+      dependencies.secureStorage,
+      'session',
+      1,
+    );
+  }
 
   /** Resumes the stored session, unless one is active. */
   async restore(): Promise<void> {
-    const { secureStorage, store } = this.dependencies;
     // The keychain is unreadable until the first unlock after a restart.
-    const json = await secureStorage.getItem(STORAGE_KEY).catch(() => null);
+    const tokens = await this.storedTokens.read().catch(() => null);
     if (this.tokens) {
       return;
     }
-    if (json) {
-      this.activateTokens(JSON.parse(json));
+    if (tokens) {
+      this.activateTokens(tokens);
     } else {
-      store.dispatch(signedOut());
+      this.dependencies.store.dispatch(signedOut());
     }
   }
 
+  /** Starts a session, in place of the active one if there is one. */
   async start(tokens: Tokens): Promise<void> {
-    await this.saveTokens(tokens);
+    const { accountId } = this;
+    if (accountId && accountId !== decodeClaims(tokens.accessToken).sub) {
+      await this.end(sessionExpired());
+    }
+    await this.storedTokens.write(tokens);
     this.activateTokens(tokens);
   }
 
@@ -118,11 +128,6 @@ export class Session {
     this.dependencies.store.dispatch(signedIn({ accountId }));
   }
 
-  private saveTokens(tokens: Tokens): Promise<void> {
-    const { secureStorage } = this.dependencies;
-    return secureStorage.setItem(STORAGE_KEY, JSON.stringify(tokens));
-  }
-
   private async refreshTokens(current: Tokens): Promise<string> {
     const next = await this.dependencies
       .transport<Tokens>({
@@ -140,7 +145,7 @@ export class Session {
       throw createSessionEndedError();
     }
     this.tokens = next;
-    await this.saveTokens(next);
+    await this.storedTokens.write(next);
     return next.accessToken;
   }
 
@@ -158,10 +163,10 @@ export class Session {
   private async end(
     action: ReturnType<typeof signedOut | typeof sessionExpired>,
   ): Promise<void> {
-    const { queryClient, secureStorage, store } = this.dependencies;
+    const { queryClient, store } = this.dependencies;
     this.tokens = null;
     store.dispatch(action);
     queryClient.clear();
-    await secureStorage.removeItem(STORAGE_KEY);
+    await this.storedTokens.remove();
   }
 }

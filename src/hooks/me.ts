@@ -1,7 +1,9 @@
 import {
+  matchQuery,
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -37,11 +39,28 @@ export function useUpdateMeMutation(): UseMutationResult<
   });
 }
 
+/** Removes every cached query but the account's own. */
+export function removeOrganizationQueries(queryClient: QueryClient): void {
+  queryClient.removeQueries({
+    predicate: query =>
+      !matchQuery({ queryKey: meQueryKey, exact: true }, query),
+  });
+}
+
+/** Returns the account, on screens that need one. */
+export function useMe(): Me {
+  const me = useContext(MeContext);
+  if (!me) {
+    throw new Error('useMe requires a signed-in account');
+  }
+  return me;
+}
+
 /** Returns the caller's member and organization, on screens that need both. */
 export function useMembership(): Membership {
-  const me = useContext(MeContext);
-  if (!me?.member || !me.organization) {
+  const { member, organization } = useMe();
+  if (!member || !organization) {
     throw new Error('useMembership requires an account with an organization');
   }
-  return { member: me.member, organization: me.organization };
+  return { member, organization };
 }

@@ -4,7 +4,6 @@ import { resources } from './resources';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    defaultNS: 'common';
     resources: typeof resources;
   }
 }
@@ -13,7 +12,6 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   lng: 'en',
-  defaultNS: 'common',
   ns: Object.keys(resources),
   resources: { en: resources },
   initAsync: false,

@@ -1,5 +1,6 @@
 import type { AuthorizationBrowser } from './AuthorizationBrowser';
 import type { BackgroundScheduler } from './BackgroundScheduler';
+import type { Billing, PlanApi } from './Billing';
 import type { Connectivity } from './Connectivity';
 import type { DatePicker } from './DatePicker';
 import type { DeviceLocale } from './DeviceLocale';
@@ -23,6 +24,7 @@ export interface Services {
   backgroundScheduler: BackgroundScheduler;
   config: AppConfig;
   connectivity: Connectivity;
+  createBilling: (planApi: PlanApi) => Billing;
   datePicker: DatePicker;
   eventStreamTransport: EventStreamTransport;
   filePicker: FilePicker;

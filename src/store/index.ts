@@ -7,12 +7,14 @@ import {
 } from '@reduxjs/toolkit';
 import { connectionsSlice } from './connectionsSlice';
 import { entryQueueSlice } from './entryQueueSlice';
+import { onboardingSlice } from './onboardingSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 
 const reducer = combineSlices(
   connectionsSlice,
   entryQueueSlice,
+  onboardingSlice,
   preferencesSlice,
   sessionSlice,
 );

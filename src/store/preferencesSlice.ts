@@ -1,8 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Accent, ThemeMode } from '../themes/palettes';
 
 export interface Preferences {
-  colorMode: 'system' | 'light' | 'dark';
-  accent: 'blue' | 'purple' | 'green' | 'red';
+  colorMode: ThemeMode;
+  accent: Accent;
 }
 
 const initialState: Preferences = { colorMode: 'system', accent: 'blue' };

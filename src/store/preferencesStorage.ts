@@ -1,8 +1,11 @@
+import { StoredDocument } from '../lib/StoredDocument';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import type { AppStore } from '.';
 import { preferencesChanged, type Preferences } from './preferencesSlice';
 
-const STORAGE_KEY = 'preferences';
+function openDocument(storage: KeyValueStorage): StoredDocument<Preferences> {
+  return new StoredDocument(storage, 'preferences', 1);
+}
 
 /** Loads the stored preferences. The defaults stay if they are unreadable. */
 export async function restorePreferences(
@@ -10,8 +13,8 @@ export async function restorePreferences(
   storage: KeyValueStorage,
 ): Promise<void> {
   try {
-    const json = await storage.getItem(STORAGE_KEY);
-    store.dispatch(preferencesChanged(JSON.parse(json ?? '{}')));
+    const preferences = await openDocument(storage).read();
+    store.dispatch(preferencesChanged(preferences ?? {}));
   } catch (error) {
     console.warn('Reading the stored preferences failed', error);
   }
@@ -23,6 +26,5 @@ export async function savePreferences(
   changes: Partial<Preferences>,
 ): Promise<void> {
   store.dispatch(preferencesChanged(changes));
-  const { preferences } = store.getState();
-  await storage.setItem(STORAGE_KEY, JSON.stringify(preferences));
+  await openDocument(storage).write(store.getState().preferences);
 }

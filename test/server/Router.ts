@@ -40,6 +40,11 @@ export function createProblem(
   return new ApiError(status, { code, ...problem });
 }
 
+/** Returns the error for a request whose `field` is invalid. */
+export function createFieldProblem(field: string, message: string): ApiError {
+  return createProblem(422, 'validationFailed', { errors: { [field]: message } });
+}
+
 function recordRequest(config: InternalAxiosRequestConfig): RecordedRequest {
   const authorization = config.headers.get('Authorization');
   return {
@@ -64,7 +69,7 @@ export class Router {
   route<Method extends HttpMethod, Path extends ApiPath<Method>>(
     method: Method,
     template: Path,
-    handler: Handler<Method, Path>,
+    handler: NoInfer<Handler<Method, Path>>,
   ): void {
     const source = template.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)');
     this.routes.unshift({ method, pattern: new RegExp(`^${source}$`), handler });
@@ -114,7 +119,7 @@ export class Router {
       candidate => candidate.method === method && candidate.pattern.test(url),
     );
     if (!route) {
-      throw createProblem(404, 'not_found', {
+      throw createProblem(404, 'notFound', {
         detail: `The in-memory server has no route for ${method} ${url}`,
       });
     }

@@ -1,7 +1,4 @@
-import { getLocales, getTimeZone } from 'react-native-localize';
+import { getTimeZone } from 'react-native-localize';
 import type { DeviceLocale } from '../DeviceLocale';
 
-export const nativeDeviceLocale: DeviceLocale = {
-  getLanguageTag: () => getLocales()[0]?.languageTag ?? 'en',
-  getTimeZone,
-};
+export const nativeDeviceLocale: DeviceLocale = { getTimeZone };

@@ -1,7 +1,8 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
-import { version } from '../../../package.json';
+import { version } from '../../../app.json';
 import { getInstallationId } from '../installationId';
+import { createInvoiceBilling } from '../invoiceBilling';
 import type { Services } from '../Services';
 import { xhrEventStreamTransport } from '../xhrEventStreamTransport';
 import { backgroundFetchScheduler } from './backgroundFetchScheduler';
@@ -24,6 +25,7 @@ export function createNativeServices(apiUrl: string): Services {
     backgroundScheduler: backgroundFetchScheduler,
     config: { apiUrl, appVersion: version },
     connectivity: netInfoConnectivity,
+    createBilling: createInvoiceBilling,
     datePicker: nativeDatePicker,
     eventStreamTransport: xhrEventStreamTransport,
     filePicker: nativeFilePicker,

@@ -1,0 +1,50 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { ToastHost } from './components/Toast';
+import { RuntimeContext } from './hooks/runtime';
+import { useAppSelector } from './hooks/store';
+import { AppNavigator } from './navigation/AppNavigator';
+import { restoreRuntime, type Runtime } from './runtime';
+import { ErrorBoundary } from './screens/system/ErrorBoundary';
+import { ThemeProvider } from './themes/ThemeProvider';
+
+function ThemedApp(): ReactElement {
+  const { colorMode, accent } = useAppSelector(state => state.preferences);
+  return (
+    <ThemeProvider mode={colorMode} accent={accent}>
+      <ErrorBoundary>
+        <AppNavigator />
+      </ErrorBoundary>
+      <ToastHost />
+    </ThemeProvider>
+  );
+}
+
+export function App({ runtime }: { runtime: Runtime }): ReactElement | null {
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => {
+    void restoreRuntime(runtime).finally(() => setIsRestored(true));
+  }, [runtime]);
+
+  // The native launch background shows until the theme and session are known.
+  if (!isRestored) {
+    return null;
+  }
+  return (
+    <RuntimeContext value={runtime}>
+      <StoreProvider store={runtime.store}>
+        <QueryClientProvider client={runtime.queryClient}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <ThemedApp />
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </QueryClientProvider>
+      </StoreProvider>
+    </RuntimeContext>
+  );
+}

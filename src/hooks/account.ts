@@ -1,0 +1,61 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  confirmEmailChange,
+  deleteAccount,
+  fetchAccountExport,
+  requestEmailChange,
+  setPassword,
+  type PasswordChange,
+} from '../api/account';
+import { getToday } from '../lib/dates';
+import { meQueryKey } from './me';
+import { useApi, useRuntime } from './runtime';
+
+type Mutation<Variables = void> = UseMutationResult<void, Error, Variables>;
+
+export function useSetPasswordMutation(): Mutation<PasswordChange> {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: change => setPassword(api, change),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: meQueryKey }),
+  });
+}
+
+export function useRequestEmailChangeMutation(): Mutation<string> {
+  const api = useApi();
+  return useMutation({ mutationFn: email => requestEmailChange(api, email) });
+}
+
+export function useConfirmEmailChangeMutation(): Mutation<string> {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: code => confirmEmailChange(api, code),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: meQueryKey }),
+  });
+}
+
+export function useExportAccountMutation(): Mutation {
+  const { api, services } = useRuntime();
+  return useMutation({
+    async mutationFn() {
+      const data = await fetchAccountExport(api);
+      await services.fileSharing.shareTextFile({
+        text: JSON.stringify(data, null, 2),
+        fileName: `tallywell-data-${getToday()}.json`,
+        mimeType: 'application/json',
+      });
+    },
+  });
+}
+
+/** `onSuccess` runs even though signing out unmounts the caller. */
+export function useDeleteAccountMutation(onSuccess: () => void): Mutation {
+  const { api, session } = useRuntime();
+  return useMutation({
+    async mutationFn() {
+      await deleteAccount(api);
+      await session.signOut();
+    },
+    onSuccess,
+  });
+}

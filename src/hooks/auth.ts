@@ -1,0 +1,61 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  logIn,
+  sendSignInEmail,
+  verifyEmailSecret,
+  type Credentials,
+  type EmailSecret,
+} from '../api/auth';
+import { emailVerified, signInEmailSent } from '../store/onboardingSlice';
+import { useRuntime } from './runtime';
+
+export type SignInEmailRequest = {
+  email: string;
+  /** Whether the user chooses a new password once the address is verified. */
+  isReset: boolean;
+};
+
+export function useSignInMutation(): UseMutationResult<
+  void,
+  Error,
+  Credentials
+> {
+  const { api, session } = useRuntime();
+  return useMutation({
+    mutationFn: async credentials =>
+      session.start(await logIn(api, credentials)),
+  });
+}
+
+export function useSendSignInEmailMutation(): UseMutationResult<
+  void,
+  Error,
+  SignInEmailRequest
+> {
+  const { api, store } = useRuntime();
+  return useMutation({
+    mutationFn: async ({ email, isReset }) => {
+      await sendSignInEmail(api, email);
+      store.dispatch(signInEmailSent({ isReset }));
+    },
+  });
+}
+
+export function useVerifyEmailMutation(): UseMutationResult<
+  void,
+  Error,
+  EmailSecret
+> {
+  const { api, session, store } = useRuntime();
+  return useMutation({
+    mutationFn: async secret => {
+      await session.start(await verifyEmailSecret(api, secret));
+      store.dispatch(emailVerified());
+    },
+  });
+}
+
+export function useSignOutMutation(): UseMutationResult<void, Error, void> {
+  const { session } = useRuntime();
+  return useMutation({ mutationFn: () => session.signOut() });
+}

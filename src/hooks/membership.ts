@@ -1,0 +1,76 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { hasStatus } from '../api/ApiError';
+import type { ApiClient } from '../api/client';
+import { fetchMe } from '../api/me';
+import {
+  createOrganization,
+  joinOrganization,
+  leaveOrganization,
+  lookUpInvite,
+  type InviteLookup,
+  type JoinRequest,
+  type NewOrganization,
+} from '../api/membership';
+import { inviteCodeChanged } from '../store/onboardingSlice';
+import { meQueryKey, removeOrganizationQueries } from './me';
+import { useApi, useRuntime, useServices } from './runtime';
+
+/** Runs `changeMembership`, then loads the account, which selects the screens. */
+function useMembershipMutation<Values>(
+  changeMembership: (api: ApiClient, values: Values) => Promise<void>,
+): UseMutationResult<void, Error, Values> {
+  const { api, queryClient, store } = useRuntime();
+  return useMutation({
+    async mutationFn(values) {
+      await changeMembership(api, values).catch(error => {
+        // An earlier attempt succeeded, but its response was lost.
+        if (!hasStatus(error, 409) || error.code !== 'alreadyMember') {
+          throw error;
+        }
+      });
+      const me = await fetchMe(api);
+      store.dispatch(inviteCodeChanged(null));
+      removeOrganizationQueries(queryClient);
+      queryClient.setQueryData(meQueryKey, me);
+    },
+  });
+}
+
+export function useLookUpInviteMutation(): UseMutationResult<
+  InviteLookup,
+  Error,
+  string
+> {
+  const api = useApi();
+  return useMutation({ mutationFn: code => lookUpInvite(api, code) });
+}
+
+export function useJoinOrganizationMutation(): UseMutationResult<
+  void,
+  Error,
+  Omit<JoinRequest, 'timeZone'>
+> {
+  const { locale } = useServices();
+  return useMembershipMutation((api, values) =>
+    joinOrganization(api, { ...values, timeZone: locale.getTimeZone() }),
+  );
+}
+
+export function useCreateOrganizationMutation(): UseMutationResult<
+  void,
+  Error,
+  Omit<NewOrganization, 'timeZone'>
+> {
+  const { locale } = useServices();
+  return useMembershipMutation((api, values) =>
+    createOrganization(api, { ...values, timeZone: locale.getTimeZone() }),
+  );
+}
+
+export function useLeaveOrganizationMutation(): UseMutationResult<
+  void,
+  Error,
+  void
+> {
+  return useMembershipMutation(leaveOrganization);
+}

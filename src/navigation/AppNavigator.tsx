@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useAppSelector } from '../hooks/store';
+import { UpdateRequiredScreen } from '../screens/system/UpdateRequiredScreen';
+import { AccountGate } from './AccountGate';
+import { RootNavigation } from './RootNavigation';
+import { useAppLinks } from './useAppLinks';
+
+export function AppNavigator(): ReactElement {
+  const { accountId, isUpdateRequired } = useAppSelector(
+    state => state.session,
+  );
+  useAppLinks();
+
+  if (isUpdateRequired) {
+    return <UpdateRequiredScreen />;
+  }
+  if (accountId === null) {
+    return <RootNavigation />;
+  }
+  return (
+    <AccountGate key={accountId}>
+      <RootNavigation />
+    </AccountGate>
+  );
+}

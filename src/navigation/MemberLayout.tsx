@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import { useCurrentTimeZone } from './useCurrentTimeZone';
+import { useUnusedInviteNotice } from './useUnusedInviteNotice';
+
+/** Runs the effects that last for as long as a member uses the app. */
+export function MemberLayout({ children }: { children: ReactNode }): ReactNode {
+  useCurrentTimeZone();
+  useUnusedInviteNotice();
+  return children;
+}

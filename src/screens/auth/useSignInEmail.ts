@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  useSendSignInEmailMutation,
+  type SignInEmailRequest,
+} from '../../hooks/auth';
+
+interface SignInEmail {
+  /** Sends the e-mail, then opens the screen that takes its code. */
+  send: (request: SignInEmailRequest) => Promise<void>;
+  pendingRequest: SignInEmailRequest | undefined;
+}
+
+export function useSignInEmail(): SignInEmail {
+  const navigation = useNavigation();
+  const { mutateAsync, isPending, variables } = useSendSignInEmailMutation();
+  return {
+    async send(request) {
+      await mutateAsync(request);
+      navigation.navigate('SignInCode', request);
+    },
+    pendingRequest: isPending ? variables : undefined,
+  };
+}

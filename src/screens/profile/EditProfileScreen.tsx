@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { FormError } from '../../components/FormError';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { showToast } from '../../components/Toast';
+import { useMembership, useUpdateMeMutation } from '../../hooks/me';
+import { useRuntime } from '../../hooks/runtime';
+import { useServerForm } from '../../hooks/useServerForm';
+import { IdentityFields, identitySchema } from './components/IdentityFields';
+
+export function EditProfileScreen(): ReactElement {
+  const { t } = useTranslation('profile');
+  const navigation = useNavigation();
+  const { queryClient } = useRuntime();
+  const { alias, avatar, teamName } = useMembership().member;
+  const updateMe = useUpdateMeMutation();
+  const { form, control, isSubmitting, submit } = useServerForm({
+    schema: identitySchema,
+    defaultValues: { alias, avatar },
+    async onSubmit(identity) {
+      await updateMe.mutateAsync(identity);
+      // Leaderboards and feeds show the alias and avatar too.
+      void queryClient.invalidateQueries();
+      showToast(t('identity.saved'));
+      navigation.goBack();
+    },
+  });
+  const { isDirty } = form.formState;
+  return (
+    <Screen
+      header={<Header title={t('edit')} />}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button
+            label={t('identity.save')}
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <IdentityFields control={control}>
+        <TextField
+          label={t('identity.team')}
+          hint={t('identity.teamHint')}
+          value={teamName}
+          editable={false}
+        />
+      </IdentityFields>
+      <DiscardGuard isDirty={isDirty && !isSubmitting} />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import adhesiveBandage from '@iconify-icons/fluent-emoji-flat/adhesive-bandage';
+import { useQueryClient } from '@tanstack/react-query';
+import { Component, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { removeOrganizationQueries } from '../../hooks/me';
+import { MessageScreen } from './MessageScreen';
+
+function CrashScreen({ onRestart }: { onRestart: () => void }): ReactElement {
+  const { t } = useTranslation('errors');
+  const queryClient = useQueryClient();
+
+  function restart(): void {
+    // Cached data may have caused the error, and would cause it again.
+    removeOrganizationQueries(queryClient);
+    onRestart();
+  }
+
+  return (
+    <MessageScreen>
+      <EmptyState
+        illustration={adhesiveBandage}
+        title={t('crash.title')}
+        message={t('crash.message')}
+        action={{ label: t('crash.action'), onPress: restart }}
+      />
+    </MessageScreen>
+  );
+}
+
+/** Catches a rendering error, and offers to remount `children`. */
+export class ErrorBoundary extends Component<
+  { children: ReactNode },
+  { hasError: boolean }
+> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError(): { hasError: boolean } {
+    return { hasError: true };
+  }
+
+  override render(): ReactNode {
+    return this.state.hasError ? (
+      <CrashScreen onRestart={() => this.setState({ hasError: false })} />
+    ) : (
+      this.props.children
+    );
+  }
+}

@@ -1,0 +1,46 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { signedOut } from './sessionSlice';
+
+/** What the user set out to do before signing in, and resumes afterwards. */
+interface OnboardingState {
+  /** The code of an opened invite link, until the user joins. */
+  inviteCode: string | null;
+  isResettingPassword: boolean;
+  /** Whether the session just started from an e-mailed link or code. */
+  isEmailVerified: boolean;
+}
+
+const initialState: OnboardingState = {
+  inviteCode: null,
+  isResettingPassword: false,
+  isEmailVerified: false,
+};
+
+export const onboardingSlice = createSlice({
+  name: 'onboarding',
+  initialState,
+  reducers: {
+    inviteCodeChanged(state, action: PayloadAction<string | null>) {
+      state.inviteCode = action.payload;
+    },
+    signInEmailSent(state, action: PayloadAction<{ isReset: boolean }>) {
+      state.isResettingPassword = action.payload.isReset;
+      state.isEmailVerified = false;
+    },
+    emailVerified(state) {
+      state.isEmailVerified = true;
+    },
+    passwordStepFinished(state) {
+      state.isResettingPassword = false;
+      state.isEmailVerified = false;
+    },
+  },
+  extraReducers: builder => builder.addCase(signedOut, () => initialState),
+});
+
+export const {
+  inviteCodeChanged,
+  signInEmailSent,
+  emailVerified,
+  passwordStepFinished,
+} = onboardingSlice.actions;
