@@ -23,8 +23,12 @@ export function createQueryClient(): QueryClient {
         // Screens that are not open must stay readable offline.
         gcTime: Infinity,
       },
-      // Only entries are queued; any other write fails at once when offline.
-      mutations: { networkMode: 'always' },
+      mutations: {
+        // Only entries are queued; any other write fails at once when offline.
+        networkMode: 'always',
+        // The variables of a finished mutation can hold a password.
+        gcTime: 0,
+      },
     },
   });
 }

@@ -9,6 +9,7 @@ import profile from './locales/en/profile.json';
 import sync from './locales/en/sync.json';
 import together from './locales/en/together.json';
 import units from './locales/en/units.json';
+import validation from './locales/en/validation.json';
 
 /** The English text, by namespace. */
 export const resources = {
@@ -23,4 +24,5 @@ export const resources = {
   sync,
   together,
   units,
+  validation,
 };
