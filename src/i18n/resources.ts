@@ -1,11 +1,19 @@
 import account from './locales/en/account.json';
+import analytics from './locales/en/analytics.json';
 import auth from './locales/en/auth.json';
+import browse from './locales/en/browse.json';
+import challenge from './locales/en/challenge.json';
 import components from './locales/en/components.json';
+import consent from './locales/en/consent.json';
 import errors from './locales/en/errors.json';
+import home from './locales/en/home.json';
+import leaderboard from './locales/en/leaderboard.json';
+import logEntry from './locales/en/logEntry.json';
 import notifications from './locales/en/notifications.json';
 import onboarding from './locales/en/onboarding.json';
 import plan from './locales/en/plan.json';
 import profile from './locales/en/profile.json';
+import quiz from './locales/en/quiz.json';
 import sync from './locales/en/sync.json';
 import together from './locales/en/together.json';
 import units from './locales/en/units.json';
@@ -14,13 +22,21 @@ import validation from './locales/en/validation.json';
 /** The English text, by namespace. */
 export const resources = {
   account,
+  analytics,
   auth,
+  browse,
+  challenge,
   components,
+  consent,
   errors,
+  home,
+  leaderboard,
+  logEntry,
   notifications,
   onboarding,
   plan,
   profile,
+  quiz,
   sync,
   together,
   units,

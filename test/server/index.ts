@@ -1,10 +1,22 @@
 import { registerAccountRoutes } from './accounts';
+import { registerAnalyticsRoute } from './analytics';
+import { registerChallengeRoutes } from './challenges';
+import { registerEntryRoutes } from './entries';
+import { registerHomeRoute } from './home';
+import { registerLeaderboardRoutes } from './leaderboards';
 import { registerMembershipRoutes } from './membership';
+import { registerQuizRoutes } from './quizzes';
 import { Router } from './Router';
 
 /** A small in-memory version of the API, with one account. */
 export class ApiServer extends Router {
   readonly accounts = registerAccountRoutes(this);
+readonly analytics = registerAnalyticsRoute(this);
+readonly challenges = registerChallengeRoutes(this, this.accounts);
+readonly entries = registerEntryRoutes(this, this.challenges);
+readonly home = registerHomeRoute(this, this.challenges, this.entries);
+readonly quiz = registerQuizRoutes(this, this.challenges);
+readonly standings = registerLeaderboardRoutes(this);
 
   constructor() {
     super();

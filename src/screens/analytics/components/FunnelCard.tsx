@@ -12,19 +12,18 @@ export function FunnelCard({
   funnel,
 }: Pick<Analytics, 'funnel'>): ReactElement | null {
   const { t } = useTranslation('analytics', { keyPrefix: 'funnel' });
-  const { headcount } = funnel;
-  if (headcount === null) {
+  if (funnel === null) {
     return null;
   }
-  const counts = { ...funnel, headcount };
+
   return (
     <Card title={t('title')}>
       {STAGES.map(stage => (
         <BarRow
           key={stage}
           label={t(stage)}
-          value={formatNumber(counts[stage])}
-          progress={counts[stage] / headcount}
+          value={formatNumber(funnel[stage])}
+          progress={funnel[stage] / funnel.headcount}
         />
       ))}
     </Card>

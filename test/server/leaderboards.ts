@@ -1,0 +1,47 @@
+import type { Exclusion } from '../../src/api/exclusions';
+import type { IndividualStanding, OwnStanding, TeamStanding } from '../../src/api/leaderboards';
+import type { Router } from './Router';
+
+const PAGE_SIZE = 50;
+
+/** The standings that every challenge reports. */
+export interface Standings {
+  individuals: IndividualStanding[];
+  teams: TeamStanding[];
+  currentMember: OwnStanding | null;
+  currentTeam: TeamStanding | null;
+  exclusions: Exclusion[];
+}
+
+function getPage<Item>(items: Item[], cursor?: string): { items: Item[]; nextCursor: string | null } {
+  const start = Number(cursor ?? 0);
+  const end = start + PAGE_SIZE;
+  return { items: items.slice(start, end), nextCursor: end < items.length ? String(end) : null };
+}
+
+export function registerLeaderboardRoutes(router: Router): Standings {
+  const standings: Standings = { individuals: [], teams: [], currentMember: null, currentTeam: null, exclusions: [] };
+  const listRanked = (): IndividualStanding[] =>
+    standings.individuals.filter(({ participationId }) => !standings.exclusions.some(exclusion => exclusion.participationId === participationId));
+
+  router.route('get', '/challenges/{id}/leaderboard', () => ({
+    individuals: getPage(listRanked()),
+    teams: getPage(standings.teams),
+    currentMember: standings.currentMember,
+    currentTeam: standings.currentTeam,
+    sharedTotal: null,
+    generatedAt: new Date().toISOString(),
+  }));
+  router.route('get', '/challenges/{id}/leaderboard/individuals', ({ query }) => getPage(listRanked(), query.cursor));
+  router.route('get', '/challenges/{id}/leaderboard/teams', ({ query }) => getPage(standings.teams, query.cursor));
+
+  router.route('get', '/challenges/{id}/exclusions', ({ query }) => getPage(standings.exclusions, query.cursor));
+  router.route('put', '/participations/{id}/exclusion', ({ path, body }) => {
+    const standing = standings.individuals.find(({ participationId }) => participationId === path.id)!;
+    standings.exclusions.push({ ...standing, reason: body.reason });
+  });
+  router.route('delete', '/participations/{id}/exclusion', ({ path }) => {
+    standings.exclusions = standings.exclusions.filter(({ participationId }) => participationId !== path.id);
+  });
+  return standings;
+}
