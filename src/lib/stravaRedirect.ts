@@ -1,8 +1,9 @@
 const REDIRECT_PATTERN = /^tallywell:\/\/[^/]*\/strava\?([^#]*)/;
 
-export type StravaRedirect =
-  | { isAuthorized: true; code: string; scope: string; state: string }
-  | { isAuthorized: false };
+interface StravaRedirect {
+  /** Null when the member declined. */
+  authorization: { code: string; scope: string; state: string } | null;
+}
 
 /** Parses Strava's OAuth redirect. Returns null for any other `url`. */
 export function parseStravaRedirect(url: string): StravaRedirect | null {
@@ -13,7 +14,6 @@ export function parseStravaRedirect(url: string): StravaRedirect | null {
   const parameters = new URLSearchParams(query);
   const code = parameters.get('code');
   const state = parameters.get('state');
-  return code && state
-    ? { isAuthorized: true, code, scope: parameters.get('scope') ?? '', state }
-    : { isAuthorized: false };
+  const scope = parameters.get('scope') ?? '';
+  return { authorization: code && state ? { code, scope, state } : null };
 }

@@ -1,0 +1,111 @@
+import dayjs from 'dayjs';
+import type { HealthItem, SyncWindow } from '../api/sync';
+import {
+  sumMindfulMinutesByDate,
+  sumSleepHoursByDate,
+  sumStepsByDate,
+  type DailyTotals,
+} from '../lib/activity/dailyTotals';
+import type { TimeSpan } from '../lib/activity/timeSpans';
+import { getToday, toIsoDate } from '../lib/dates';
+import type { HealthSource } from '../services/HealthSource';
+
+type Kind = SyncWindow['kind'];
+
+function roundValue(value: number, decimalCount: number): number {
+  return Number(value.toFixed(decimalCount));
+}
+
+/**
+ * Returns a span that covers `windows` and one date on each side, where a
+ * night can start or end. Returns null if every window is in the future.
+ */
+function getReadSpan(windows: readonly SyncWindow[]): TimeSpan | null {
+  const today = getToday();
+  const dates = windows
+    .filter(({ from }) => from <= today)
+    .flatMap(({ from, to }) => [from, to < today ? to : today])
+    .sort();
+  if (dates.length === 0) {
+    return null;
+  }
+  return {
+    startedAt: dayjs(dates[0]).subtract(1, 'day').toDate(),
+    endedAt: dayjs(dates[dates.length - 1])
+      .add(2, 'day')
+      .toDate(),
+  };
+}
+
+async function readItems(
+  source: HealthSource,
+  kind: Kind,
+  span: TimeSpan,
+  installationId: string,
+): Promise<HealthItem[]> {
+  const listTotals = (totals: DailyTotals, decimals: number): HealthItem[] =>
+    [...totals].map(([date, total]) => ({
+      externalId: `${installationId}:${kind}:${date}`,
+      kind,
+      date,
+      value: roundValue(total, decimals),
+    }));
+
+  switch (kind) {
+    case 'steps':
+      return listTotals(sumStepsByDate(await source.readStepBuckets(span)), 0);
+    case 'sleep':
+      return listTotals(
+        sumSleepHoursByDate(await source.readSleepSamples(span)),
+        2,
+      );
+    case 'meditation':
+      return listTotals(
+        sumMindfulMinutesByDate(await source.readMindfulSessions(span)),
+        0,
+      );
+    case 'running':
+    case 'cycling':
+      return (await source.readWorkouts(span))
+        .filter(workout => workout.kind === kind)
+        .map(({ id, startedAt, endedAt, distanceMeters }) => ({
+          externalId: id,
+          kind,
+          date: toIsoDate(startedAt),
+          value: roundValue(distanceMeters / 1000, 2),
+          startedAt: startedAt.toISOString(),
+          endedAt: endedAt.toISOString(),
+        }));
+    case 'reading':
+    case 'quiz':
+      return [];
+  }
+}
+
+/** Returns the ids of the challenges in which `item` counts, sorted. */
+export function findChallengeIds(
+  item: HealthItem,
+  windows: readonly SyncWindow[],
+): string[] {
+  return windows
+    .filter(
+      ({ kind, from, to }) =>
+        kind === item.kind && from <= item.date && item.date <= to,
+    )
+    .map(({ challengeId }) => challengeId)
+    .sort();
+}
+
+/** Reads the non-zero items of `kind` that fall inside one of `windows`. */
+export async function readHealthItems(
+  source: HealthSource,
+  kind: Kind,
+  windows: readonly SyncWindow[],
+  installationId: string,
+): Promise<HealthItem[]> {
+  const span = getReadSpan(windows.filter(item => item.kind === kind));
+  const items = span ? await readItems(source, kind, span, installationId) : [];
+  return items.filter(
+    item => item.value > 0 && findChallengeIds(item, windows).length > 0,
+  );
+}
