@@ -2,5 +2,9 @@ import './global.css';
 import './src/polyfills';
 import { registerApp } from './src/registerApp';
 import { createNativeServices } from './src/services/native';
+import { registerHeadlessTask } from './src/services/native/backgroundFetchScheduler';
 
-registerApp(createNativeServices(process.env.TALLYWELL_API_URL));
+const { sync } = registerApp(
+  createNativeServices(process.env.TALLYWELL_API_URL),
+);
+registerHeadlessTask(() => sync.syncHeadless());

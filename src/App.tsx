@@ -30,6 +30,8 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement | null {
     void restoreRuntime(runtime).finally(() => setIsRestored(true));
   }, [runtime]);
 
+  useEffect(() => runtime.sync.observeDevice(), [runtime]);
+
   // The native launch background shows until the theme and session are known.
   if (!isRestored) {
     return null;

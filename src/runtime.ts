@@ -7,6 +7,7 @@ import type { Services } from './services/Services';
 import { createStore, type AppStore } from './store';
 import { restorePreferences } from './store/preferencesStorage';
 import { updateRequired } from './store/sessionSlice';
+import { SyncController } from './sync/SyncController';
 
 /** The app's long-lived objects, shared by the screens and background tasks. */
 export interface Runtime {
@@ -15,6 +16,7 @@ export interface Runtime {
   services: Services;
   session: Session;
   store: AppStore;
+  sync: SyncController;
 }
 
 export function createRuntime(services: Services): Runtime {
@@ -26,7 +28,11 @@ export function createRuntime(services: Services): Runtime {
   );
   const session = new Session({ queryClient, secureStorage, store, transport });
   const api = createApiClient(config.apiUrl, transport, session);
-  return { api, queryClient, services, session, store };
+  const sync = new SyncController(
+    { api, queryClient, services, store },
+    session,
+  );
+  return { api, queryClient, services, session, store, sync };
 }
 
 /** Loads what the first screen depends on from the device's storage. */

@@ -13,11 +13,23 @@ export function createTestEnvironment(): TestEnvironment {
   return { server: new ApiServer(), services: createTestServices() };
 }
 
-/** Creates a runtime whose requests go to the environment's server. */
+let currentRuntime: Runtime | null = null;
+
+/** Ends the runtime's timers and requests, as the end of its process would. */
+function terminateRuntime(): void {
+  currentRuntime?.sync.account?.close();
+  currentRuntime = null;
+}
+
+afterEach(terminateRuntime);
+
+/** Replaces any earlier runtime with one that calls the environment's server. */
 export function createTestRuntime({
   server,
   services,
 }: TestEnvironment): Runtime {
+  terminateRuntime();
   axios.defaults.adapter = server.adapter;
-  return createRuntime(services);
+  currentRuntime = createRuntime(services);
+  return currentRuntime;
 }

@@ -1,5 +1,11 @@
 /** Everything about one challenge starts with `challenge(id)`, so that it is invalidated together. */
 export const queryKeys = {
+  me: ['me'],
+  achievements: ['me', 'achievements'],
+  connections: ['connections'],
+  inbox: ['inbox'],
+  /** A setting of the phone, not of the server. */
+  device: (name: string) => ['device', name],
   home: ['home'],
   challengeLists: ['challengeLists'],
   challengeList: (filter: object) => ['challengeLists', filter],
@@ -14,6 +20,9 @@ export const queryKeys = {
   ],
   teamStandings: (id: string) => ['challenges', id, 'leaderboard', 'teams'],
   exclusions: (id: string) => ['challenges', id, 'exclusions'],
+  days: (id: string) => ['challenges', id, 'days'],
+  feed: (id: string) => ['challenges', id, 'feed'],
+  results: (id: string) => ['challenges', id, 'results'],
   quiz: (id: string) => ['challenges', id, 'quiz'],
   analytics: (filter: object) => ['analytics', filter],
 } as const;

@@ -7,8 +7,8 @@ import {
   setPassword,
   type PasswordChange,
 } from '../api/account';
+import { queryKeys } from '../api/queryKeys';
 import { getToday } from '../lib/dates';
-import { meQueryKey } from './me';
 import { useApi, useRuntime } from './runtime';
 
 type Mutation<Variables = void> = UseMutationResult<void, Error, Variables>;
@@ -17,7 +17,7 @@ export function useSetPasswordMutation(): Mutation<PasswordChange> {
   const { api, queryClient } = useRuntime();
   return useMutation({
     mutationFn: change => setPassword(api, change),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: meQueryKey }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.me }),
   });
 }
 
@@ -30,7 +30,7 @@ export function useConfirmEmailChangeMutation(): Mutation<string> {
   const { api, queryClient } = useRuntime();
   return useMutation({
     mutationFn: code => confirmEmailChange(api, code),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: meQueryKey }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.me }),
   });
 }
 
@@ -50,9 +50,10 @@ export function useExportAccountMutation(): Mutation {
 
 /** `onSuccess` runs even though signing out unmounts the caller. */
 export function useDeleteAccountMutation(onSuccess: () => void): Mutation {
-  const { api, session } = useRuntime();
+  const { api, session, sync } = useRuntime();
   return useMutation({
     async mutationFn() {
+      await sync.account?.activity.revokeStravaGrant();
       await deleteAccount(api);
       await session.signOut();
     },

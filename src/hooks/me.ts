@@ -9,9 +9,8 @@ import {
 } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 import { fetchMe, updateMe, type Me, type ProfileChanges } from '../api/me';
+import { queryKeys } from '../api/queryKeys';
 import { useApi } from './runtime';
-
-export const meQueryKey = ['me'] as const;
 
 export interface Membership {
   member: NonNullable<Me['member']>;
@@ -23,7 +22,7 @@ export const MeContext = createContext<Me | null>(null);
 
 export function useMeQuery(): UseQueryResult<Me> {
   const api = useApi();
-  return useQuery({ queryKey: meQueryKey, queryFn: () => fetchMe(api) });
+  return useQuery({ queryKey: queryKeys.me, queryFn: () => fetchMe(api) });
 }
 
 export function useUpdateMeMutation(): UseMutationResult<
@@ -35,7 +34,7 @@ export function useUpdateMeMutation(): UseMutationResult<
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: changes => updateMe(api, changes),
-    onSuccess: me => queryClient.setQueryData(meQueryKey, me),
+    onSuccess: me => queryClient.setQueryData(queryKeys.me, me),
   });
 }
 
@@ -43,7 +42,7 @@ export function useUpdateMeMutation(): UseMutationResult<
 export function removeOrganizationQueries(queryClient: QueryClient): void {
   queryClient.removeQueries({
     predicate: query =>
-      !matchQuery({ queryKey: meQueryKey, exact: true }, query),
+      !matchQuery({ queryKey: queryKeys.me, exact: true }, query),
   });
 }
 

@@ -11,8 +11,9 @@ import {
   type JoinRequest,
   type NewOrganization,
 } from '../api/membership';
+import { queryKeys } from '../api/queryKeys';
 import { inviteCodeChanged } from '../store/onboardingSlice';
-import { meQueryKey, removeOrganizationQueries } from './me';
+import { removeOrganizationQueries } from './me';
 import { useApi, useRuntime, useServices } from './runtime';
 
 /** Runs `changeMembership`, then loads the account, which selects the screens. */
@@ -31,7 +32,7 @@ function useMembershipMutation<Values>(
       const me = await fetchMe(api);
       store.dispatch(inviteCodeChanged(null));
       removeOrganizationQueries(queryClient);
-      queryClient.setQueryData(meQueryKey, me);
+      queryClient.setQueryData(queryKeys.me, me);
     },
   });
 }

@@ -1,12 +1,12 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { createPlanApi } from '../api/plan';
+import { queryKeys } from '../api/queryKeys';
 import {
   BillingError,
   type Billing,
   type PlanStatus,
   type PurchaseOutcome,
 } from '../services/Billing';
-import { meQueryKey } from './me';
 import { useRuntime } from './runtime';
 
 export const BILLING_TIMEOUT_MS = 10_000;
@@ -29,7 +29,7 @@ function useBillingMutation<Result>(
     mutationFn: () =>
       limitDuration(runOperation(services.createBilling(createPlanApi(api)))),
     // The screens show the server's plan, whatever `Billing` answers.
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: meQueryKey }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.me }),
   });
 }
 

@@ -3,6 +3,7 @@ import { useAppSelector } from '../hooks/store';
 import { UpdateRequiredScreen } from '../screens/system/UpdateRequiredScreen';
 import { AccountGate } from './AccountGate';
 import { RootNavigation } from './RootNavigation';
+import { StoredDataGate } from './StoredDataGate';
 import { useAppLinks } from './useAppLinks';
 
 export function AppNavigator(): ReactElement {
@@ -18,8 +19,10 @@ export function AppNavigator(): ReactElement {
     return <RootNavigation />;
   }
   return (
-    <AccountGate key={accountId}>
-      <RootNavigation />
-    </AccountGate>
+    <StoredDataGate key={accountId}>
+      <AccountGate>
+        <RootNavigation />
+      </AccountGate>
+    </StoredDataGate>
   );
 }

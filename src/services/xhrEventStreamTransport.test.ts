@@ -18,14 +18,22 @@ class FakeRequest {
   }
 
   respond(status: number, text: string, readyState = FakeRequest.LOADING) {
-    Object.assign(this, { status, readyState, responseText: this.responseText + text });
+    Object.assign(this, {
+      status,
+      readyState,
+      responseText: this.responseText + text,
+    });
     this.onreadystatechange();
   }
 }
 
 function connect() {
   const listener = { onMessage: jest.fn(), onFailure: jest.fn() };
-  xhrEventStreamTransport.connect('https://api.example.com/events', {}, listener);
+  xhrEventStreamTransport.connect(
+    'https://api.example.com/events',
+    {},
+    listener,
+  );
   jest.advanceTimersByTime(0);
   return { listener, request: FakeRequest.instances[0]! };
 }

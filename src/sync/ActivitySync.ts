@@ -99,6 +99,16 @@ export class ActivitySync {
     });
   }
 
+  /**
+   * Ends Strava's grant before the account is deleted, because the server holds
+   * no token to do it with. An outage at Strava must not prevent the deletion.
+   */
+  async revokeStravaGrant(): Promise<void> {
+    if (this.connections.strava.status !== 'disconnected') {
+      await this.disconnectStrava().catch(() => undefined);
+    }
+  }
+
   private get connections(): Connections {
     return selectConnections(this.scope.getState());
   }

@@ -13,6 +13,8 @@ import { QueryFallback, StaleDataNotice } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { invalidateChallenge, useChallengeQuery } from '../../hooks/challenges';
 import { useSyncActivity } from '../../hooks/accountSync';
+import { RefusedEntries } from '../days/RefusedEntries';
+import { ChallengeLinks } from '../together/ChallengeLinks';
 import { ChallengeAction, getMainAction } from './components/ChallengeAction';
 import { ChallengeMenu } from './components/ChallengeMenu';
 import { ChallengeNotices } from './components/ChallengeNotices';
@@ -76,6 +78,7 @@ export function ChallengeDetailScreen({
       }
     >
       <StaleDataNotice query={query} />
+      <RefusedEntries challengeId={challengeId} />
       <ChallengeSummary challenge={challenge} />
       <ChallengeNotices challenge={challenge} />
       {challenge.sharedTotal !== null && (
@@ -84,6 +87,7 @@ export function ChallengeDetailScreen({
           sharedTotal={challenge.sharedTotal}
         />
       )}
+      <ChallengeLinks challenge={challenge} />
       <ChallengeSections challenge={challenge} />
     </Screen>
   );

@@ -15,6 +15,10 @@ import { useMembership } from '../../hooks/me';
 import { useSyncActivity } from '../../hooks/accountSync';
 import { getToday } from '../../lib/dates';
 import { formatDate } from '../../lib/format';
+import { ConnectHealthCard } from '../connections/ConnectHealthCard';
+import { SyncBanner } from '../connections/SyncBanner';
+import { RefusedEntries } from '../days/RefusedEntries';
+import { InboxButton } from '../notifications/InboxButton';
 import { ProgressCard } from './components/ProgressCard';
 import { StreakCard } from './components/StreakCard';
 
@@ -23,10 +27,15 @@ export function HomeScreen(): ReactElement {
   const syncActivity = useSyncActivity();
   return (
     <Screen
-      header={<HomeHeader />}
+      header={<HomeHeader unreadCount={query.data?.unreadNotificationCount} />}
       onRefresh={() => Promise.all([syncActivity(), query.refetch()])}
     >
-      <StaleDataNotice query={query} />
+      {query.data?.challenges.length ? (
+        <SyncBanner query={query} />
+      ) : (
+        <StaleDataNotice query={query} />
+      )}
+      <RefusedEntries />
       {query.data ? (
         <HomeContent home={query.data} />
       ) : (
@@ -36,7 +45,7 @@ export function HomeScreen(): ReactElement {
   );
 }
 
-function HomeHeader(): ReactElement {
+function HomeHeader({ unreadCount }: { unreadCount?: number }): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { member } = useMembership();
@@ -46,6 +55,7 @@ function HomeHeader(): ReactElement {
       title={t('greeting', { alias: member.alias })}
       actions={
         <>
+          <InboxButton unreadCount={unreadCount} />
           <Pressable
             role="button"
             aria-label={t('openProfile')}
@@ -65,15 +75,18 @@ function HomeContent({ home }: { home: Home }): ReactElement {
   const navigation = useNavigation();
   if (home.challenges.length === 0) {
     return (
-      <EmptyState
-        illustration={seedling}
-        title={t('empty.title')}
-        message={t('empty.message')}
-        action={{
-          label: t('empty.action'),
-          onPress: () => navigation.navigate('Tabs', { screen: 'Browse' }),
-        }}
-      />
+      <>
+        <EmptyState
+          illustration={seedling}
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{
+            label: t('empty.action'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Browse' }),
+          }}
+        />
+        <ConnectHealthCard />
+      </>
     );
   }
   return (

@@ -15,6 +15,8 @@ import { useIsHr } from '../../hooks/roles';
 import { useServices } from '../../hooks/runtime';
 import { useAppSelector } from '../../hooks/store';
 import { SignOutRow } from '../account/components/SignOutRow';
+import { ConnectionsRow } from '../connections/ConnectionsRow';
+import { NotificationsRow } from '../notifications/NotificationsRow';
 import { IdentityCard } from './components/IdentityCard';
 import { OrganizationRow } from './components/OrganizationRow';
 
@@ -44,6 +46,8 @@ export function ProfileScreen(): ReactElement {
       <StaleDataNotice query={meQuery} />
       <IdentityCard />
       <RowGroup>
+        <ConnectionsRow />
+        <NotificationsRow />
         <Row
           icon={Palette}
           title={t('appearance.title')}

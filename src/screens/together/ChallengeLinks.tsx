@@ -1,17 +1,19 @@
+import spiralCalendar from '@iconify-icons/fluent-emoji-flat/spiral-calendar';
+import speechBalloon from '@iconify-icons/fluent-emoji-flat/speech-balloon';
+import trophy from '@iconify-icons/fluent-emoji-flat/trophy';
 import { useNavigation } from '@react-navigation/native';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Newspaper from 'lucide-react-native/icons/newspaper';
-import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Schema } from '../../api/types';
-import { Row, RowGroup } from '../../components/Row';
+import { Pressable, View } from 'react-native';
+import type { Challenge } from '../../api/challenges';
+import { Illustration } from '../../components/Illustration';
+import { Text } from '../../components/Text';
 
 /** Links from a challenge to its results, the member's days and its feed. */
 export function ChallengeLinks({
   challenge,
 }: {
-  challenge: Schema<'Challenge'>;
+  challenge: Challenge;
 }): ReactElement | null {
   const { t } = useTranslation(['together', 'sync']);
   const navigation = useNavigation();
@@ -19,30 +21,47 @@ export function ChallengeLinks({
   if (state === 'draft') {
     return null;
   }
+
+  const hasDays =
+    participation !== null && kind !== 'quiz' && state !== 'scheduled';
+  const links = [
+    {
+      isAvailable: isFinal,
+      screen: 'Results',
+      label: t('results.title'),
+      illustration: trophy,
+    },
+    {
+      isAvailable: hasDays,
+      screen: 'MyDays',
+      label: t('sync:days.title'),
+      illustration: spiralCalendar,
+    },
+    {
+      isAvailable: true,
+      screen: 'Feed',
+      label: t('feed.title'),
+      illustration: speechBalloon,
+    },
+  ] as const;
+
   return (
-    <RowGroup>
-      {isFinal && (
-        <Row
-          icon={Trophy}
-          title={t('links.results')}
-          subtitle={t('links.resultsHint')}
-          onPress={() => navigation.navigate('Results', { challengeId })}
-        />
-      )}
-      {participation && kind !== 'quiz' && state !== 'scheduled' && (
-        <Row
-          icon={ChartColumn}
-          title={t('sync:days.title')}
-          subtitle={t('sync:days.link')}
-          onPress={() => navigation.navigate('MyDays', { challengeId })}
-        />
-      )}
-      <Row
-        icon={Newspaper}
-        title={t('links.feed')}
-        subtitle={t('links.feedHint')}
-        onPress={() => navigation.navigate('Feed', { challengeId })}
-      />
-    </RowGroup>
+    <View className="flex-row flex-wrap gap-2">
+      {links
+        .filter(link => link.isAvailable)
+        .map(({ screen, label, illustration }) => (
+          <Pressable
+            key={screen}
+            role="button"
+            onPress={() => navigation.navigate(screen, { challengeId })}
+            className="min-h-13 grow basis-[6.5rem] flex-row items-center justify-center gap-2 rounded-button bg-surface px-2 py-2 active:opacity-70"
+          >
+            <Illustration source={illustration} size={22} />
+            <Text variant="caption" weight="medium" color="text">
+              {label}
+            </Text>
+          </Pressable>
+        ))}
+    </View>
   );
 }

@@ -11,14 +11,19 @@ export function ReportSheet({
   ...sheet
 }: SheetControlProps & { subject: ReportSubject }): ReactElement {
   const { t } = useTranslation('together', { keyPrefix: 'report' });
+  const report = useReportContentMutation();
   return (
     <MutationConfirmSheet
       {...sheet}
+      onClose={() => {
+        sheet.onClose();
+        report.reset();
+      }}
       title={t(`title.${subject.kind}`)}
       message={t('message')}
       confirmLabel={t('confirm')}
       successMessage={t('sent')}
-      mutation={useReportContentMutation()}
+      mutation={report}
       variables={subject}
     />
   );

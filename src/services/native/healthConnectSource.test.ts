@@ -17,7 +17,10 @@ jest.mock('react-native-health-connect', () => ({
 const { ExerciseType, SdkAvailabilityStatus, SleepStageType } = healthConnect;
 const library = jest.mocked(healthConnect);
 const week = createSpan('2027-01-11T00:00', '2027-01-18T00:00');
-const times = { startTime: '2027-01-13T02:30:00Z', endTime: '2027-01-13T03:10:00Z' };
+const times = {
+  startTime: '2027-01-13T02:30:00Z',
+  endTime: '2027-01-13T03:10:00Z',
+};
 const span = createSpan(times.startTime, times.endTime);
 const noChanges: healthConnect.GetChangesResults = {
   upsertionChanges: [],
@@ -28,7 +31,9 @@ const noChanges: healthConnect.GetChangesResults = {
 };
 
 function grantTypes(...recordTypes: healthConnect.RecordType[]) {
-  library.getGrantedPermissions.mockResolvedValue(recordTypes.map(recordType => ({ accessType: 'read', recordType })));
+  library.getGrantedPermissions.mockResolvedValue(
+    recordTypes.map(recordType => ({ accessType: 'read', recordType })),
+  );
 }
 
 function stubRecords<Type extends healthConnect.RecordType>(
@@ -43,15 +48,17 @@ function stubStepCounts(countsByOrigin: Record<string, number>) {
   const dataOrigins = Object.keys(countsByOrigin);
   grantTypes('Steps');
   library.aggregateRecord.mockResolvedValue({ dataOrigins } as never);
-  library.aggregateGroupByPeriod.mockImplementation(async ({ dataOriginFilter }) => {
-    const origin = dataOriginFilter?.[0] ?? dataOrigins[0]!;
-    const group: healthConnect.AggregationGroupResult<'Steps'> = {
-      startTime: '2027-01-12T00:00',
-      endTime: '2027-01-13T00:00',
-      result: { COUNT_TOTAL: countsByOrigin[origin]!, dataOrigins: [origin] },
-    };
-    return [group] as never;
-  });
+  library.aggregateGroupByPeriod.mockImplementation(
+    async ({ dataOriginFilter }) => {
+      const origin = dataOriginFilter?.[0] ?? dataOrigins[0]!;
+      const group: healthConnect.AggregationGroupResult<'Steps'> = {
+        startTime: '2027-01-12T00:00',
+        endTime: '2027-01-13T00:00',
+        result: { COUNT_TOTAL: countsByOrigin[origin]!, dataOrigins: [origin] },
+      };
+      return [group] as never;
+    },
+  );
 }
 
 beforeEach(() => {
@@ -60,7 +67,10 @@ beforeEach(() => {
 
 test.each([
   [SdkAvailabilityStatus.SDK_UNAVAILABLE, 'unavailable'],
-  [SdkAvailabilityStatus.SDK_UNAVAILABLE_PROVIDER_UPDATE_REQUIRED, 'updateRequired'],
+  [
+    SdkAvailabilityStatus.SDK_UNAVAILABLE_PROVIDER_UPDATE_REQUIRED,
+    'updateRequired',
+  ],
   [SdkAvailabilityStatus.SDK_AVAILABLE, 'available'],
 ])('maps SDK status %i to %s', async (status, expected) => {
   library.getSdkStatus.mockResolvedValue(status);
@@ -95,7 +105,9 @@ test('passes local midnight to the library as a UTC instant', async () => {
 
   await healthConnectSource.readStepBuckets(week);
 
-  expect(library.aggregateGroupByPeriod.mock.lastCall?.[0].timeRangeFilter).toEqual({
+  expect(
+    library.aggregateGroupByPeriod.mock.lastCall?.[0].timeRangeFilter,
+  ).toEqual({
     operator: 'between',
     startTime: '2027-01-11T07:00:00.000Z',
     endTime: '2027-01-18T07:00:00.000Z',
@@ -105,35 +117,66 @@ test('passes local midnight to the library as a UTC instant', async () => {
 test('reads a sleep session without stages as asleep', async () => {
   stubRecords('SleepSession', [{ ...times, stages: [] }]);
 
-  expect(await healthConnectSource.readSleepSamples(week)).toEqual([{ ...span, stage: 'asleep' }]);
+  expect(await healthConnectSource.readSleepSamples(week)).toEqual([
+    { ...span, stage: 'asleep' },
+  ]);
 });
 
 test('maps each sleep stage', async () => {
-  const stages = [SleepStageType.DEEP, SleepStageType.AWAKE, SleepStageType.OUT_OF_BED, 7];
-  stubRecords('SleepSession', [{ ...times, stages: stages.map(stage => ({ ...times, stage })) }]);
+  const stages = [
+    SleepStageType.DEEP,
+    SleepStageType.AWAKE,
+    SleepStageType.OUT_OF_BED,
+    7,
+  ];
+  stubRecords('SleepSession', [
+    { ...times, stages: stages.map(stage => ({ ...times, stage })) },
+  ]);
 
   const samples = await healthConnectSource.readSleepSamples(week);
 
-  expect(samples.map(sample => sample.stage)).toEqual(['asleep', 'awake', 'awake', 'awake']);
+  expect(samples.map(sample => sample.stage)).toEqual([
+    'asleep',
+    'awake',
+    'awake',
+    'awake',
+  ]);
 });
 
 test('follows page tokens until one is empty', async () => {
   grantTypes('MindfulnessSession');
   library.readRecords.mockImplementation(
-    async (_, { pageToken }) => ({ records: [times], pageToken: pageToken ? '' : 'page-2' }) as never,
+    async (_, { pageToken }) =>
+      ({ records: [times], pageToken: pageToken ? '' : 'page-2' }) as never,
   );
 
-  expect(await healthConnectSource.readMindfulSessions(week)).toEqual([span, span]);
+  expect(await healthConnectSource.readMindfulSessions(week)).toEqual([
+    span,
+    span,
+  ]);
 });
 
 test("takes a workout's distance from the app that recorded it", async () => {
   stubRecords('ExerciseSession', [
-    { ...times, exerciseType: ExerciseType.BIKING, metadata: { id: 'ride-1', dataOrigin: 'com.example.watch' } },
-    { ...times, exerciseType: ExerciseType.HIKING, metadata: { id: 'hike-1', dataOrigin: 'com.example.watch' } },
+    {
+      ...times,
+      exerciseType: ExerciseType.BIKING,
+      metadata: { id: 'ride-1', dataOrigin: 'com.example.watch' },
+    },
+    {
+      ...times,
+      exerciseType: ExerciseType.HIKING,
+      metadata: { id: 'hike-1', dataOrigin: 'com.example.watch' },
+    },
   ]);
   library.aggregateRecord.mockImplementation(
     async ({ dataOriginFilter }) =>
-      ({ DISTANCE: { inMeters: dataOriginFilter?.[0] === 'com.example.watch' ? 20_000 : 40_000 } }) as never,
+      ({
+        DISTANCE: {
+          inMeters:
+            dataOriginFilter?.[0] === 'com.example.watch' ? 20_000 : 40_000,
+        },
+      }) as never,
   );
 
   expect(await healthConnectSource.readWorkouts(week)).toEqual([
@@ -144,17 +187,33 @@ test("takes a workout's distance from the app that recorded it", async () => {
 test('collects deletions from every page of changes', async () => {
   grantTypes('ExerciseSession');
   library.getChanges
-    .mockResolvedValueOnce({ ...noChanges, deletionChanges: [{ recordId: 'ride-1' }], hasMore: true })
-    .mockResolvedValueOnce({ ...noChanges, deletionChanges: [{ recordId: 'ride-2' }], nextChangesToken: 'last' });
+    .mockResolvedValueOnce({
+      ...noChanges,
+      deletionChanges: [{ recordId: 'ride-1' }],
+      hasMore: true,
+    })
+    .mockResolvedValueOnce({
+      ...noChanges,
+      deletionChanges: [{ recordId: 'ride-2' }],
+      nextChangesToken: 'last',
+    });
 
-  expect(await healthConnectSource.readWorkoutDeletions('first')).toEqual({ workoutIds: ['ride-1', 'ride-2'], cursor: 'last' });
+  expect(await healthConnectSource.readWorkoutDeletions('first')).toEqual({
+    workoutIds: ['ride-1', 'ride-2'],
+    cursor: 'last',
+  });
 });
 
 test('starts from a new changes token when the stored one has expired', async () => {
   grantTypes('ExerciseSession');
   library.getChanges.mockImplementation(async ({ changesToken }) =>
-    changesToken ? { ...noChanges, changesTokenExpired: true } : { ...noChanges, nextChangesToken: 'new' },
+    changesToken
+      ? { ...noChanges, changesTokenExpired: true }
+      : { ...noChanges, nextChangesToken: 'new' },
   );
 
-  expect(await healthConnectSource.readWorkoutDeletions('expired')).toEqual({ workoutIds: [], cursor: 'new' });
+  expect(await healthConnectSource.readWorkoutDeletions('expired')).toEqual({
+    workoutIds: [],
+    cursor: 'new',
+  });
 });

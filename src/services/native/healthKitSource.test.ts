@@ -24,32 +24,45 @@ function stubWorkouts(...workouts: Partial<healthKit.WorkoutSample>[]) {
 }
 
 function stubSleepValues(...values: healthKit.CategoryValueSleepAnalysis[]) {
-  const samples: Partial<healthKit.CategorySample>[] = values.map(value => ({ ...dates, value }));
+  const samples: Partial<healthKit.CategorySample>[] = values.map(value => ({
+    ...dates,
+    value,
+  }));
   library.queryCategorySamples.mockResolvedValue(samples as never);
 }
 
 test('reports access as undisclosed once it has been requested', async () => {
-  library.getRequestStatusForAuthorization.mockResolvedValue(AuthorizationRequestStatus.unnecessary);
+  library.getRequestStatusForAuthorization.mockResolvedValue(
+    AuthorizationRequestStatus.unnecessary,
+  );
 
   expect(await healthKitSource.requestAccess()).toBe('undisclosed');
 });
 
 test('reports access as denied while a type is unrequested', async () => {
-  library.getRequestStatusForAuthorization.mockResolvedValue(AuthorizationRequestStatus.shouldRequest);
+  library.getRequestStatusForAuthorization.mockResolvedValue(
+    AuthorizationRequestStatus.shouldRequest,
+  );
 
   expect(await healthKitSource.getAccess()).toBe('denied');
 });
 
 test('reads daily sums of steps and pushes, and omits dates without a sum', async () => {
   const startDate = week.startedAt;
-  library.queryStatisticsCollectionForQuantity.mockImplementation(async identifier => [
-    {
-      startDate,
-      sources: [],
-      sumQuantity: { unit: 'count', quantity: identifier === 'HKQuantityTypeIdentifierStepCount' ? 8000 : 40 },
-    },
-    { startDate: new Date('2027-01-12T00:00'), sources: [] },
-  ]);
+  library.queryStatisticsCollectionForQuantity.mockImplementation(
+    async identifier => [
+      {
+        startDate,
+        sources: [],
+        sumQuantity: {
+          unit: 'count',
+          quantity:
+            identifier === 'HKQuantityTypeIdentifierStepCount' ? 8000 : 40,
+        },
+      },
+      { startDate: new Date('2027-01-12T00:00'), sources: [] },
+    ],
+  );
 
   expect(await healthKitSource.readStepBuckets(week)).toEqual([
     { startedAt: startDate, unit: 'steps', count: 8000 },
@@ -62,7 +75,14 @@ test('maps each sleep value to its stage', async () => {
 
   const samples = await healthKitSource.readSleepSamples(week);
 
-  expect(samples.map(sample => sample.stage)).toEqual(['inBed', 'asleep', 'awake', 'asleep', 'asleep', 'asleep']);
+  expect(samples.map(sample => sample.stage)).toEqual([
+    'inBed',
+    'asleep',
+    'awake',
+    'asleep',
+    'asleep',
+    'asleep',
+  ]);
 });
 
 test('reads the time spans of mindful sessions', async () => {
@@ -84,7 +104,9 @@ test.each([
     totalDistance: { unit: 'meters', quantity: 5200 },
   });
 
-  expect(await healthKitSource.readWorkouts(week)).toEqual([{ ...span, id: 'workout-1', kind, distanceMeters: 5200 }]);
+  expect(await healthKitSource.readWorkouts(week)).toEqual([
+    { ...span, id: 'workout-1', kind, distanceMeters: 5200 },
+  ]);
 });
 
 test('omits workouts of other types', async () => {
@@ -94,17 +116,26 @@ test('omits workouts of other types', async () => {
 });
 
 test('reads deletions from the given anchor', async () => {
-  library.queryWorkoutSamplesWithAnchor.mockImplementation(async ({ anchor }) => ({
-    workouts: [],
-    deletedSamples: anchor === 'anchor-1' ? [{ uuid: 'workout-1' }] : [],
-    newAnchor: 'anchor-2',
-  }));
+  library.queryWorkoutSamplesWithAnchor.mockImplementation(
+    async ({ anchor }) => ({
+      workouts: [],
+      deletedSamples: anchor === 'anchor-1' ? [{ uuid: 'workout-1' }] : [],
+      newAnchor: 'anchor-2',
+    }),
+  );
 
-  expect(await healthKitSource.readWorkoutDeletions('anchor-1')).toEqual({ workoutIds: ['workout-1'], cursor: 'anchor-2' });
+  expect(await healthKitSource.readWorkoutDeletions('anchor-1')).toEqual({
+    workoutIds: ['workout-1'],
+    cursor: 'anchor-2',
+  });
 });
 
 test('rejects when the phone is locked', async () => {
-  library.queryStatisticsCollectionForQuantity.mockRejectedValue(new Error('Protected health data is inaccessible'));
+  library.queryStatisticsCollectionForQuantity.mockRejectedValue(
+    new Error('Protected health data is inaccessible'),
+  );
 
-  await expect(healthKitSource.readStepBuckets(week)).rejects.toThrow('inaccessible');
+  await expect(healthKitSource.readStepBuckets(week)).rejects.toThrow(
+    'inaccessible',
+  );
 });

@@ -6,11 +6,18 @@ import notifee, {
 } from 'react-native-notify-kit';
 import { createLocalPushService } from './localPushService';
 
-jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
+jest.mock('react-native-notify-kit', () =>
+  require('react-native-notify-kit/jest-mock'),
+);
 
 const HOUR_MS = 3_600_000;
 const library = jest.mocked(notifee);
-const message = { id: 'reminder-1', title: '3 days left', body: 'Finish strong!', challengeId: 'challenge-1' };
+const message = {
+  id: 'reminder-1',
+  title: '3 days left',
+  body: 'Finish strong!',
+  challengeId: 'challenge-1',
+};
 
 function createService() {
   return createLocalPushService(async () => 'installation-1');
@@ -18,7 +25,13 @@ function createService() {
 
 function stubScheduledNotification(id: string, offsetMs: number) {
   library.getTriggerNotifications.mockResolvedValue([
-    { notification: { id }, trigger: { type: TriggerType.TIMESTAMP, timestamp: Date.now() + offsetMs } },
+    {
+      notification: { id },
+      trigger: {
+        type: TriggerType.TIMESTAMP,
+        timestamp: Date.now() + offsetMs,
+      },
+    },
   ]);
 }
 
@@ -30,11 +43,16 @@ beforeEach(() => {
 test.each([
   ['AUTHORIZED', 'installation-1'],
   ['DENIED', null],
-] as const)('registering with status %s gives token %s', async (status, expected) => {
-  library.requestPermission.mockResolvedValue({ authorizationStatus: AuthorizationStatus[status] } as NotificationSettings);
+] as const)(
+  'registering with status %s gives token %s',
+  async (status, expected) => {
+    library.requestPermission.mockResolvedValue({
+      authorizationStatus: AuthorizationStatus[status],
+    } as NotificationSettings);
 
-  expect(await createService().register()).toBe(expected);
-});
+    expect(await createService().register()).toBe(expected);
+  },
+);
 
 test('schedules future messages only', async () => {
   const deliverAt = new Date(Date.now() + HOUR_MS);
@@ -45,7 +63,10 @@ test('schedules future messages only', async () => {
   ]);
 
   expect(library.createTriggerNotification.mock.calls).toMatchObject([
-    [{ id: 'reminder-1', data: { challengeId: 'challenge-1' } }, { timestamp: deliverAt.getTime() }],
+    [
+      { id: 'reminder-1', data: { challengeId: 'challenge-1' } },
+      { timestamp: deliverAt.getTime() },
+    ],
   ]);
 });
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
 import Gift from 'lucide-react-native/icons/gift';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -15,6 +16,7 @@ import { KindTile } from '../../../components/Illustration';
 import { showToast } from '../../../components/Toast';
 import { useLeaveChallengeMutation } from '../../../hooks/challenges';
 import { useIsHr, useIsManager } from '../../../hooks/roles';
+import { ReportSheet } from '../../together/ReportSheet';
 
 export function ChallengeMenu({
   challenge,
@@ -22,12 +24,14 @@ export function ChallengeMenu({
   challenge: Challenge;
 }): ReactElement {
   const { id: challengeId, title, state } = challenge;
-  const { t } = useTranslation('challenge');
+  const { t } = useTranslation(['challenge', 'together']);
   const navigation = useNavigation();
   const isManager = useIsManager();
   const isHr = useIsHr();
   const leave = useLeaveChallengeMutation();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'leave' | null>(null);
+  const [openSheet, setOpenSheet] = useState<
+    'menu' | 'leave' | 'report' | null
+  >(null);
 
   const closeSheet = (): void => {
     setOpenSheet(null);
@@ -68,6 +72,12 @@ export function ChallengeMenu({
       onPress: () => navigation.navigate('Exclusions', { challengeId }),
     },
     {
+      isAvailable: state !== 'draft' && !isHr,
+      label: t('together:report.confirm'),
+      icon: Flag,
+      onPress: () => setOpenSheet('report'),
+    },
+    {
       isAvailable: challenge.participation?.isJoined && state !== 'ended',
       label: t('menu.leave'),
       icon: LogOut,
@@ -90,6 +100,11 @@ export function ChallengeMenu({
         leading={<KindTile kind={challenge.kind} />}
         actions={actions}
         isOpen={openSheet === 'menu'}
+        onClose={closeSheet}
+      />
+      <ReportSheet
+        subject={{ kind: 'challenge', targetId: challengeId }}
+        isOpen={openSheet === 'report'}
         onClose={closeSheet}
       />
       <ConfirmSheet
