@@ -1,6 +1,6 @@
 //! The one error type of the API, rendered as an RFC 9457 problem document.
 
-use std::collections::BTreeMap;
+use std::{collections::BTreeMap, sync::Arc};
 
 use axum::{
     http::{HeaderValue, StatusCode, header},
@@ -116,6 +116,17 @@ impl From<anyhow::Error> for ApiError {
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
         anyhow::Error::from(error).into()
+    }
+}
+
+/// The error of a load that concurrent requests shared through a cache.
+impl From<Arc<sqlx::Error>> for ApiError {
+    fn from(error: Arc<sqlx::Error>) -> Self {
+        if database::is_transient(&error) {
+            Self::Unavailable(error.into())
+        } else {
+            Self::Internal(error.into())
+        }
     }
 }
 

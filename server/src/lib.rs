@@ -39,6 +39,7 @@ pub mod rate_limit;
 pub mod reports;
 pub mod results;
 pub mod server;
+pub mod short_code;
 pub mod state;
 pub mod strava;
 pub mod teams;

@@ -16,6 +16,7 @@ use crate::{
     clock::Clock,
     config::Config,
     event_stream::EventHub,
+    feed::CollectiveEventCache,
     leaderboards::StandingsCache,
     mail::Mailer,
     strava::StravaClient,
@@ -35,6 +36,7 @@ pub struct Resources {
     pub strava: Option<StravaClient>,
     pub events: EventHub,
     pub standings: StandingsCache,
+    pub collective_events: CollectiveEventCache,
     /// One permit per open event stream.
     pub stream_permits: Arc<Semaphore>,
     /// Cancelled when the server starts to shut down.
@@ -51,6 +53,7 @@ impl AppState {
             strava: config.strava.clone().map(StravaClient::new).transpose()?,
             events: EventHub::default(),
             standings: StandingsCache::default(),
+            collective_events: CollectiveEventCache::default(),
             stream_permits: Arc::new(Semaphore::new(config.max_event_streams)),
             shutdown: CancellationToken::new(),
             report_store: open_object_store(&config.report_store_url)

@@ -13,8 +13,8 @@ use crate::quizzes::validate_questions;
 use crate::validation::{validate_date, validate_multiline_text, validate_text};
 
 const TITLE_LENGTH: RangeInclusive<usize> = 3..=60;
-const DESCRIPTION_LENGTH: RangeInclusive<usize> = 1..=500;
-const PRIZE_LENGTH: RangeInclusive<usize> = 1..=120;
+const DESCRIPTION_LENGTH: RangeInclusive<usize> = 0..=500;
+const PRIZE_LENGTH: RangeInclusive<usize> = 0..=120;
 const MAX_DAY_COUNT: i64 = 366;
 const MAX_GOAL: i64 = 1_000_000_000_000;
 const MAX_DECIMAL_PLACES: u32 = 2;

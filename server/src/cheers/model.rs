@@ -1,16 +1,7 @@
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
-#[serde(rename_all = "camelCase")]
-#[sqlx(type_name = "cheer_reaction", rename_all = "snake_case")]
-pub enum Reaction {
-    Clap,
-    Fire,
-    Muscle,
-    Heart,
-    Party,
-}
+use crate::notifications::Reaction;
 
 #[derive(Debug, Deserialize, ToSchema)]
 pub struct CheerRequest {

@@ -7,13 +7,13 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::InviteCode;
 use super::queries::{self, UsableInvite};
 use crate::auth::{Account, Role};
 use crate::error::{ApiError, ApiResult, FieldErrors};
 use crate::http::Json;
 use crate::members::{self, Avatar, NewMember, Profile};
 use crate::rate_limit::RateLimit;
+use crate::short_code::ShortCode;
 use crate::state::AppState;
 use crate::teams::{self, TeamOption};
 use crate::time_zone::TimeZone;
@@ -147,7 +147,7 @@ async fn resolve_invite(
     CODE_ATTEMPT_LIMIT
         .consume(&state.pool, account_id, now)
         .await?;
-    let code = InviteCode::parse(input).ok_or_else(build_not_found_error)?;
+    let code = ShortCode::parse(input).ok_or_else(build_not_found_error)?;
     let invite = queries::find_usable_invite(&state.pool, &code, now)
         .await?
         .ok_or_else(build_not_found_error)?;

@@ -1,6 +1,5 @@
 //! Invite codes, and joining an organization with one.
 
-mod code;
 mod handlers;
 mod join;
 mod model;
@@ -9,7 +8,6 @@ mod queries;
 
 use utoipa_axum::{router::OpenApiRouter, routes};
 
-pub use self::code::InviteCode;
 pub use self::model::build_invite_url;
 pub use self::queries::{insert_batch_invites, replace_preselected_team};
 use crate::state::AppState;

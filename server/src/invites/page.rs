@@ -3,8 +3,8 @@
 use axum::extract::State;
 use axum::http::StatusCode;
 
-use super::InviteCode;
 use crate::http::Path;
+use crate::short_code::ShortCode;
 use crate::state::AppState;
 use crate::web_page::{APP_URL_PREFIX, Link, WebPage};
 
@@ -23,7 +23,7 @@ use crate::web_page::{APP_URL_PREFIX, Link, WebPage};
     ),
 )]
 pub async fn show_invite_page(State(state): State<AppState>, Path(input): Path<String>) -> WebPage {
-    let Some(code) = InviteCode::parse(&input) else {
+    let Some(code) = ShortCode::parse(&input) else {
         return WebPage {
             status: StatusCode::NOT_FOUND,
             heading: "This invite link is incomplete".into(),

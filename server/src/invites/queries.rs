@@ -4,8 +4,8 @@ use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
-use super::InviteCode;
 use super::model::{InviteRow, NewInvite};
+use crate::short_code::ShortCode;
 
 /// An invite that can admit one more member.
 pub struct UsableInvite {
@@ -22,7 +22,7 @@ pub async fn insert_invite(
     now: DateTime<Utc>,
 ) -> sqlx::Result<InviteRow> {
     loop {
-        let code = InviteCode::generate();
+        let code = ShortCode::generate();
         let inserted = sqlx::query_as!(
             InviteRow,
             "INSERT INTO invites
@@ -58,7 +58,7 @@ pub async fn insert_batch_invites(
     while !pending_indexes.is_empty() {
         let (pending_codes, pending_team_ids): (Vec<String>, Vec<Option<Uuid>>) = pending_indexes
             .iter()
-            .map(|&index| (InviteCode::generate().as_str().to_owned(), team_ids[index]))
+            .map(|&index| (ShortCode::generate().as_str().to_owned(), team_ids[index]))
             .unzip();
         let mut inserted: HashSet<(String, Option<Uuid>)> = sqlx::query!(
             "INSERT INTO invites
@@ -131,7 +131,7 @@ pub async fn revoke_invite(
 
 pub async fn find_usable_invite(
     executor: impl PgExecutor<'_>,
-    code: &InviteCode,
+    code: &ShortCode,
     now: DateTime<Utc>,
 ) -> sqlx::Result<Option<UsableInvite>> {
     sqlx::query_as!(

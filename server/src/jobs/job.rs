@@ -5,9 +5,9 @@ use uuid::Uuid;
 
 use super::queue;
 use crate::{
-    auth, billing, bulk_invitations,
+    auth, billing, bulk_invitations, feed,
     mail::{self, Mail, Recipient},
-    members, notifications, rate_limit,
+    members, notifications, rate_limit, reports, results,
     state::AppState,
     strava,
 };
@@ -23,6 +23,9 @@ pub enum Job {
     CompleteDueRemovals,
     SendPlanNotices,
     SendDueReminders,
+    PublishDueAnnouncements,
+    RecordDueResults,
+    DeleteObsoleteReports,
     DeleteExpiredNotifications,
     DeleteExpiredInvitations,
     EraseRevokedAthlete {
@@ -40,6 +43,9 @@ impl Job {
         (Self::CompleteDueRemovals, TimeDelta::minutes(5)),
         (Self::SendPlanNotices, TimeDelta::minutes(15)),
         (Self::SendDueReminders, TimeDelta::minutes(1)),
+        (Self::PublishDueAnnouncements, TimeDelta::minutes(1)),
+        (Self::RecordDueResults, TimeDelta::minutes(1)),
+        (Self::DeleteObsoleteReports, TimeDelta::minutes(10)),
         (Self::DeleteExpiredNotifications, TimeDelta::days(1)),
         (Self::DeleteExpiredInvitations, TimeDelta::days(1)),
         (Self::DeleteExpiredRateLimitWindows, TimeDelta::hours(1)),
@@ -53,6 +59,9 @@ impl Job {
             Self::CompleteDueRemovals => members::complete_due_removals(state).await,
             Self::SendPlanNotices => billing::send_plan_notices(state).await,
             Self::SendDueReminders => notifications::send_due_reminders(state).await,
+            Self::PublishDueAnnouncements => feed::publish_due_announcements(state).await,
+            Self::RecordDueResults => results::record_due_results(state).await,
+            Self::DeleteObsoleteReports => reports::delete_obsolete_reports(state).await,
             Self::DeleteExpiredNotifications => {
                 notifications::delete_expired_notifications(state).await
             }

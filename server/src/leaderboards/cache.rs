@@ -13,7 +13,7 @@ use uuid::Uuid;
 use super::queries::{self, Profile};
 use super::standings::Standings;
 use crate::challenges::Challenge;
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::event_stream::{Audience, Event};
 use crate::state::AppState;
 
@@ -76,7 +76,7 @@ pub async fn get_snapshot(state: &AppState, challenge: &Challenge) -> ApiResult<
         let started_at = Instant::now();
         let generated_at = state.clock.now();
         let standings = load_standings(&state.pool, challenge).await?;
-        Ok(Arc::new(Snapshot {
+        sqlx::Result::Ok(Arc::new(Snapshot {
             expires_at: started_at + get_lifetime(standings.count_participations()),
             standings,
             generated_at,
@@ -84,14 +84,7 @@ pub async fn get_snapshot(state: &AppState, challenge: &Challenge) -> ApiResult<
             top_team_names: OnceCell::new(),
         }))
     };
-    let result = state.standings.0.try_get_with(challenge.id, load).await;
-    result.map_err(|error: Arc<sqlx::Error>| {
-        if crate::database::is_transient(&error) {
-            ApiError::Unavailable(error.into())
-        } else {
-            ApiError::Internal(error.into())
-        }
-    })
+    Ok(state.standings.0.try_get_with(challenge.id, load).await?)
 }
 
 /// Ranks the challenge from the database, without the cache.

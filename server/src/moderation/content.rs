@@ -50,7 +50,7 @@ async fn reset_alias(
     members::reset_alias(connection, organization_id, member_id).await?;
     let notification = NewNotification {
         organization_id,
-        member_id,
+        member_ids: &[member_id],
         challenge_id: None,
         content: NotificationContent::AliasReset,
     };

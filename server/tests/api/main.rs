@@ -2,5 +2,10 @@
 
 #![expect(clippy::unwrap_used, reason = "a panic in a fixture fails its test")]
 
+mod challenges;
+mod feed;
 mod health;
+mod quizzes;
+mod reports;
+mod results;
 pub mod support;

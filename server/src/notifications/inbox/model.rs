@@ -67,9 +67,9 @@ pub struct NotificationPage {
 }
 
 /// A notification that another feature delivers.
-pub struct NewNotification {
+pub struct NewNotification<'a> {
     pub organization_id: Uuid,
-    pub member_id: Uuid,
+    pub member_ids: &'a [Uuid],
     pub challenge_id: Option<Uuid>,
     pub content: NotificationContent,
 }

@@ -9,10 +9,10 @@ use crate::members::Avatar;
 
 const RETENTION: TimeDelta = TimeDelta::days(90);
 
-/// Adds an item to a member's inbox. The caller publishes `Event::Inbox` after its commit.
+/// Adds an item to each recipient's inbox. The caller publishes `Event::Inbox` after its commit.
 pub async fn create_notification(
     connection: &mut PgConnection,
-    notification: &NewNotification,
+    notification: &NewNotification<'_>,
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     let (sender_id, reaction) = match notification.content {
@@ -22,13 +22,19 @@ pub async fn create_notification(
         } => (Some(sender_id), Some(reaction)),
         _ => (None, None),
     };
+    let ids: Vec<_> = notification
+        .member_ids
+        .iter()
+        .map(|_| Uuid::now_v7())
+        .collect();
     sqlx::query!(
         "INSERT INTO notifications
              (id, organization_id, member_id, kind, challenge_id, sender_id, reaction, created_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8)",
-        Uuid::now_v7(),
+         SELECT id, $2, member_id, $4, $5, $6, $7, $8
+         FROM unnest($1::uuid[], $3::uuid[]) AS recipients (id, member_id)",
+        &ids,
         notification.organization_id,
-        notification.member_id,
+        notification.member_ids,
         notification.content.get_kind() as NotificationKind,
         notification.challenge_id,
         sender_id,

@@ -1,13 +1,13 @@
-//! Invite codes.
+//! Codes that people read out and type: invite codes and claim codes.
 
 /// Omits 0, 1, I, L and O, which look alike.
 const ALPHABET: &[u8] = b"23456789ABCDEFGHJKMNPQRSTUVWXYZ";
 const LENGTH: usize = 8;
 
 #[derive(Clone, Debug, PartialEq, Eq)]
-pub struct InviteCode(String);
+pub struct ShortCode(String);
 
-impl InviteCode {
+impl ShortCode {
     pub fn generate() -> Self {
         let pick_character = || char::from(ALPHABET[rand::random_range(..ALPHABET.len())]);
         Self(
@@ -45,7 +45,7 @@ mod tests {
             "ABCD\u{2011}2345",
         ] {
             assert_eq!(
-                InviteCode::parse(input).unwrap().as_str(),
+                ShortCode::parse(input).unwrap().as_str(),
                 "ABCD2345",
                 "{input:?}"
             );
@@ -54,14 +54,14 @@ mod tests {
 
     #[test]
     fn code_of_another_length_is_refused() {
-        assert_eq!(InviteCode::parse("ABCD234"), None);
-        assert_eq!(InviteCode::parse("ABCD23456"), None);
+        assert_eq!(ShortCode::parse("ABCD234"), None);
+        assert_eq!(ShortCode::parse("ABCD23456"), None);
     }
 
     #[test]
     fn generated_codes_omit_look_alike_characters() {
         for _ in 0..200 {
-            let code = InviteCode::generate();
+            let code = ShortCode::generate();
             assert!(
                 !code.as_str().contains(['0', '1', 'I', 'L', 'O']),
                 "{code:?}"

@@ -1,0 +1,138 @@
+//! The events about everyone or about a team: milestones and lead changes.
+
+use std::sync::Arc;
+use std::time::Duration;
+
+use chrono::{NaiveDate, NaiveTime};
+use moka::future::Cache;
+use sqlx::PgPool;
+use uuid::Uuid;
+
+use super::derivation::{find_lead_changes, find_milestones};
+use super::model::{FeedContent, FeedEvent};
+use super::queries;
+use crate::auth::Caller;
+use crate::challenges::{Challenge, GoalType, Scoring};
+use crate::error::ApiResult;
+use crate::leaderboards::{self, Standings};
+use crate::state::AppState;
+
+/// Up to this many teams, deriving the events is cheap enough to do on every request.
+const MAX_UNCACHED_TEAM_COUNT: usize = 100;
+const CACHE_LIFETIME: Duration = Duration::from_secs(15);
+const END_OF_DAY: NaiveTime = NaiveTime::from_hms_opt(23, 59, 59).expect("a valid time");
+
+struct CollectiveEvent {
+    id: Uuid,
+    date: NaiveDate,
+    content: FeedContent,
+}
+
+/// The events of large challenges, by challenge id.
+pub struct CollectiveEventCache(Cache<Uuid, Arc<[CollectiveEvent]>>);
+
+impl Default for CollectiveEventCache {
+    fn default() -> Self {
+        Self(Cache::builder().time_to_live(CACHE_LIFETIME).build())
+    }
+}
+
+/// Each event sorts at the end of its date, or at the present while that is still to come.
+pub async fn list_collective_events(
+    state: &AppState,
+    caller: &Caller,
+    challenge: &Challenge,
+) -> ApiResult<Vec<FeedEvent>> {
+    let snapshot = leaderboards::get_snapshot(state, challenge).await?;
+    let derive = derive_events(&state.pool, challenge, &snapshot.standings);
+    let events = if snapshot
+        .standings
+        .teams()
+        .nth(MAX_UNCACHED_TEAM_COUNT)
+        .is_none()
+    {
+        derive.await?
+    } else {
+        state
+            .collective_events
+            .0
+            .try_get_with(challenge.id, derive)
+            .await?
+    };
+
+    let (zone, now) = (&caller.organization_time_zone, state.clock.now());
+    let feed_events = events.iter().map(|event| {
+        let occurred_at = zone.to_instant(event.date, END_OF_DAY).min(now);
+        let content = event.content.clone();
+        FeedEvent {
+            id: event.id,
+            occurred_at,
+            date: zone.to_date(occurred_at),
+            content,
+        }
+    });
+    Ok(feed_events.collect())
+}
+
+async fn derive_events(
+    pool: &PgPool,
+    challenge: &Challenge,
+    standings: &Standings,
+) -> sqlx::Result<Arc<[CollectiveEvent]>> {
+    let mut events = derive_lead_changes(pool, challenge, standings).await?;
+    if challenge.goal_type == GoalType::Shared {
+        let scores = queries::list_daily_scores(pool, challenge.id).await?;
+        events.extend(find_milestones(&scores, challenge.goal).into_iter().map(
+            |(date, percent)| {
+                let id = build_event_id(challenge, percent, "milestone");
+                CollectiveEvent {
+                    id,
+                    date,
+                    content: FeedContent::Milestone { percent },
+                }
+            },
+        ));
+    }
+    Ok(events.into())
+}
+
+async fn derive_lead_changes(
+    pool: &PgPool,
+    challenge: &Challenge,
+    standings: &Standings,
+) -> sqlx::Result<Vec<CollectiveEvent>> {
+    let get_divisor = |team_id| match (challenge.scoring, standings.get_team(team_id)) {
+        (Scoring::TeamAverage, Some(tally)) => tally.member_count,
+        _ => 1,
+    };
+    let (team_ids, divisors): (Vec<_>, Vec<_>) = standings
+        .teams()
+        .map(|team| (team.id, get_divisor(team.id)))
+        .unzip();
+    if team_ids.len() < 2 {
+        return Ok(Vec::new());
+    }
+
+    let days = queries::list_daily_leaders(pool, challenge.id, &team_ids, &divisors).await?;
+    let changes = find_lead_changes(&days);
+    let leader_ids: Vec<_> = changes.iter().map(|&(_, team_id)| team_id).collect();
+    let team_names = leaderboards::load_team_names(pool, &leader_ids).await?;
+    let events = changes.into_iter().filter_map(|(date, team_id)| {
+        let team_name = team_names.get(&team_id)?.clone();
+        let id = build_event_id(challenge, 0, &format!("leadChange:{date}:{team_id}"));
+        Some(CollectiveEvent {
+            id,
+            date,
+            content: FeedContent::LeadChange { team_id, team_name },
+        })
+    });
+    Ok(events.collect())
+}
+
+/// An id that is the same on every request, so that cheers can refer to it. Among events of one
+/// date, a higher `order` is later.
+fn build_event_id(challenge: &Challenge, order: u8, name: &str) -> Uuid {
+    let mut bytes = Uuid::new_v5(&challenge.id, name.as_bytes()).into_bytes();
+    bytes[0] = order;
+    Uuid::from_bytes(bytes)
+}

@@ -1,0 +1,123 @@
+//! Finds milestones and lead changes in a challenge's scores by date.
+
+use chrono::NaiveDate;
+use rust_decimal::Decimal;
+use uuid::Uuid;
+
+const MILESTONE_PERCENTS: [u8; 4] = [25, 50, 75, 100];
+
+/// What all members added to the shared total on one date.
+pub struct DailyScore {
+    pub date: NaiveDate,
+    pub score: Decimal,
+}
+
+/// The highest running score among the teams that scored on one date, and the teams that have it.
+pub struct DailyLeaders {
+    pub date: NaiveDate,
+    pub score: Decimal,
+    pub team_ids: Vec<Uuid>,
+}
+
+/// The date on which the running total reached each milestone. `scores` are in date order.
+pub fn find_milestones(scores: &[DailyScore], goal: Decimal) -> Vec<(NaiveDate, u8)> {
+    let mut remaining_percents = MILESTONE_PERCENTS.into_iter().peekable();
+    let mut total = Decimal::ZERO;
+    let mut milestones = Vec::new();
+    for daily in scores {
+        total += daily.score;
+        let is_reached =
+            |&percent: &u8| total * Decimal::ONE_HUNDRED >= goal * Decimal::from(percent);
+        while let Some(percent) = remaining_percents.next_if(is_reached) {
+            milestones.push((daily.date, percent));
+        }
+    }
+    milestones
+}
+
+/// Each date that ended with a new team alone in the lead. `days` are in date order.
+///
+/// A running score never falls, so a team leads exactly when it beats the best score so far.
+pub fn find_lead_changes(days: &[DailyLeaders]) -> Vec<(NaiveDate, Uuid)> {
+    let mut best_score = Decimal::ZERO;
+    let mut leader_id = None;
+    let mut changes = Vec::new();
+    for day in days {
+        if day.score <= best_score {
+            continue;
+        }
+        best_score = day.score;
+        if leader_id.is_some_and(|id| day.team_ids.contains(&id)) {
+            continue;
+        }
+        leader_id = if let [team_id] = day.team_ids[..] {
+            Some(team_id)
+        } else {
+            None
+        };
+        changes.extend(leader_id.map(|team_id| (day.date, team_id)));
+    }
+    changes
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    const SALES: Uuid = Uuid::from_u128(1);
+    const SUPPORT: Uuid = Uuid::from_u128(2);
+
+    fn get_date(day: u32) -> NaiveDate {
+        NaiveDate::from_ymd_opt(2027, 1, day).unwrap()
+    }
+
+    fn build_leaders(day: u32, score: i64, team_ids: &[Uuid]) -> DailyLeaders {
+        DailyLeaders {
+            date: get_date(day),
+            score: score.into(),
+            team_ids: team_ids.to_vec(),
+        }
+    }
+
+    #[test]
+    fn one_date_can_reach_several_milestones() {
+        let scores = [(1, 24), (2, 26), (3, 24)].map(|(day, score)| DailyScore {
+            date: get_date(day),
+            score: score.into(),
+        });
+
+        let milestones = find_milestones(&scores, 100.into());
+
+        assert_eq!(milestones, [(get_date(2), 25), (get_date(2), 50)]);
+    }
+
+    #[test]
+    fn extending_a_lead_is_not_a_change() {
+        let days = [
+            build_leaders(1, 10, &[SALES]),
+            build_leaders(2, 20, &[SALES]),
+        ];
+
+        assert_eq!(find_lead_changes(&days), [(get_date(1), SALES)]);
+    }
+
+    #[test]
+    fn drawing_level_is_not_a_change() {
+        let days = [
+            build_leaders(1, 10, &[SALES]),
+            build_leaders(2, 10, &[SUPPORT]),
+        ];
+
+        assert_eq!(find_lead_changes(&days), [(get_date(1), SALES)]);
+    }
+
+    #[test]
+    fn breaking_a_tie_is_a_change() {
+        let days = [
+            build_leaders(1, 10, &[SALES, SUPPORT]),
+            build_leaders(2, 11, &[SUPPORT]),
+        ];
+
+        assert_eq!(find_lead_changes(&days), [(get_date(2), SUPPORT)]);
+    }
+}

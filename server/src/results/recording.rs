@@ -1,0 +1,67 @@
+//! Records the winners of a challenge, once, when its standings become final.
+
+use std::collections::HashSet;
+
+use super::queries;
+use crate::challenges::{Challenge, LATE_ENTRY_PERIOD};
+use crate::event_stream::{Audience, Event};
+use crate::notifications::{NewNotification, NotificationContent, create_notification};
+use crate::state::AppState;
+use crate::{prizes, totals};
+
+/// Everyone up to this rank is a winner, so ties can make more than three.
+pub const LAST_WINNING_RANK: u8 = 3;
+
+/// Records the results of every challenge that has become final.
+pub async fn record_due_results(state: &AppState) -> anyhow::Result<()> {
+    let now = state.clock.now();
+    // A bound that holds in every time zone.
+    let last_end_date = (now - LATE_ENTRY_PERIOD).date_naive();
+    for (challenge, zone) in queries::list_unrecorded_challenges(&state.pool, last_end_date).await?
+    {
+        if challenge.is_final(&zone, now) {
+            record_results(state, &challenge).await?;
+        }
+    }
+    Ok(())
+}
+
+/// Awards the prizes of a final challenge and tells its participants, unless that has been done.
+pub async fn record_results(state: &AppState, challenge: &Challenge) -> sqlx::Result<()> {
+    let now = state.clock.now();
+    let mut transaction = state.pool.begin().await?;
+    // Waits for entries that were accepted in the last moment and are not yet committed.
+    totals::lock_organization(&mut transaction, challenge.organization_id).await?;
+    if !queries::insert_results(&mut transaction, challenge.id, now).await? {
+        return Ok(());
+    }
+    let awards =
+        queries::list_top_ranks(&mut transaction, challenge.id, LAST_WINNING_RANK.into()).await?;
+    prizes::award_prizes(&mut transaction, challenge, &awards, now).await?;
+
+    let winner_ids: HashSet<_> = awards.iter().map(|award| award.member_id).collect();
+    let mut other_ids = queries::list_participant_ids(&mut transaction, challenge.id).await?;
+    other_ids.retain(|member_id| !winner_ids.contains(member_id));
+    let notification = NewNotification {
+        organization_id: challenge.organization_id,
+        member_ids: &other_ids,
+        challenge_id: Some(challenge.id),
+        content: NotificationContent::ResultsFinal,
+    };
+    create_notification(&mut transaction, &notification, now).await?;
+    transaction.commit().await?;
+
+    publish_results_change(state, challenge);
+    Ok(())
+}
+
+pub fn publish_results_change(state: &AppState, challenge: &Challenge) {
+    let audience = Audience::Organization(challenge.organization_id);
+    state.events.publish(
+        audience,
+        Event::Challenge {
+            challenge_id: challenge.id,
+        },
+    );
+    state.events.publish(audience, Event::Inbox);
+}

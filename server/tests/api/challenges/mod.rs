@@ -1,0 +1,4 @@
+mod browsing;
+mod editing;
+mod lifecycle;
+mod validation;

@@ -1,0 +1,216 @@
+use chrono::TimeDelta;
+use futures_util::future::join_all;
+use serde_json::{Value, json};
+use tallywell_server::auth::Role;
+use uuid::Uuid;
+
+use crate::support::{Client, TestApp, TestMember, TestResponse, pluck_values};
+
+const CORRECT_ANSWERS: [i32; 5] = [0, 1, 2, 0, 1];
+
+/// A published quiz of five questions that `taker` has joined.
+struct QuizFixture {
+    app: TestApp,
+    editor: TestMember,
+    taker: TestMember,
+    id: Uuid,
+}
+
+impl QuizFixture {
+    async fn start(start_day_offset: i64) -> Self {
+        let app = TestApp::start().await;
+        let organization = app.create_organization().await;
+        let taker = app
+            .create_member(organization.team_id, Role::Employee)
+            .await;
+        let questions = CORRECT_ANSWERS.map(
+            |index| json!({ "text": "Which?", "options": ["A", "B", "C"], "correctIndex": index }),
+        );
+        let start_date = app.get_date(start_day_offset);
+        let quiz =
+            json!({ "kind": "quiz", "goal": 4, "questions": questions, "startDate": start_date });
+        let id = app.publish_challenge(&organization.hr, quiz).await;
+        taker.join_challenge(id).await;
+        Self {
+            app,
+            editor: organization.hr,
+            taker,
+            id,
+        }
+    }
+
+    async fn submit_answers(&self, client: &Client, answers: &[i32]) -> TestResponse {
+        client
+            .post(
+                &format!("/quiz/{}/attempt", self.id),
+                json!({ "answers": answers }),
+            )
+            .await
+    }
+
+    async fn get_quiz(&self, client: &Client) -> Value {
+        client
+            .get(&format!("/quiz/{}", self.id))
+            .await
+            .expect_status(200)
+    }
+}
+
+#[tokio::test]
+async fn the_score_is_the_number_of_correct_answers() {
+    let quiz = QuizFixture::start(0).await;
+
+    let attempt = quiz
+        .submit_answers(&quiz.taker, &[0, 1, 2, 1, 0])
+        .await
+        .expect_status(201);
+
+    assert_eq!(attempt["score"], 3);
+    assert_eq!(
+        quiz.taker.get_challenge(quiz.id).await["participation"]["total"],
+        3.0
+    );
+}
+
+#[tokio::test]
+async fn a_second_attempt_is_refused_and_changes_nothing() {
+    let quiz = QuizFixture::start(0).await;
+    quiz.submit_answers(&quiz.taker, &[0, 1, 2, 1, 0])
+        .await
+        .expect_status(201);
+    quiz.app.clock.advance(TimeDelta::days(1));
+
+    let response = quiz.submit_answers(&quiz.taker, &CORRECT_ANSWERS).await;
+
+    response.expect_problem(409, "quizAlreadySubmitted");
+    assert_eq!(
+        quiz.taker.get_challenge(quiz.id).await["participation"]["total"],
+        3.0
+    );
+}
+
+#[tokio::test]
+async fn concurrent_submissions_store_one_attempt() {
+    let quiz = QuizFixture::start(0).await;
+
+    let responses =
+        join_all((0..6).map(|_| quiz.submit_answers(&quiz.taker, &CORRECT_ANSWERS))).await;
+
+    let mut statuses: Vec<_> = responses.iter().map(|response| response.status).collect();
+    statuses.sort_unstable();
+    assert_eq!(statuses, [201, 409, 409, 409, 409, 409]);
+    assert_eq!(
+        quiz.taker.get_challenge(quiz.id).await["participation"]["total"],
+        5.0
+    );
+}
+
+#[tokio::test]
+async fn invalid_answers_do_not_use_up_the_attempt() {
+    let quiz = QuizFixture::start(0).await;
+
+    for answers in [&[0, 1, 2, 0][..], &[0, 1, 2, 0, 3], &[0, 1, 2, 0, -1]] {
+        quiz.submit_answers(&quiz.taker, answers)
+            .await
+            .expect_field_error("answers");
+    }
+
+    quiz.submit_answers(&quiz.taker, &CORRECT_ANSWERS)
+        .await
+        .expect_status(201);
+}
+
+#[tokio::test]
+async fn a_member_who_has_not_joined_cannot_submit() {
+    let quiz = QuizFixture::start(0).await;
+
+    quiz.submit_answers(&quiz.editor, &CORRECT_ANSWERS)
+        .await
+        .expect_problem(409, "notJoined");
+}
+
+#[tokio::test]
+async fn attempts_are_accepted_only_while_the_challenge_is_active() {
+    let quiz = QuizFixture::start(1).await;
+
+    quiz.submit_answers(&quiz.taker, &CORRECT_ANSWERS)
+        .await
+        .expect_problem(409, "quizNotOpen");
+    quiz.app.clock.advance(TimeDelta::days(7));
+    quiz.submit_answers(&quiz.taker, &CORRECT_ANSWERS)
+        .await
+        .expect_problem(409, "quizNotOpen");
+}
+
+#[tokio::test]
+async fn questions_are_withheld_until_the_start() {
+    let quiz = QuizFixture::start(1).await;
+
+    assert_eq!(quiz.get_quiz(&quiz.taker).await["questions"], json!([]));
+}
+
+#[tokio::test]
+async fn an_editor_sees_the_correct_answers() {
+    let quiz = QuizFixture::start(1).await;
+
+    let questions = &quiz.get_quiz(&quiz.editor).await["questions"];
+
+    assert_eq!(
+        pluck_values(questions, "/correctIndex"),
+        json!(CORRECT_ANSWERS)
+    );
+}
+
+#[tokio::test]
+async fn a_taker_sees_the_correct_answers_only_after_the_end() {
+    let quiz = QuizFixture::start(0).await;
+    quiz.submit_answers(&quiz.taker, &[0; 5])
+        .await
+        .expect_status(201);
+    assert!(
+        !quiz
+            .get_quiz(&quiz.taker)
+            .await
+            .to_string()
+            .contains("correctIndex")
+    );
+
+    quiz.app.clock.advance(TimeDelta::days(7));
+
+    let questions = &quiz.get_quiz(&quiz.taker).await["questions"];
+    assert_eq!(
+        pluck_values(questions, "/correctIndex"),
+        json!(CORRECT_ANSWERS)
+    );
+}
+
+#[tokio::test]
+async fn a_member_without_an_attempt_never_sees_the_correct_answers() {
+    let quiz = QuizFixture::start(0).await;
+
+    quiz.app.clock.advance(TimeDelta::days(7));
+
+    assert!(
+        !quiz
+            .get_quiz(&quiz.taker)
+            .await
+            .to_string()
+            .contains("correctIndex")
+    );
+}
+
+#[tokio::test]
+async fn an_edit_before_the_start_replaces_the_questions_in_order() {
+    let quiz = QuizFixture::start(1).await;
+    let questions = ["Second", "First"]
+        .map(|text| json!({ "text": text, "options": ["A", "B"], "correctIndex": 0 }));
+
+    let changes = json!({ "goal": 2, "questions": questions });
+    quiz.editor
+        .patch(&format!("/challenges/{}", quiz.id), changes)
+        .await
+        .expect_status(200);
+
+    let questions = &quiz.get_quiz(&quiz.editor).await["questions"];
+    assert_eq!(pluck_values(questions, "/text"), json!(["Second", "First"]));
+}

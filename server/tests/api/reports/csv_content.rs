@@ -1,0 +1,143 @@
+use chrono::TimeDelta;
+use serde_json::{Value, json};
+use tallywell_server::auth::Role;
+
+use super::{build_request, generate_file};
+use crate::support::{Client, TestApp, TestMember};
+
+/// From Friday 5 to Wednesday 10 March, in two overlapping step challenges.
+///
+/// Sales has `BlueFox`, who logs one walk in both, and `CalmOwl`. General has the inactive HR
+/// admin. Legal is empty.
+async fn start_with_activity() -> (TestApp, TestMember, TestMember) {
+    let app = TestApp::start().await;
+    app.clock.set("2027-03-05T12:00:00Z");
+    let organization = app.create_organization().await;
+    app.create_team(organization.id, "Legal").await;
+    let sales_id = app.create_team(organization.id, "Sales").await;
+    let fox = app
+        .create_member_with_alias(sales_id, Role::Employee, "BlueFox")
+        .await;
+    let owl = app
+        .create_member_with_alias(sales_id, Role::Employee, "CalmOwl")
+        .await;
+    let hr = organization.hr;
+    let spring_id = app
+        .publish_challenge(&hr, json!({ "kind": "steps", "title": "Spring" }))
+        .await;
+    let sprint_id = app
+        .publish_challenge(&hr, json!({ "kind": "steps", "title": "Sprint" }))
+        .await;
+    for challenge_id in [spring_id, sprint_id] {
+        fox.join_challenge(challenge_id).await;
+        app.log_entry(&fox, challenge_id, 8_000).await;
+    }
+    app.clock.advance(TimeDelta::days(5));
+    owl.join_challenge(spring_id).await;
+    app.log_entry(&owl, spring_id, 3_000).await;
+    (app, hr, fox)
+}
+
+async fn generate_lines(hr: &Client, request: Value) -> Vec<String> {
+    let text = generate_file(hr, request).await.get_text();
+    let text = text
+        .strip_prefix('\u{feff}')
+        .expect("the file has no byte order mark");
+    text.lines().map(str::to_owned).collect()
+}
+
+#[tokio::test]
+async fn grouping_by_team_gives_one_row_per_team() {
+    let (app, hr, _) = start_with_activity().await;
+
+    let lines = generate_lines(&hr, build_request(&app, "team", "csv")).await;
+
+    let expected = [
+        "Team,Participation rate (%),Active members,Members,Steps,Top members",
+        "General,0.0,0,1,0,",
+        "Legal,–,0,0,0,",
+        "Sales,100.0,2,2,11000,\"Spring: BlueFox (8,000 steps), CalmOwl (3,000 steps) | Sprint: BlueFox (8,000 steps)\"",
+    ];
+    assert_eq!(lines, expected);
+}
+
+#[tokio::test]
+async fn grouping_by_challenge_gives_each_its_own_total() {
+    let (app, hr, _) = start_with_activity().await;
+
+    let lines = generate_lines(&hr, build_request(&app, "challenge", "csv")).await;
+
+    let expected = [
+        "Spring,66.7,2,3,11000,\"Spring: BlueFox (8,000 steps), CalmOwl (3,000 steps)\"",
+        "Sprint,33.3,1,3,8000,\"Sprint: BlueFox (8,000 steps)\"",
+    ];
+    assert_eq!(lines[1..], expected);
+}
+
+#[tokio::test]
+async fn weeks_start_on_monday_and_are_clipped_to_the_range() {
+    let (app, hr, _) = start_with_activity().await;
+    let mut request = build_request(&app, "week", "csv");
+    request["metrics"] = json!(["totals", "participationRate", "totals"]);
+
+    let lines = generate_lines(&hr, request).await;
+
+    let expected = [
+        "Week,Participation rate (%),Steps",
+        "2027-03-04 to 2027-03-07,33.3,8000",
+        "2027-03-08 to 2027-03-10,33.3,3000",
+    ];
+    assert_eq!(lines, expected);
+}
+
+#[tokio::test]
+async fn top_members_have_whole_challenge_totals_whatever_the_range() {
+    let (app, hr, _) = start_with_activity().await;
+    let mut request = build_request(&app, "challenge", "csv");
+    request["metrics"] = json!(["topMembers"]);
+    request["from"] = json!(app.get_date(0));
+
+    let lines = generate_lines(&hr, request).await;
+
+    assert_eq!(
+        lines[1],
+        "Spring,\"Spring: BlueFox (8,000 steps), CalmOwl (3,000 steps)\""
+    );
+}
+
+#[tokio::test]
+async fn a_hidden_member_counts_for_the_team_but_is_not_named() {
+    let (app, hr, fox) = start_with_activity().await;
+    fox.patch("/me", json!({ "isHidden": true }))
+        .await
+        .expect_status(200);
+
+    let lines = generate_lines(&hr, build_request(&app, "team", "csv")).await;
+
+    assert_eq!(
+        lines[3],
+        "Sales,100.0,2,2,11000,\"Spring: CalmOwl (3,000 steps)\""
+    );
+}
+
+#[tokio::test]
+async fn text_from_users_cannot_run_as_a_formula() {
+    let app = TestApp::start().await;
+    let organization = app.create_organization().await;
+    let team_id = app.create_team(organization.id, "=1+1").await;
+    let member = app
+        .create_member_with_alias(team_id, Role::Employee, "Fox;=2+2")
+        .await;
+    let challenge_id = app
+        .publish_challenge(&organization.hr, json!({ "title": "@SUM(A1)" }))
+        .await;
+    member.join_challenge(challenge_id).await;
+    app.log_entry(&member, challenge_id, 20).await;
+
+    let lines = generate_lines(&organization.hr, build_request(&app, "team", "csv")).await;
+
+    assert!(
+        lines.contains(&"'=1+1,100.0,1,1,20,'@SUM(A1): Fox;'=2+2 (20 minutes)".to_owned()),
+        "{lines:?}"
+    );
+}

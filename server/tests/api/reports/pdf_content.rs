@@ -1,0 +1,114 @@
+use std::process::Command;
+
+use serde_json::json;
+use tallywell_server::auth::Role;
+use tempfile::NamedTempFile;
+
+use super::{build_request, generate_file};
+use crate::support::{Client, TestApp};
+
+/// Generates a PDF and returns its text, with a form feed after each page.
+async fn extract_pdf_text(app: &TestApp, hr: &Client, group_by: &str) -> String {
+    let response = generate_file(hr, build_request(app, group_by, "pdf")).await;
+    let file = NamedTempFile::new().unwrap();
+    std::fs::write(&file, response.body).unwrap();
+    let output = Command::new("pdftotext")
+        .arg(file.path())
+        .arg("-")
+        .output()
+        .expect("poppler-utils is not installed");
+    assert!(output.status.success(), "{output:?}");
+    String::from_utf8(output.stdout).unwrap()
+}
+
+#[tokio::test]
+async fn the_first_page_has_the_title_period_and_headline_figures() {
+    let app = TestApp::start().await;
+    let organization = app.create_organization().await;
+    app.create_member(organization.team_id, Role::Employee)
+        .await;
+    let challenge_id = app
+        .publish_challenge(&organization.hr, json!({ "kind": "steps" }))
+        .await;
+    organization.hr.join_challenge(challenge_id).await;
+    app.log_entry(&organization.hr, challenge_id, 12_345).await;
+
+    let text = extract_pdf_text(&app, &organization.hr, "week").await;
+
+    for expected in [
+        "Wellness report",
+        "Acme Ops",
+        "4 March 2027 – 10 March 2027",
+        "50.0%",
+        "12,345",
+    ] {
+        assert!(text.contains(expected), "{expected} is not in {text}");
+    }
+}
+
+#[tokio::test]
+async fn aliases_with_markup_or_in_other_scripts_print_as_typed() {
+    let aliases = [
+        "<b>#Fox*</b> \\ (x)",
+        "Лиса",
+        "Αλεπού",
+        "Nguyễn",
+        "שועל",
+        "ثعلب",
+        "नमक",
+        "蓝狐",
+        "きつね",
+        "여우",
+        "🦊",
+    ];
+    let app = TestApp::start().await;
+    let organization = app.create_organization().await;
+    let challenge_id = app.publish_challenge(&organization.hr, json!({})).await;
+    for (index, alias) in aliases.iter().enumerate() {
+        let team_id = app
+            .create_team(organization.id, &format!("Team {index}"))
+            .await;
+        let member = app
+            .create_member_with_alias(team_id, Role::Employee, alias)
+            .await;
+        member.join_challenge(challenge_id).await;
+        app.log_entry(&member, challenge_id, 20).await;
+    }
+
+    let text = extract_pdf_text(&app, &organization.hr, "team").await;
+
+    for alias in aliases {
+        assert!(text.contains(alias), "{alias} is not in {text}");
+    }
+}
+
+#[tokio::test]
+async fn a_long_table_continues_under_its_header_on_the_next_page() {
+    let app = TestApp::start().await;
+    let organization = app.create_organization().await;
+    let team_names: Vec<_> = (10..50).map(|number| format!("Team {number}")).collect();
+    for name in &team_names {
+        app.create_team(organization.id, name).await;
+    }
+
+    let text = extract_pdf_text(&app, &organization.hr, "team").await;
+
+    let pages: Vec<_> = text.split_terminator('\u{c}').collect();
+    assert_eq!(pages.len(), 2);
+    assert!(pages.iter().all(|page| page.contains("Rate")));
+    assert!(
+        team_names
+            .iter()
+            .all(|name| text.matches(name).count() == 1)
+    );
+}
+
+#[tokio::test]
+async fn a_period_without_challenges_says_so() {
+    let app = TestApp::start().await;
+    let hr = app.create_organization().await.hr;
+
+    let text = extract_pdf_text(&app, &hr, "challenge").await;
+
+    assert!(text.contains("No challenge ran in this period."), "{text}");
+}

@@ -1,0 +1,166 @@
+use chrono::TimeDelta;
+use serde_json::{Value, json};
+
+use super::ResultsFixture;
+use crate::support::{Client, pluck_values};
+
+async fn list_notification_kinds(member: &Client) -> Value {
+    pluck_values(
+        &member.get("/notifications").await.expect_status(200)["items"],
+        "/kind",
+    )
+}
+
+#[tokio::test]
+async fn there_are_no_results_while_late_entries_are_accepted() {
+    let fixture = ResultsFixture::start(json!({}), &[100]).await;
+    fixture.app.clock.set("2027-03-19T23:59:59Z");
+    fixture.app.run_due_jobs().await;
+
+    let response = fixture
+        .hr
+        .get(&format!("/challenges/{}/results", fixture.id))
+        .await;
+
+    response.expect_problem(409, "standingsNotFinal");
+}
+
+#[tokio::test]
+async fn the_first_three_ranks_win_ties_included() {
+    let fixture = ResultsFixture::start_final(json!({}), &[100, 500, 300, 300, 400]).await;
+
+    let winners = &fixture.get_results(&fixture.hr).await["winners"];
+
+    assert_eq!(pluck_values(winners, "/rank"), json!([1, 2, 3, 3]));
+    assert_eq!(
+        pluck_values(winners, "/member/total"),
+        json!([500.0, 400.0, 300.0, 300.0])
+    );
+}
+
+#[tokio::test]
+async fn a_score_of_zero_wins_nothing() {
+    let fixture = ResultsFixture::start_final(json!({}), &[10, 0]).await;
+
+    assert_eq!(fixture.get_results(&fixture.hr).await["winnerCount"], 1);
+}
+
+#[tokio::test]
+async fn an_excluded_participation_wins_nothing() {
+    let fixture = ResultsFixture::start(json!({}), &[900, 400]).await;
+    let board_path = format!("/challenges/{}/leaderboard", fixture.id);
+    let board = fixture.hr.get(&board_path).await.expect_status(200);
+    let participation_id = board["individuals"]["items"][0]["participationId"]
+        .as_str()
+        .unwrap();
+    let path = format!("/participations/{participation_id}/exclusion");
+    fixture
+        .hr
+        .put(&path, json!({ "reason": "Not plausible" }))
+        .await
+        .expect_status(204);
+
+    fixture.finalize_standings().await;
+
+    let results = fixture.get_results(&fixture.hr).await;
+    assert_eq!(
+        pluck_values(&results["winners"], "/member/alias"),
+        json!([fixture.members[1].alias])
+    );
+    assert_eq!(results["drawCandidateCount"], 0);
+}
+
+#[tokio::test]
+async fn a_hidden_member_wins_without_being_named() {
+    let fixture = ResultsFixture::start(json!({}), &[500, 400]).await;
+    fixture.members[0]
+        .patch("/me", json!({ "isHidden": true }))
+        .await
+        .expect_status(200);
+
+    fixture.finalize_standings().await;
+
+    let winners = &fixture.get_results(&fixture.hr).await["winners"];
+    assert_eq!(
+        winners[0],
+        json!({ "rank": 1, "member": null, "isCurrentMember": false })
+    );
+    assert!(fixture.find_claim_code(0).await.is_some());
+}
+
+#[tokio::test]
+async fn two_servers_notify_each_participant_once() {
+    let fixture = ResultsFixture::start(json!({}), &[500, 0]).await;
+    let second_server = fixture.app.start_second_server().await;
+    fixture.app.clock.advance(TimeDelta::days(10));
+
+    tokio::join!(fixture.app.run_due_jobs(), second_server.run_due_jobs());
+
+    assert_eq!(
+        list_notification_kinds(&fixture.members[0]).await,
+        json!(["prizeWon"])
+    );
+    assert_eq!(
+        list_notification_kinds(&fixture.members[1]).await,
+        json!(["resultsFinal"])
+    );
+}
+
+#[tokio::test]
+async fn results_do_not_wait_for_the_job() {
+    let fixture = ResultsFixture::start(json!({}), &[500]).await;
+
+    fixture.app.clock.set("2027-03-20T00:00:00Z");
+
+    assert_eq!(fixture.get_results(&fixture.hr).await["winnerCount"], 1);
+}
+
+#[tokio::test]
+async fn the_recap_sums_up_the_members_own_challenge() {
+    let fixture = ResultsFixture::start(json!({}), &[100, 500]).await;
+    fixture.app.clock.advance(TimeDelta::days(1));
+    fixture
+        .app
+        .log_entry(&fixture.members[0], fixture.id, 250)
+        .await;
+
+    fixture.finalize_standings().await;
+
+    let expected = json!({
+        "total": 350.0,
+        "rank": 2,
+        "isGoalMet": true,
+        "activeDayCount": 2,
+        "bestDay": { "date": "2027-03-11", "value": 250.0 },
+    });
+    assert_eq!(
+        fixture.get_results(&fixture.members[0]).await["recap"],
+        expected
+    );
+}
+
+#[tokio::test]
+async fn the_team_result_uses_the_challenges_scoring() {
+    let fixture =
+        ResultsFixture::start_final(json!({ "scoring": "teamAverage" }), &[100, 500]).await;
+
+    let results = fixture.get_results(&fixture.members[0]).await;
+
+    let expected =
+        json!({ "rank": 1, "teamId": fixture.hr.team_id, "name": "General", "score": 300.0 });
+    assert_eq!(results["ownTeam"], expected);
+    assert_eq!(results["topTeams"], json!([expected]));
+}
+
+#[tokio::test]
+async fn a_shared_goal_is_met_by_everyone_who_added_to_it() {
+    for (goal, expected_count) in [(300, 2), (301, 0)] {
+        let overrides = json!({ "goalType": "shared", "goal": goal });
+        let fixture = ResultsFixture::start_final(overrides, &[290, 10, 0]).await;
+
+        assert_eq!(
+            fixture.get_results(&fixture.hr).await["goalMetCount"],
+            expected_count
+        );
+    }
+}
