@@ -1,0 +1,145 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { openJoinedChallenge } from '../../../test/openChallenge';
+import {
+  createStandings,
+  createTeamStanding,
+} from '../../../test/server/challengeFixtures';
+import type { Standings } from '../../../test/server/leaderboards';
+import type { Challenge } from '../../api/challenges';
+import { queryKeys } from '../../api/queryKeys';
+import * as formatters from '../../i18n/formatters';
+
+const OWN_STANDING = {
+  rank: 212,
+  participationId: 'participation-1',
+  memberId: 'member-1',
+  alias: 'BlueFox',
+  avatar: 'fox',
+  teamName: 'Sales',
+  total: 5,
+  isHidden: false,
+  nextRank: { rank: 211, gap: 5 },
+} as const;
+
+function openWithStandings(
+  standings: Partial<Standings>,
+  challenge: Partial<Challenge> = {},
+  role: 'employee' | 'hr' = 'employee',
+) {
+  return openJoinedChallenge(challenge, {
+    role,
+    prepare: ({ server }) => Object.assign(server.standings, standings),
+  });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('the own row is shown however far down it is', async () => {
+  await openWithStandings({
+    individuals: createStandings(60),
+    currentMember: OWN_STANDING,
+  });
+
+  expect(
+    await screen.findByLabelText(
+      '212th, BlueFox (you), 5 min · Sales · 5 behind 211th',
+    ),
+  ).toBeVisible();
+});
+
+test('a hidden member is told that others do not see their row', async () => {
+  await openWithStandings({
+    currentMember: { ...OWN_STANDING, isHidden: true },
+  });
+
+  expect(await screen.findByText(/Hidden from others/)).toBeVisible();
+});
+
+test('a team average shows its divisor', async () => {
+  const app = await openWithStandings(
+    { teams: [createTeamStanding({ score: 40 })] },
+    { scoring: 'teamAverage' },
+  );
+
+  await app.press('Teams', 'tab');
+
+  expect(await screen.findByText('120 ÷ 3 people')).toBeVisible();
+});
+
+test('a list of 10,000 rows mounts only the first few', async () => {
+  const individuals = createStandings(10_000);
+  const app = await openWithStandings({ individuals });
+  app.server.route('get', '/challenges/{id}/leaderboard/individuals', () => ({
+    items: individuals,
+    nextCursor: null,
+  }));
+
+  await app.press('See everyone');
+
+  await screen.findByText('Member 10');
+  expect(screen.getAllByText(/^Member \d+$/).length).toBeLessThan(50);
+});
+
+test('a live update renders only the row that changed', async () => {
+  const individuals = createStandings(8);
+  const app = await openWithStandings({ individuals });
+  await app.press('See everyone');
+  await screen.findByText('Member 8');
+  // Each row calls this once per render.
+  const describeStanding = jest.spyOn(formatters, 'describeStanding');
+
+  individuals[6]!.total = 27;
+  await act(() =>
+    app.runtime.queryClient.invalidateQueries({
+      queryKey: queryKeys.challenge('challenge-1'),
+    }),
+  );
+
+  await screen.findByText('27');
+  expect(describeStanding.mock.calls.map(([, alias]) => alias)).toEqual([
+    'Member 7',
+  ]);
+});
+
+describe('exclusion', () => {
+  test('HR takes a member out of the ranking with a reason', async () => {
+    const app = await openWithStandings(
+      { individuals: createStandings(2) },
+      {},
+      'hr',
+    );
+
+    await app.press(/^2nd, Member 2/);
+    await app.press('Exclude from ranking');
+    await app.fill('Reason', 'Entries look mistyped');
+    await app.press('Exclude');
+
+    await waitFor(() => expect(screen.queryByText('Member 2')).toBeNull());
+    expect(app.server.standings.exclusions).toMatchObject([
+      { reason: 'Entries look mistyped' },
+    ]);
+  });
+
+  test('HR undoes an exclusion', async () => {
+    const exclusions = createStandings(1).map(standing => ({
+      ...standing,
+      reason: 'Mistyped',
+    }));
+    const app = await openWithStandings({ exclusions }, {}, 'hr');
+
+    await app.press('More actions');
+    await app.press('Excluded people');
+    await app.press('Undo the exclusion of Member 1');
+
+    expect(await screen.findByText('Nobody is excluded')).toBeVisible();
+  });
+
+  test('an employee is not offered it', async () => {
+    const app = await openWithStandings({ individuals: createStandings(2) });
+
+    await app.press(/^2nd, Member 2/);
+
+    await screen.findByRole('heading', { name: 'Member 2' });
+    expect(screen.queryByText('Exclude from ranking')).toBeNull();
+  });
+});

@@ -1,0 +1,136 @@
+import { screen } from '@testing-library/react-native';
+import { pickDate } from '../../../test/datePicker';
+import { openJoinedChallenge } from '../../../test/openChallenge';
+import type { TestApp } from '../../../test/renderApp';
+import { getRelativeDate } from '../../../test/server/challengeFixtures';
+import { createFieldProblem } from '../../../test/server/Router';
+import { getToday } from '../../lib/dates';
+
+const AMOUNT_LABEL = /^Amount in/;
+
+async function openSheet(...options: Parameters<typeof openJoinedChallenge>) {
+  const app = await openJoinedChallenge(...options);
+  await app.press('Log entry');
+  return app;
+}
+
+async function saveAmount(app: TestApp, text: string) {
+  await app.fill(AMOUNT_LABEL, text);
+  await app.press('Save');
+}
+
+function listSentEntries({ server }: TestApp) {
+  return server.findRequests('put', '/entries').map(({ body }) => body);
+}
+
+test('a saved entry updates the total', async () => {
+  const app = await openSheet();
+
+  await saveAmount(app, '40');
+
+  expect(await screen.findByLabelText('40 of 300 min')).toBeVisible();
+});
+
+test.each([
+  ['steps', '10,000', 10_000],
+  ['sleep', '7,5', 7.5],
+] as const)('%s typed as %j is saved as %d', async (kind, text, value) => {
+  const app = await openSheet({ kind });
+
+  await saveAmount(app, text);
+
+  await screen.findByText(/^Saved/);
+  expect(listSentEntries(app)).toMatchObject([{ date: getToday(), value }]);
+});
+
+test.each([
+  ['sleep', '20', 'Enter between 0 and 16 h.'],
+  ['reading', '', 'Enter between 0 and 1,000 min.'],
+  ['reading', '7.5', 'Enter a whole number.'],
+  ['running', '5,250', /thousands or decimals/],
+] as const)(
+  '%s typed as %j is refused in place',
+  async (kind, text, message) => {
+    const app = await openSheet({ kind });
+
+    await saveAmount(app, text);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(message);
+    expect(listSentEntries(app)).toEqual([]);
+  },
+);
+
+test('a preset can be stepped up', async () => {
+  const app = await openSheet();
+
+  await app.press('20 min');
+  await app.press('Add 5 min');
+
+  expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('25');
+});
+
+test('the calendar logs an earlier date', async () => {
+  const app = await openSheet();
+  await app.press('Choose another date');
+  await pickDate(getRelativeDate(-5));
+
+  await saveAmount(app, '15');
+
+  await screen.findByText(/^Saved/);
+  expect(listSentEntries(app)).toMatchObject([{ date: getRelativeDate(-5) }]);
+});
+
+test('a date outside the participation is refused', async () => {
+  const app = await openSheet();
+  await app.press('Choose another date');
+  await pickDate(getRelativeDate(-6));
+
+  await saveAmount(app, '15');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    /in this challenge/,
+  );
+});
+
+test('the sheet says what the date already has', async () => {
+  await openSheet(
+    { kind: 'steps' },
+    {
+      prepare: ({ server }) =>
+        server.entries.setDay('challenge-1', getToday(), {
+          manualValue: 5000,
+          syncedValue: 6840,
+        }),
+    },
+  );
+
+  expect(
+    await screen.findByText(
+      /Replaces the 5,000 steps.*6,840 steps already synced. The larger figure counts/s,
+    ),
+  ).toBeVisible();
+});
+
+test("the server's refusal is shown and the amount is kept", async () => {
+  const app = await openSheet();
+  app.server.route('put', '/entries', () => {
+    throw createFieldProblem('date', 'The standings are final.');
+  });
+
+  await saveAmount(app, '40');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'The standings are final.',
+  );
+  expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('40');
+});
+
+test('closing the sheet keeps a typed amount', async () => {
+  const app = await openSheet();
+  await app.fill(AMOUNT_LABEL, '40');
+
+  await app.press('Close');
+  await app.press('Log entry');
+
+  expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('40');
+});
