@@ -8,4 +8,5 @@ mod health;
 mod quizzes;
 mod reports;
 mod results;
+mod scoring;
 pub mod support;
