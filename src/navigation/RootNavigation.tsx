@@ -1,4 +1,7 @@
-import { createStaticNavigation } from '@react-navigation/native';
+import {
+  createStaticNavigation,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { useAppStage, type AppStage } from '../hooks/appStage';
@@ -16,6 +19,7 @@ import {
 import { activityRoutes } from './routes/activity';
 import { adminRoutes } from './routes/admin';
 import { challengeRoutes } from './routes/challenges';
+import { useChallengeLink } from './useChallengeLink';
 
 function createStageCondition(...stages: AppStage[]): () => boolean {
   return function useIsInStage() {
@@ -75,6 +79,8 @@ const Navigation = createStaticNavigation(RootStack);
 export function RootNavigation(): ReactElement {
   const stage = useAppStage();
   const theme = useNavigationTheme();
+  const navigationRef = useNavigationContainerRef();
+  useChallengeLink(navigationRef);
   // The key discards the history of the previous stage.
-  return <Navigation key={stage} theme={theme} />;
+  return <Navigation key={stage} ref={navigationRef} theme={theme} />;
 }

@@ -5,11 +5,14 @@ import { useVerifyEmailMutation } from '../hooks/auth';
 import { useIncomingUrl } from '../hooks/links';
 import { useRuntime } from '../hooks/runtime';
 import { parseAppLink } from '../lib/appLinks';
-import { inviteCodeChanged } from '../store/onboardingSlice';
+import {
+  inviteCodeChanged,
+  linkedChallengeChanged,
+} from '../store/onboardingSlice';
 
 /**
- * Handles sign-in and invite links. They are not routes: an invite has to
- * outlast sign-in, which replaces every screen.
+ * Handles the app's links. They go through the store, not the navigator,
+ * because a link has to outlast sign-in, which replaces every screen.
  */
 export function useAppLinks(): void {
   const { t } = useTranslation('auth');
@@ -30,10 +33,16 @@ export function useAppLinks(): void {
 
   useIncomingUrl(url => {
     const link = parseAppLink(url);
-    if (link?.kind === 'invite') {
-      store.dispatch(inviteCodeChanged(link.code));
-    } else if (link?.kind === 'signIn') {
-      signInWithToken(link.token);
+    switch (link?.kind) {
+      case 'challenge':
+        store.dispatch(linkedChallengeChanged(link.value));
+        break;
+      case 'invite':
+        store.dispatch(inviteCodeChanged(link.value));
+        break;
+      case 'sign-in':
+        signInWithToken(link.value);
+        break;
     }
   });
 }

@@ -5,6 +5,8 @@ import { signedOut } from './sessionSlice';
 interface OnboardingState {
   /** The code of an opened invite link, until the user joins. */
   inviteCode: string | null;
+  /** The challenge of an opened link, until its screen opens. */
+  linkedChallengeId: string | null;
   isResettingPassword: boolean;
   /** Whether the session just started from an e-mailed link or code. */
   isEmailVerified: boolean;
@@ -12,6 +14,7 @@ interface OnboardingState {
 
 const initialState: OnboardingState = {
   inviteCode: null,
+  linkedChallengeId: null,
   isResettingPassword: false,
   isEmailVerified: false,
 };
@@ -22,6 +25,9 @@ export const onboardingSlice = createSlice({
   reducers: {
     inviteCodeChanged(state, action: PayloadAction<string | null>) {
       state.inviteCode = action.payload;
+    },
+    linkedChallengeChanged(state, action: PayloadAction<string | null>) {
+      state.linkedChallengeId = action.payload;
     },
     signInEmailSent(state, action: PayloadAction<{ isReset: boolean }>) {
       state.isResettingPassword = action.payload.isReset;
@@ -40,6 +46,7 @@ export const onboardingSlice = createSlice({
 
 export const {
   inviteCodeChanged,
+  linkedChallengeChanged,
   signInEmailSent,
   emailVerified,
   passwordStepFinished,

@@ -1,4 +1,5 @@
 import { registerAccountRoutes } from './accounts';
+import { registerAchievementRoutes } from './achievements';
 import { registerAnalyticsRoute } from './analytics';
 import { registerChallengeRoutes } from './challenges';
 import { registerEntryRoutes } from './entries';
@@ -20,6 +21,7 @@ readonly standings = registerLeaderboardRoutes(this);
 
   constructor() {
     super();
+    registerAchievementRoutes(this);
     registerMembershipRoutes(this, this.accounts);
   }
 }

@@ -11,6 +11,7 @@ import { SignInScreen } from '../../screens/auth/SignInScreen';
 import { JoinOrganizationScreen } from '../../screens/onboarding/JoinOrganizationScreen';
 import { WelcomeScreen } from '../../screens/onboarding/WelcomeScreen';
 import { AppearanceScreen } from '../../screens/profile/AppearanceScreen';
+import { BadgesScreen } from '../../screens/profile/BadgesScreen';
 import { EditProfileScreen } from '../../screens/profile/EditProfileScreen';
 
 export const signedOutRoutes = {
@@ -29,6 +30,7 @@ export const onboardingRoutes = {
 
 export const profileRoutes = {
   Appearance: AppearanceScreen,
+  Badges: BadgesScreen,
   EditProfile: EditProfileScreen,
 };
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Award from 'lucide-react-native/icons/award';
 import Palette from 'lucide-react-native/icons/palette';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -10,6 +11,7 @@ import { StaleDataNotice } from '../../components/QueryState';
 import { Row, RowGroup } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useAchievementsQuery } from '../../hooks/achievements';
 import { useMeQuery } from '../../hooks/me';
 import { useIsHr } from '../../hooks/roles';
 import { useServices } from '../../hooks/runtime';
@@ -17,6 +19,7 @@ import { useAppSelector } from '../../hooks/store';
 import { SignOutRow } from '../account/components/SignOutRow';
 import { ConnectionsRow } from '../connections/ConnectionsRow';
 import { NotificationsRow } from '../notifications/NotificationsRow';
+import { AchievementSummary } from './components/AchievementSummary';
 import { IdentityCard } from './components/IdentityCard';
 import { OrganizationRow } from './components/OrganizationRow';
 
@@ -24,12 +27,15 @@ export function ProfileScreen(): ReactElement {
   const { t } = useTranslation(['profile', 'account']);
   const navigation = useNavigation();
   const meQuery = useMeQuery();
+  const achievementsQuery = useAchievementsQuery();
   const isHr = useIsHr();
   const colorMode = useAppSelector(state => state.preferences.colorMode);
   const { appVersion } = useServices().config;
   return (
     <Screen
-      onRefresh={meQuery.refetch}
+      onRefresh={() =>
+        Promise.all([meQuery.refetch(), achievementsQuery.refetch()])
+      }
       header={
         <LargeHeader
           title={t('title')}
@@ -44,7 +50,9 @@ export function ProfileScreen(): ReactElement {
       }
     >
       <StaleDataNotice query={meQuery} />
-      <IdentityCard />
+      <IdentityCard>
+        <AchievementSummary query={achievementsQuery} />
+      </IdentityCard>
       <RowGroup>
         <ConnectionsRow />
         <NotificationsRow />
@@ -61,6 +69,11 @@ export function ProfileScreen(): ReactElement {
         />
       </RowGroup>
       <RowGroup>
+        <Row
+          icon={Award}
+          title={t('badges.title')}
+          onPress={() => navigation.navigate('Badges')}
+        />
         {isHr && <OrganizationRow />}
         <SignOutRow />
       </RowGroup>

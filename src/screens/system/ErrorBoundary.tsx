@@ -2,6 +2,7 @@ import adhesiveBandage from '@iconify-icons/fluent-emoji-flat/adhesive-bandage';
 import { useQueryClient } from '@tanstack/react-query';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { queryKeys } from '../../api/queryKeys';
 import { EmptyState } from '../../components/EmptyState';
 import { removeOrganizationQueries } from '../../hooks/me';
 import { MessageScreen } from './MessageScreen';
@@ -13,6 +14,7 @@ function CrashScreen({ onRestart }: { onRestart: () => void }): ReactElement {
   function restart(): void {
     // Cached data may have caused the error, and would cause it again.
     removeOrganizationQueries(queryClient);
+    void queryClient.refetchQueries({ queryKey: queryKeys.me });
     onRestart();
   }
 

@@ -53,6 +53,7 @@
                 <category android:name="android.intent.category.DEFAULT" />
                 <data android:scheme="https" />
                 <data android:host="${linkHost}" />
+                <data android:pathPrefix="/challenge/" />
                 <data android:pathPrefix="/invite/" />
                 <data android:pathPrefix="/sign-in/" />
             </intent-filter>

@@ -10,7 +10,7 @@ import { useMembership } from '../../../hooks/me';
 export function IdentityCard({
   children,
 }: {
-  children?: ReactNode;
+  children: ReactNode;
 }): ReactElement {
   const { t } = useTranslation('profile');
   const { member, organization } = useMembership();

@@ -8,7 +8,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { FormTextField } from '../../../components/TextField';
 import { createTextSchema } from '../../../i18n/schemas';
-import { AVATAR_NAMES } from '../../../themes/avatars';
+import { AVATAR_NAMES, type AvatarName } from '../../../themes/avatars';
 
 export const identitySchema = z.object({
   alias: createTextSchema({ min: 2, max: 24 }),
@@ -37,7 +37,7 @@ export function IdentityFields<Values extends Identity>({
     <>
       <Card>
         <View className="items-center">
-          <Avatar name={avatar.value} size={80} />
+          <Avatar name={avatar.value as AvatarName} size={80} />
         </View>
         <FormTextField
           control={control}

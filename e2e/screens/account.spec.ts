@@ -1,0 +1,126 @@
+import type { Page } from '@playwright/test';
+import {
+  createEmailAddress,
+  createHrAdmin,
+  createInvite,
+} from '../support/accounts';
+import { captureScreen } from '../support/captureScreen';
+import { getStackUrls } from '../support/stackUrls';
+import { tapButton, verifyNewAddress } from '../support/steps';
+
+/** Returns a function that opens Profile and taps the buttons in order. */
+function openFromProfile(...buttonNames: (string | RegExp)[]) {
+  return async (page: Page) => {
+    await page.getByRole('tab', { name: 'Profile' }).click();
+    for (const name of buttonNames) {
+      await tapButton(page, name);
+    }
+  };
+}
+
+/** Returns a function that restarts the app with `GET /me` answered as given. */
+function restartWithMeResponse(response: { status: number; json?: object }) {
+  return async (page: Page) => {
+    await page.route(`${getStackUrls().apiUrl}/me`, route =>
+      route.fulfill({
+        ...response,
+        headers: { 'Access-Control-Allow-Origin': '*' },
+      }),
+    );
+    await page.evaluate(`Object.keys(localStorage)
+      .filter(key => key.startsWith('storage:') && key !== 'storage:preferences')
+      .forEach(key => localStorage.removeItem(key))`);
+    await page.reload();
+  };
+}
+
+captureScreen('sign-in', { login: 'signedOut' });
+captureScreen('sign-in-invalid', {
+  login: 'signedOut',
+  open: page => tapButton(page, 'Sign in'),
+});
+captureScreen('create-account', {
+  login: 'signedOut',
+  open: page => tapButton(page, 'Create an account'),
+});
+captureScreen('sign-in-code', {
+  login: 'signedOut',
+  async open(page) {
+    await page.getByLabel('Work e-mail').fill(createEmailAddress());
+    await tapButton(page, 'E-mail me a sign-in link');
+  },
+});
+captureScreen('set-password', {
+  login: 'signedOut',
+  open: page => verifyNewAddress(page, createEmailAddress()),
+});
+
+captureScreen('welcome', { login: 'newAccount' });
+captureScreen('create-organization', {
+  login: 'newAccount',
+  open: page => page.getByRole('tab', { name: 'I’m setting up' }).click(),
+});
+captureScreen('join-organization', {
+  login: 'newAccount',
+  async open(page) {
+    const { code } = await createInvite(await createHrAdmin());
+    await page.getByLabel('Invite code').fill(code);
+    await tapButton(page, 'Continue');
+  },
+});
+
+captureScreen('profile', {
+  login: 'hr',
+  states: ['extreme', 'empty', 'loading', 'error', 'offline'],
+  dataPath: /achievements/,
+  open: openFromProfile(),
+});
+captureScreen('badges', {
+  login: 'employee',
+  states: ['empty', 'loading', 'error', 'offline'],
+  dataPath: /achievements/,
+  open: openFromProfile(/^Badges/),
+});
+captureScreen('edit-profile', {
+  login: 'employee',
+  states: ['extreme'],
+  open: openFromProfile('Edit profile'),
+});
+captureScreen('appearance', {
+  login: 'employee',
+  open: openFromProfile(/^Appearance/),
+});
+captureScreen('sign-out', {
+  login: 'employee',
+  open: openFromProfile('Sign out'),
+});
+captureScreen('account', {
+  login: 'employee',
+  states: ['extreme'],
+  open: openFromProfile('Privacy and account'),
+});
+for (const [name, buttonName] of Object.entries({
+  'change-email': /^E-mail address/,
+  'change-password': 'Change password',
+  'privacy-notice': 'Privacy notice',
+  'leave-organization': 'Leave organization',
+  'delete-account': 'Delete account',
+})) {
+  captureScreen(name, {
+    login: 'leader',
+    open: openFromProfile('Privacy and account', buttonName),
+  });
+}
+
+captureScreen('account-unavailable', {
+  login: 'employee',
+  open: restartWithMeResponse({ status: 503 }),
+});
+captureScreen('update-required', {
+  login: 'employee',
+  open: restartWithMeResponse({ status: 426 }),
+});
+captureScreen('crash', {
+  login: 'employee',
+  open: restartWithMeResponse({ status: 200, json: { member: {} } }),
+});

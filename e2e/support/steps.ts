@@ -1,0 +1,35 @@
+import type { Locator, Page } from '@playwright/test';
+import { waitForMail } from './inbox';
+
+export function tapButton(
+  scope: Page | Locator,
+  name: string | RegExp,
+): Promise<void> {
+  return scope.getByRole('button', { name, exact: true }).click();
+}
+
+export async function enterEmailedCode(
+  page: Page,
+  email: string,
+): Promise<void> {
+  const { text } = await waitForMail(email);
+  const [code] = /(?<![\w-])\d{6}(?![\w-])/.exec(text)!;
+  await page.getByLabel('6-digit code').fill(code);
+}
+
+/** Goes from Sign in to the offer of a password, for a new address. */
+export async function verifyNewAddress(
+  page: Page,
+  email: string,
+): Promise<void> {
+  await tapButton(page, 'Create an account');
+  await page.getByRole('textbox', { name: 'Work e-mail' }).fill(email);
+  await tapButton(page, 'Send code');
+  await enterEmailedCode(page, email);
+}
+
+/** Goes from Sign in to Welcome, with a new account that has no password. */
+export async function signUp(page: Page, email: string): Promise<void> {
+  await verifyNewAddress(page, email);
+  await tapButton(page, 'Not now');
+}

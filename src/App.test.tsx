@@ -1,0 +1,60 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { renderApp } from '../test/renderApp';
+import { createProblem } from '../test/server/Router';
+
+test('a server that needs a newer app says so', async () => {
+  await renderApp({
+    prepare: ({ server }) =>
+      server.addGuard(() => {
+        throw createProblem(426, 'updateRequired');
+      }),
+  });
+
+  expect(await screen.findByText('Time for an update')).toBeVisible();
+});
+
+test('an account that failed to load can be retried', async () => {
+  const app = await renderApp({
+    prepare: ({ server }) => (server.isReachable = false),
+  });
+  app.server.isReachable = true;
+
+  await app.press('Retry');
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('a screen that fails to render offers a way back', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation();
+  const app = await renderApp();
+  app.server.route('get', '/me/achievements', () => ({}) as never);
+
+  await app.press('Profile', 'tab');
+  await app.press('Back to the start');
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  logError.mockRestore();
+});
+
+test('a removed member is taken to Welcome', async () => {
+  const app = await renderApp();
+  Object.assign(app.server.accounts.me, { member: null, organization: null });
+  app.server.route('get', '/challenges', () => {
+    throw createProblem(403, 'membershipRequired');
+  });
+
+  await app.press('Browse', 'tab');
+
+  expect(await screen.findByText('Join your colleagues')).toBeVisible();
+});
+
+test('the member’s time zone follows the phone’s', async () => {
+  const { server } = await renderApp({
+    prepare: ({ services }) =>
+      (services.locale.getTimeZone = () => 'Asia/Tokyo'),
+  });
+
+  await waitFor(() =>
+    expect(server.accounts.me.member?.timeZone).toBe('Asia/Tokyo'),
+  );
+});

@@ -1,0 +1,122 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { renderApp } from '../../../test/renderApp';
+import { EMAIL_CODE, TEST_PASSWORD } from '../../../test/server/accounts';
+import { createProblem } from '../../../test/server/Router';
+
+const HIDE_ME = 'Hide me from individual leaderboards';
+
+async function openAccount({ hasPassword = true } = {}) {
+  const app = await renderApp({
+    prepare: ({ server }) => (server.accounts.me.hasPassword = hasPassword),
+  });
+  await app.press('Profile', 'tab');
+  await app.press('Privacy and account');
+  return app;
+}
+
+async function changePassword(currentPassword: string) {
+  const app = await openAccount();
+  await app.press('Change password');
+  await app.fill('Current password', currentPassword);
+  await app.fill('New password', 'lantern otter meadow');
+  await app.press('Save password');
+  return app;
+}
+
+test('the member can hide from leaderboards', async () => {
+  const app = await openAccount();
+
+  await app.press(HIDE_ME, 'switch');
+
+  await waitFor(() =>
+    expect(app.server.accounts.me.member?.isHidden).toBe(true),
+  );
+});
+
+test('the switch goes back when saving fails', async () => {
+  const app = await openAccount();
+  app.server.isReachable = false;
+
+  await app.press(HIDE_ME, 'switch');
+
+  await screen.findByText(/Can’t reach/);
+  expect(screen.getByRole('switch', { name: HIDE_ME })).not.toBeChecked();
+});
+
+test('the current password permits a new one', async () => {
+  const app = await changePassword(TEST_PASSWORD);
+
+  await screen.findByText('Password saved');
+  expect(app.server.accounts.password).toBe('lantern otter meadow');
+});
+
+test('a wrong current password is explained', async () => {
+  await changePassword('not the password');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'That password is wrong.',
+  );
+});
+
+test('a first password needs an e-mailed code', async () => {
+  const app = await openAccount({ hasPassword: false });
+
+  await app.press('Set a password');
+  await app.press('Send code');
+  await app.fill('6-digit code', EMAIL_CODE);
+  await app.fill('New password', 'lantern otter meadow');
+  await app.press('Save password');
+
+  await screen.findByText('Password saved');
+  expect(app.server.accounts.me.hasPassword).toBe(true);
+});
+
+test('a new address shows once its code is entered', async () => {
+  const app = await openAccount();
+
+  await app.press(/^E-mail address/);
+  await app.fill('New e-mail address', 'new@example.com');
+  await app.press('Send code');
+  await app.fill('6-digit code', EMAIL_CODE);
+
+  expect(
+    await screen.findByRole('button', { name: /new@example.com/ }),
+  ).toBeVisible();
+});
+
+test('leaving the organization leads to Welcome', async () => {
+  const app = await openAccount();
+
+  await app.press('Leave organization');
+  await app.press('Leave');
+
+  expect(await screen.findByText('Join your colleagues')).toBeVisible();
+});
+
+test('deleting the account leaves no session on the phone', async () => {
+  const app = await openAccount();
+
+  await app.press('Delete account');
+  await app.press('Delete my account');
+  await app.press('Delete for good');
+
+  await screen.findByText('Your account has been deleted');
+  expect(app.services.secureStorage.items.size).toBe(0);
+});
+
+test('a refused deletion says why', async () => {
+  const app = await openAccount();
+  app.server.route('delete', '/me', () => {
+    throw createProblem(409, 'lastHrAdmin', {
+      detail: 'Hand the role over first.',
+    });
+  });
+
+  await app.press('Delete account');
+  await app.press('Delete my account');
+  await app.press('Delete for good');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'Hand the role over first.',
+  );
+});

@@ -1,0 +1,64 @@
+import { act, screen } from '@testing-library/react-native';
+import { renderApp } from '../../../test/renderApp';
+import { BILLING_TIMEOUT_MS } from '../../hooks/plan';
+import { BillingError, type Billing } from '../../services/Billing';
+import { createInvoiceBilling } from '../../services/invoiceBilling';
+
+async function openPlan(overrides: Partial<Billing> = {}) {
+  const app = await renderApp({ role: 'hr' });
+  app.services.createBilling = planApi => ({
+    ...createInvoiceBilling(planApi),
+    ...overrides,
+  });
+  await app.press('Profile', 'tab');
+  await app.press(/^Organization/);
+  return app;
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('Subscribe requests an invoice and says so', async () => {
+  const app = await openPlan();
+
+  await app.press('Subscribe');
+
+  expect(await screen.findByText(/will e-mail you an invoice/)).toBeVisible();
+});
+
+test('a refused purchase is explained', async () => {
+  const app = await openPlan({
+    purchase: () => Promise.reject(new BillingError('refused')),
+  });
+
+  await app.press('Subscribe');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/declined/);
+});
+
+test('a slow purchase shows progress and then an error', async () => {
+  jest.useFakeTimers();
+  const app = await openPlan({ purchase: () => new Promise(() => undefined) });
+
+  await app.press('Subscribe');
+  await screen.findByRole('button', { name: 'Subscribe', busy: true });
+  await act(() => jest.advanceTimersByTimeAsync(BILLING_TIMEOUT_MS));
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/took too long/);
+});
+
+test('Restore shows a subscription that the operator extended', async () => {
+  const app = await openPlan();
+  app.server.accounts.me.organization!.planStatus = 'active';
+
+  await app.press('Restore');
+
+  expect(await screen.findByText(/^Paid until/)).toBeVisible();
+});
+
+test('Restore says when there is no subscription', async () => {
+  const app = await openPlan();
+
+  await app.press('Restore');
+
+  expect(await screen.findByText(/no paid subscription/)).toBeVisible();
+});
