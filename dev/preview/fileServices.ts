@@ -63,7 +63,7 @@ export const previewFilePicker: FilePicker = {
       input.accept = '.csv,.txt';
       input.oncancel = () => resolve(null);
       input.onchange = () => {
-        const file = input.files[0];
+        const file = input.files[0]!;
         resolve({
           name: file.name,
           sizeInBytes: file.size,

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Member } from '../../../api/members';
+import { Avatar } from '../../../components/Avatar';
+import { Badge } from '../../../components/Badge';
+import { Row } from '../../../components/Row';
+import { useMembership } from '../../../hooks/me';
+
+export function MemberRow({
+  member,
+  onPress,
+}: {
+  member: Member;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation('organization');
+  const isCaller = useMembership().member.id === member.id;
+  const { alias, avatar, role, teamName } = member;
+  return (
+    <Row
+      title={isCaller ? t('members.self', { alias }) : alias}
+      subtitle={teamName}
+      leading={<Avatar name={avatar} size={44} />}
+      trailing={
+        role === 'employee' ? undefined : (
+          <Badge
+            label={t(`roles.${role}`)}
+            tone={role === 'hr' ? 'primary' : 'success'}
+            className="max-w-[40%]"
+          />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../../components/Text';
+
+/** A team's initial. It is decorative: the name stands beside it. */
+export function TeamTile({ name }: { name: string }): ReactElement {
+  const [initial = ''] = Array.from(name);
+  return (
+    <View
+      aria-hidden
+      className="h-11 w-11 items-center justify-center rounded-field bg-primarySoft"
+    >
+      <Text variant="compact" weight="semibold" color="primary">
+        {initial.toUpperCase()}
+      </Text>
+    </View>
+  );
+}

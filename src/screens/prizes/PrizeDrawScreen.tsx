@@ -1,0 +1,73 @@
+import hourglass from '@iconify-icons/fluent-emoji-flat/hourglass-not-done';
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import Gift from 'lucide-react-native/icons/gift';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { QueryFallback, QueryState } from '../../components/QueryState';
+import { Row, RowGroup } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { useChallengeQuery } from '../../hooks/challenges';
+import { useResultsQuery } from '../../hooks/results';
+import { formatMoment } from '../../i18n/formatters';
+import { DrawCard } from './components/DrawCard';
+import { DrawnWinners } from './components/DrawnWinners';
+
+function FinalDraw({ challengeId }: { challengeId: string }): ReactElement {
+  const { t } = useTranslation('prizes');
+  const navigation = useNavigation();
+  const query = useResultsQuery(challengeId);
+  return (
+    <QueryState query={query}>
+      {results => (
+        <>
+          <DrawCard
+            challengeId={challengeId}
+            candidateCount={results.drawCandidateCount}
+          />
+          <RowGroup>
+            <Row
+              icon={Gift}
+              title={t('claim.introTitle')}
+              onPress={() => navigation.navigate('PrizeClaim')}
+            />
+          </RowGroup>
+          {results.drawnWinnerCount > 0 && (
+            <DrawnWinners
+              winners={results.drawnWinners}
+              totalCount={results.drawnWinnerCount}
+            />
+          )}
+        </>
+      )}
+    </QueryState>
+  );
+}
+
+export function PrizeDrawScreen({
+  route,
+}: StaticScreenProps<{ challengeId: string }>): ReactElement {
+  const { t } = useTranslation('prizes');
+  const { challengeId } = route.params;
+  const query = useChallengeQuery(challengeId);
+  const challenge = query.data;
+  return (
+    <Screen header={<Header title={t('draw.title')} />}>
+      {!challenge && <QueryFallback query={query} />}
+      {challenge?.isFinal === true && <FinalDraw challengeId={challengeId} />}
+      {challenge?.isFinal === false && (
+        <EmptyState
+          illustration={hourglass}
+          title={t('draw.notFinal.title')}
+          message={t('draw.notFinal.message', {
+            moment: formatMoment(challenge.finalAt),
+          })}
+        />
+      )}
+    </Screen>
+  );
+}

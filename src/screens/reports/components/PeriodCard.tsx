@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card';
+import { Chip, ChipRow } from '../../../components/Chip';
+import { DateRangeFields } from '../../../components/DateRangeFields';
+import { addDays, getToday } from '../../../lib/dates';
+import type { ReportFormValues } from '../reportSchema';
+
+const PRESET_DAY_COUNTS = [7, 30, 90];
+
+/** The `dayCount` dates that end today. */
+export function getRecentPeriod(
+  dayCount: number,
+): Pick<ReportFormValues, 'from' | 'to'> {
+  const today = getToday();
+  return { from: addDays(today, 1 - dayCount), to: today };
+}
+
+export function PeriodCard({
+  control,
+}: {
+  control: Control<ReportFormValues>;
+}): ReactElement {
+  const { t } = useTranslation('reports');
+  // An invalid range is reported on `to`.
+  const from = useController({
+    control,
+    name: 'from',
+    rules: { deps: ['to'] },
+  });
+  const to = useController({ control, name: 'to' });
+  const maximumDate = getToday();
+  return (
+    <Card title={t('period.title')}>
+      <ChipRow>
+        {PRESET_DAY_COUNTS.map(count => {
+          const period = getRecentPeriod(count);
+          return (
+            <Chip
+              key={count}
+              label={t('period.preset', { count })}
+              variant="field"
+              isSelected={
+                period.from === from.field.value && period.to === to.field.value
+              }
+              onPress={() => {
+                from.field.onChange(period.from);
+                to.field.onChange(period.to);
+              }}
+            />
+          );
+        })}
+      </ChipRow>
+      <DateRangeFields
+        from={{
+          label: t('period.from'),
+          value: from.field.value,
+          onChange: from.field.onChange,
+          maximumDate,
+        }}
+        to={{
+          label: t('period.to'),
+          value: to.field.value,
+          onChange: to.field.onChange,
+          maximumDate,
+        }}
+        error={from.fieldState.error?.message ?? to.fieldState.error?.message}
+      />
+    </Card>
+  );
+}
