@@ -1,6 +1,8 @@
 import { registerAccountRoutes } from './accounts';
 import { registerAchievementRoutes } from './achievements';
+import { registerAdministrationRoutes } from './administration';
 import { registerAnalyticsRoute } from './analytics';
+import { registerChallengeEditingRoutes } from './challengeEditing';
 import { registerChallengeRoutes } from './challenges';
 import { registerEntryRoutes } from './entries';
 import { registerHomeRoute } from './home';
@@ -12,6 +14,7 @@ import { Router } from './Router';
 /** A small in-memory version of the API, with one account. */
 export class ApiServer extends Router {
   readonly accounts = registerAccountRoutes(this);
+readonly administration = registerAdministrationRoutes(this, this.accounts);
 readonly analytics = registerAnalyticsRoute(this);
 readonly challenges = registerChallengeRoutes(this, this.accounts);
 readonly entries = registerEntryRoutes(this, this.challenges);
@@ -22,6 +25,7 @@ readonly standings = registerLeaderboardRoutes(this);
   constructor() {
     super();
     registerAchievementRoutes(this);
+    registerChallengeEditingRoutes(this, this.challenges);
     registerMembershipRoutes(this, this.accounts);
   }
 }

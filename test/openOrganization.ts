@@ -1,0 +1,16 @@
+import type { TestEnvironment } from './createTestRuntime';
+import { renderApp, type TestApp } from './renderApp';
+
+/** Starts the app as an HR admin, and opens the Organization screen or one of its rows. */
+export async function openOrganization(
+  rowName?: string | RegExp,
+  prepare?: (environment: TestEnvironment) => unknown,
+): Promise<TestApp> {
+  const app = await renderApp({ role: 'hr', prepare });
+  await app.press('Profile', 'tab');
+  await app.press(/^Organization/);
+  if (rowName) {
+    await app.press(rowName);
+  }
+  return app;
+}
