@@ -1,7 +1,6 @@
 /** Everything about one challenge starts with `challenge(id)`, so that it is invalidated together. */
 export const queryKeys = {
   me: ['me'],
-  achievements: ['me', 'achievements'],
   connections: ['connections'],
   inbox: ['inbox'],
   /** A setting of the phone, not of the server. */

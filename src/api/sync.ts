@@ -9,7 +9,7 @@ type HealthRequest = Extract<
   { source: 'healthStore' }
 >;
 
-export type HealthItem = HealthRequest['items'][number];
+export type HealthItem = NonNullable<HealthRequest['items']>[number];
 export type SyncSummary = ResponseData<'post', '/sync'>;
 /** The dates of a joined challenge that still accept entries. */
 export type SyncWindow = ResponseData<'get', '/sync/windows'>['items'][number];

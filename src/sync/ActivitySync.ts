@@ -95,7 +95,7 @@ export class ActivitySync {
     return this.tasks.run(async () => {
       await this.strava.disconnect();
       await this.update('strava', NO_CONNECTION);
-      void invalidateActivityQueries(this.scope.queryClient);
+      invalidateActivityQueries(this.scope.queryClient);
     });
   }
 
@@ -204,7 +204,7 @@ export class ActivitySync {
 
   private refreshQueries(changeCount: number): void {
     if (changeCount > 0) {
-      void invalidateActivityQueries(this.scope.queryClient);
+      invalidateActivityQueries(this.scope.queryClient);
     }
   }
 

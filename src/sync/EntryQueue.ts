@@ -121,7 +121,7 @@ export class EntryQueue {
     const resolveWaiter = this.waiters.get(clientId);
     scope.dispatch(entryDequeued({ clientId }));
     if (result === 'saved') {
-      void invalidateActivityQueries(scope.queryClient);
+      invalidateActivityQueries(scope.queryClient);
     } else if (!resolveWaiter) {
       const message = getErrorMessage(result);
       scope.dispatch(refusalRecorded({ ...entry, message }));

@@ -1,0 +1,240 @@
+import { waitFor } from '@testing-library/react-native';
+import { createProblem } from '../../test/server/Router';
+import { startAccount, type TestAccount } from '../../test/startAccount';
+import {
+  selectPendingEntries,
+  selectRefusedEntries,
+} from '../store/entryQueueSlice';
+
+const draft = {
+  challengeId: 'challenge-1',
+  challengeTitle: 'Ten Pages a Day',
+  date: '2027-01-12',
+  value: 20,
+};
+
+async function startMember() {
+  const account = await startAccount();
+  account.server.challenges.addJoined({
+    id: draft.challengeId,
+    kind: 'reading',
+  });
+  return account;
+}
+
+async function queueWhileUnreachable(
+  { server, sync }: TestAccount,
+  ...changes: Partial<typeof draft>[]
+) {
+  server.isReachable = false;
+  for (const change of changes) {
+    await sync.entryQueue.submit({ ...draft, ...change });
+  }
+  server.isReachable = true;
+}
+
+function listUploads({ server }: TestAccount) {
+  return server
+    .findRequests('put', '/entries')
+    .map(({ body }) => body as typeof draft & { clientId: string });
+}
+
+function listPendingValues({ store }: TestAccount) {
+  return selectPendingEntries(store.getState()).map(entry => entry.value);
+}
+
+function failUploads({ server }: TestAccount, status: number) {
+  server.route('put', '/entries', () => {
+    throw createProblem(status, 'failure', {
+      detail: 'The standings are final.',
+    });
+  });
+}
+
+/** Makes the next upload reach the server, and withholds its response. */
+function withholdResponse({ server }: TestAccount) {
+  let release = () => {};
+  const released = new Promise<void>(resolve => (release = resolve));
+  server.route('put', '/entries', async ({ body }) => {
+    await released;
+    return {
+      ...body,
+      id: 'entry-1',
+      source: 'manual',
+      countedValue: body.value,
+      total: body.value,
+    };
+  });
+  return release;
+}
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+test('reports an entry that the server stored as saved', async () => {
+  const account = await startMember();
+
+  expect(await account.sync.entryQueue.submit(draft)).toBe('saved');
+  expect(listPendingValues(account)).toEqual([]);
+});
+
+test('keeps one entry per challenge and date, and uploads in order', async () => {
+  const account = await startMember();
+  await queueWhileUnreachable(
+    account,
+    { value: 20 },
+    { date: '2027-01-11', value: 5 },
+    { value: 30 },
+  );
+
+  await account.sync.entryQueue.flush();
+
+  expect(listUploads(account).map(upload => upload.value)).toEqual([5, 30]);
+});
+
+test.each([408, 429, 500, 503])(
+  'keeps an entry after status %i',
+  async status => {
+    const account = await startMember();
+    failUploads(account, status);
+
+    expect(await account.sync.entryQueue.submit(draft)).toBe('pending');
+    expect(listPendingValues(account)).toEqual([20]);
+  },
+);
+
+test('retries without being asked', async () => {
+  const account = await startMember();
+  jest.useFakeTimers();
+  await queueWhileUnreachable(account, {});
+
+  await jest.advanceTimersByTimeAsync(2_000);
+
+  expect(listPendingValues(account)).toEqual([]);
+});
+
+test('rejects with a refusal that arrives while the caller waits', async () => {
+  const account = await startMember();
+  failUploads(account, 409);
+
+  await expect(account.sync.entryQueue.submit(draft)).rejects.toThrow(
+    'The standings are final.',
+  );
+  expect(account.store.getState().entryQueue).toEqual({
+    pendingEntries: [],
+    refusedEntries: [],
+  });
+});
+
+test('keeps the reason for a later refusal across a restart', async () => {
+  const account = await startMember();
+  await queueWhileUnreachable(account, {});
+  failUploads(account, 409);
+  await account.sync.entryQueue.flush();
+
+  const { store } = await startAccount(account);
+
+  expect(selectRefusedEntries(store.getState())).toMatchObject([
+    { value: 20, message: 'The standings are final.' },
+  ]);
+});
+
+test('rejects when the phone cannot store the entry', async () => {
+  const account = await startMember();
+  account.server.isReachable = false;
+  jest
+    .spyOn(account.services.storage, 'setItem')
+    .mockRejectedValue(new Error('The disk is full'));
+
+  await expect(account.sync.entryQueue.submit(draft)).rejects.toThrow(
+    'The disk is full',
+  );
+});
+
+test('does not overwrite a queue that could not be read at start', async () => {
+  const account = await startMember();
+  await queueWhileUnreachable(account, {});
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const read = jest
+    .spyOn(account.services.storage, 'getItem')
+    .mockRejectedValue(new Error('Locked'));
+  const restarted = await startAccount(account);
+  read.mockRestore();
+
+  await queueWhileUnreachable(restarted, { date: '2027-01-11', value: 5 });
+
+  expect(listPendingValues(restarted)).toEqual([20, 5]);
+});
+
+test('uploads each queued entry once after the app is killed', async () => {
+  const account = await startMember();
+  await queueWhileUnreachable(account, {}, { date: '2027-01-11' });
+
+  await (await startAccount(account)).sync.syncAll();
+  await (await startAccount(account)).sync.syncAll();
+
+  expect(listUploads(account).map(upload => upload.date)).toEqual([
+    '2027-01-12',
+    '2027-01-11',
+  ]);
+});
+
+test('repeats the identical request after the app is killed mid-upload', async () => {
+  const account = await startMember();
+  const release = withholdResponse(account);
+  void account.sync.entryQueue.submit(draft);
+  await waitFor(() => expect(listUploads(account)).toHaveLength(1));
+
+  const restarted = await startAccount(account);
+  release();
+  await restarted.sync.syncAll();
+
+  const [firstUpload, ...laterUploads] = listUploads(account);
+  expect(laterUploads).toEqual([firstUpload]);
+});
+
+test('uploads a correction made while the entry was in flight', async () => {
+  const account = await startMember();
+  const release = withholdResponse(account);
+  void account.sync.entryQueue.submit(draft);
+  await waitFor(() => expect(listUploads(account)).toHaveLength(1));
+
+  const correction = account.sync.entryQueue.submit({ ...draft, value: 30 });
+  release();
+  await correction;
+
+  expect(listUploads(account).map(upload => upload.value)).toEqual([20, 30]);
+});
+
+describe('when the session expires with an entry queued', () => {
+  async function expireSession() {
+    const account = await startMember();
+    await queueWhileUnreachable(account, {});
+    account.server.accounts.revokeSession();
+    await account.sync.entryQueue.flush();
+    return account;
+  }
+
+  test('uploads it after the same account signs in', async () => {
+    const account = await expireSession();
+
+    await (await startAccount(account)).sync.syncAll();
+
+    expect(
+      account.server.entries.findDay(draft.challengeId, draft.date)
+        ?.manualValue,
+    ).toBe(20);
+  });
+
+  test('does not upload it for another account', async () => {
+    const { server, session, store, sync } = await expireSession();
+    server.accounts.me.accountId = 'account-2';
+
+    await session.start(server.accounts.issueTokens());
+    await sync.entryQueue.flush();
+
+    expect(selectPendingEntries(store.getState())).toEqual([]);
+    expect(server.entries.listDays(draft.challengeId)).toEqual([]);
+  });
+});

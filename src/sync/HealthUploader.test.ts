@@ -1,0 +1,224 @@
+import { createSpan } from '../../test/fakes/FakeHealthSource';
+import { startAccount, type TestAccount } from '../../test/startAccount';
+import type { HealthItem, SyncWindow } from '../api/sync';
+
+// Jest runs in America/Denver, and times without an offset are local.
+
+const run = {
+  ...createSpan('2027-01-12T19:30', '2027-01-12T20:05'),
+  id: 'run-1',
+  kind: 'running',
+  distanceMeters: 5200,
+} as const;
+
+function createWindow(
+  kind: SyncWindow['kind'],
+  challengeId: string = kind,
+): SyncWindow {
+  return { challengeId, kind, from: '2027-01-11', to: '2027-01-31' };
+}
+
+async function connectHealthStore(...kinds: SyncWindow['kind'][]) {
+  const account = await startAccount();
+  account.server.sync.windows = kinds.map(kind => createWindow(kind));
+  await account.sync.activity.connectHealthStore();
+  await account.sync.activity.sync('requested');
+  return { ...account, source: account.services.healthSource };
+}
+
+/** Syncs, and returns what that sync uploaded. */
+async function syncOnce({ server, sync }: TestAccount) {
+  server.requests.length = 0;
+  await sync.activity.sync('requested');
+  const batches = server
+    .findRequests('post', '/sync')
+    .map(
+      ({ body }) =>
+        body as { items: HealthItem[]; deletedExternalIds: string[] },
+    );
+  return {
+    items: batches.flatMap(batch => batch.items),
+    deletedIds: batches.flatMap(batch => batch.deletedExternalIds),
+  };
+}
+
+function getConnection({ store }: TestAccount) {
+  return store.getState().connections.byProvider.healthStore;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-15T12:00') });
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+test('uploads only the kinds and dates of joined challenges', async () => {
+  const account = await connectHealthStore('steps');
+  account.source.setSteps('2027-01-10', 4000);
+  account.source.setSteps('2027-01-11', 5000);
+  account.source.workouts = [run];
+
+  expect((await syncOnce(account)).items).toMatchObject([
+    { kind: 'steps', date: '2027-01-11', value: 5000 },
+  ]);
+});
+
+test('uploads only what changed', async () => {
+  const account = await connectHealthStore('steps');
+  account.source.setSteps('2027-01-14', 9000);
+  account.source.setSteps('2027-01-15', 3000);
+  const [, today] = (await syncOnce(account)).items;
+
+  account.source.setSteps('2027-01-15', 7000);
+
+  expect((await syncOnce(await startAccount(account))).items).toEqual([
+    { ...today, value: 7000 },
+  ]);
+});
+
+test('uploads nothing when a total drops to zero', async () => {
+  const account = await connectHealthStore('steps');
+  account.source.setSteps('2027-01-15', 7000);
+  await syncOnce(account);
+
+  account.source.setSteps('2027-01-15', 0);
+
+  expect(await syncOnce(account)).toEqual({ items: [], deletedIds: [] });
+});
+
+test("gives each installation's total its own external id", async () => {
+  const externalIds = new Set<string | undefined>();
+  for (const count of [12_000, 300]) {
+    const account = await connectHealthStore('steps');
+    account.source.setSteps('2027-01-15', count);
+    externalIds.add((await syncOnce(account)).items[0]?.externalId);
+  }
+
+  expect(externalIds.size).toBe(2);
+});
+
+test('uploads an unchanged total again for a newly joined challenge', async () => {
+  const account = await connectHealthStore('steps');
+  account.source.setSteps('2027-01-15', 7000);
+  await syncOnce(account);
+
+  account.server.sync.windows.push(createWindow('steps', 'second-challenge'));
+
+  expect((await syncOnce(account)).items).toHaveLength(1);
+});
+
+test('counts the whole night that ends on the first date', async () => {
+  const account = await connectHealthStore('sleep');
+  account.source.sleepSamples = [
+    { ...createSpan('2027-01-10T23:00', '2027-01-11T06:20'), stage: 'asleep' },
+  ];
+
+  expect((await syncOnce(account)).items).toMatchObject([
+    { date: '2027-01-11', value: 7.33 },
+  ]);
+});
+
+test('dates a run at 19:30 in Denver by its local date', async () => {
+  const account = await connectHealthStore('running');
+  account.source.workouts = [run];
+
+  expect((await syncOnce(account)).items).toMatchObject([
+    { date: '2027-01-12', value: 5.2, startedAt: '2027-01-13T02:30:00.000Z' },
+  ]);
+});
+
+test("uploads Tuesday's run that reaches the store after Friday's sync", async () => {
+  const account = await connectHealthStore('running');
+  account.source.workouts = [
+    {
+      ...run,
+      ...createSpan('2027-01-15T07:00', '2027-01-15T07:30'),
+      id: 'friday',
+    },
+  ];
+  await syncOnce(account);
+
+  account.source.workouts.push(run);
+
+  expect((await syncOnce(account)).items).toMatchObject([
+    { externalId: 'run-1' },
+  ]);
+});
+
+test('deletes a workout that the store reports as deleted', async () => {
+  const account = await connectHealthStore('running');
+  account.source.workouts = [run];
+  await syncOnce(account);
+
+  account.source.deleteWorkout('run-1');
+  account.source.deleteWorkout('never-uploaded');
+
+  expect((await syncOnce(account)).deletedIds).toEqual(['run-1']);
+});
+
+test('does not delete a workout that is merely absent', async () => {
+  const account = await connectHealthStore('running');
+  account.source.workouts = [run];
+  await syncOnce(account);
+
+  account.source.workouts = [];
+
+  expect((await syncOnce(account)).deletedIds).toEqual([]);
+});
+
+test('uploads an item again after the server was unreachable', async () => {
+  const account = await connectHealthStore('steps');
+  account.source.setSteps('2027-01-15', 7000);
+  account.server.isReachable = false;
+  await syncOnce(account);
+
+  account.server.isReachable = true;
+
+  expect((await syncOnce(account)).items).toHaveLength(1);
+});
+
+test('uploads a skipped item again', async () => {
+  const account = await connectHealthStore('running');
+  account.source.workouts = [run];
+  account.server.sync.skipped = [
+    { externalId: 'run-1', reason: 'futureDate', message: 'In the future.' },
+  ];
+  await syncOnce(account);
+
+  expect((await syncOnce(account)).items).toHaveLength(1);
+});
+
+test('uploads the other kinds when one cannot be read', async () => {
+  const account = await connectHealthStore('meditation', 'steps');
+  account.source.setSteps('2027-01-15', 7000);
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest
+    .spyOn(account.source, 'readMindfulSessions')
+    .mockRejectedValue(new Error('Unsupported'));
+
+  expect((await syncOnce(account)).items).toMatchObject([{ kind: 'steps' }]);
+  expect(getConnection(account).failure).toBe('healthStoreUnreadable');
+});
+
+test('follows access that is revoked and granted in the settings', async () => {
+  const account = await connectHealthStore('steps');
+  const statuses = [];
+  for (const access of ['denied', 'granted'] as const) {
+    account.source.access = access;
+    await syncOnce(account);
+    statuses.push(getConnection(account).status);
+  }
+
+  expect(statuses).toEqual(['denied', 'connected']);
+});
+
+test('reads nothing after disconnecting', async () => {
+  const account = await connectHealthStore('steps');
+  account.source.setSteps('2027-01-15', 7000);
+
+  await account.sync.activity.disconnectHealthStore();
+
+  expect((await syncOnce(account)).items).toEqual([]);
+});

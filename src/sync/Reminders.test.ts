@@ -1,0 +1,84 @@
+import { startAccount } from '../../test/startAccount';
+
+const reminder = {
+  id: 'reminder-1',
+  kind: 'threeDaysLeft',
+  challengeId: 'challenge-1',
+  challengeTitle: 'New Year Steps',
+  deliverAt: '2027-01-29T16:00:00Z',
+} as const;
+
+async function startWithReminder() {
+  const account = await startAccount();
+  account.server.notifications.reminders = [reminder];
+  return {
+    ...account,
+    push: account.services.pushService,
+    member: account.server.accounts.me.member!,
+  };
+}
+
+test('registers a token and schedules the upcoming reminders', async () => {
+  const { push, sync } = await startWithReminder();
+
+  await sync.reminders.refresh();
+
+  expect(push.scheduledMessages).toEqual([
+    {
+      id: 'reminder-1',
+      title: '3 days left',
+      body: "There's still time to add to New Year Steps.",
+      challengeId: 'challenge-1',
+      deliverAt: new Date(reminder.deliverAt),
+    },
+  ]);
+});
+
+test('asks for permission once, even if it is refused', async () => {
+  const account = await startWithReminder();
+  account.push.hasPermission = false;
+
+  await account.sync.reminders.requestPermissionOnce();
+  await (await startAccount(account)).sync.reminders.requestPermissionOnce();
+
+  expect(account.push.registrationCount).toBe(1);
+});
+
+test('withdraws its token and schedule when permission is revoked', async () => {
+  const { member, push, sync } = await startWithReminder();
+  await sync.reminders.refresh();
+
+  push.hasPermission = false;
+  await sync.reminders.refresh();
+
+  expect([member.pushToken, push.scheduledMessages]).toEqual([null, []]);
+});
+
+test("leaves another phone's token when permission is refused", async () => {
+  const { member, push, sync } = await startWithReminder();
+  member.pushToken = 'other-phone';
+  push.hasPermission = false;
+
+  await sync.reminders.requestPermission();
+
+  expect(member.pushToken).toBe('other-phone');
+});
+
+test('keeps the schedule while the server is unreachable', async () => {
+  const { push, server, sync } = await startWithReminder();
+  await sync.reminders.refresh();
+
+  server.isReachable = false;
+  await sync.reminders.refresh();
+
+  expect(push.scheduledMessages).toHaveLength(1);
+});
+
+test('clears the schedule at sign-out', async () => {
+  const { push, session, sync } = await startWithReminder();
+  await sync.reminders.refresh();
+
+  await session.signOut();
+
+  expect(push.scheduledMessages).toEqual([]);
+});

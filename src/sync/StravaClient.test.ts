@@ -1,0 +1,146 @@
+import { createProblem } from '../../test/server/Router';
+import { startAccount, type TestAccount } from '../../test/startAccount';
+import { getToday } from '../lib/dates';
+
+async function connectStrava() {
+  const account = await startAccount();
+  const { server, sync } = account;
+  server.sync.windows = [
+    {
+      challengeId: 'challenge-1',
+      kind: 'running',
+      from: getToday(),
+      to: getToday(),
+    },
+  ];
+  await sync.activity.connectStrava({
+    code: 'code',
+    scope: 'read,activity:read',
+    state: 'state',
+  });
+  await sync.activity.sync('requested');
+  server.requests.length = 0;
+  return account;
+}
+
+function getConnection({ store }: TestAccount) {
+  return store.getState().connections.byProvider.strava;
+}
+
+function listStravaRequests({ server }: TestAccount) {
+  return server.requests
+    .filter(({ method }) => method === 'post')
+    .map(({ url }) => url);
+}
+
+function joinValues(items: Map<string, string>) {
+  return [...items.values()].join();
+}
+
+test('keeps the refresh token in secure storage only', async () => {
+  const { services } = await connectStrava();
+
+  expect(joinValues(services.secureStorage.items)).toContain(
+    'strava-refresh-1',
+  );
+  expect(joinValues(services.storage.items)).not.toContain('strava-refresh');
+});
+
+test('refreshes once when the access token is refused', async () => {
+  const account = await connectStrava();
+  account.server.sync.expireStravaAccessToken();
+
+  await account.sync.activity.sync('requested');
+
+  expect(listStravaRequests(account)).toEqual([
+    '/sync',
+    '/strava/refresh',
+    '/sync',
+  ]);
+  expect(getConnection(account)).toMatchObject({
+    status: 'connected',
+    failure: null,
+  });
+});
+
+test('saves a new refresh token before using its access token', async () => {
+  const { server, services, sync } = await connectStrava();
+  server.sync.expireStravaAccessToken();
+  let storedAtLastSync = '';
+  server.addGuard(({ url }) => {
+    if (url === '/sync') {
+      storedAtLastSync = joinValues(services.secureStorage.items);
+    }
+  });
+
+  await sync.activity.sync('requested');
+
+  expect(storedAtLastSync).toContain('strava-refresh-2');
+});
+
+test('sets the connection to error when the grant is revoked', async () => {
+  const account = await connectStrava();
+  account.server.sync.stravaTokens = null;
+
+  await account.sync.activity.sync('requested');
+
+  expect(getConnection(account).status).toBe('error');
+});
+
+test.each([
+  [429, 'stravaRateLimited'],
+  [503, 'stravaUnavailable'],
+])('stays connected after status %i', async (status, code) => {
+  const account = await connectStrava();
+  account.server.route('post', '/sync', () => {
+    throw createProblem(status, code);
+  });
+
+  await account.sync.activity.sync('requested');
+
+  expect(getConnection(account)).toMatchObject({
+    status: 'connected',
+    failure: code,
+  });
+});
+
+test('skips an automatic sync that follows a recent one', async () => {
+  const account = await connectStrava();
+
+  await account.sync.activity.sync('automatic');
+
+  expect(listStravaRequests(account)).toEqual([]);
+});
+
+test('does not call Strava without a running or cycling challenge', async () => {
+  const account = await connectStrava();
+  account.server.sync.windows = [];
+
+  await account.sync.activity.sync('requested');
+
+  expect(listStravaRequests(account)).toEqual([]);
+});
+
+test('revokes the grant and removes the tokens on disconnecting', async () => {
+  const { server, services, sync } = await connectStrava();
+
+  await sync.activity.disconnectStrava();
+
+  expect(server.findRequests('post', '/strava/disconnect')).toMatchObject([
+    { body: { refreshToken: 'strava-refresh-1' } },
+  ]);
+  expect(joinValues(services.secureStorage.items)).not.toContain(
+    'strava-refresh',
+  );
+});
+
+test('keeps the tokens when revoking fails', async () => {
+  const { server, services, sync } = await connectStrava();
+  server.isReachable = false;
+
+  await expect(sync.activity.disconnectStrava()).rejects.toThrow();
+
+  expect(joinValues(services.secureStorage.items)).toContain(
+    'strava-refresh-1',
+  );
+});
