@@ -1,0 +1,217 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { renderApp, type TestApp } from '../../../test/renderApp';
+import { getToday } from '../../lib/dates';
+
+const REDIRECT_URL = 'tallywell://api.example.com/strava?state=state';
+
+type Prepare = NonNullable<Parameters<typeof renderApp>[0]>['prepare'];
+
+async function openConnections(prepare?: Prepare) {
+  const app = await renderApp({
+    prepare: environment => {
+      environment.server.sync.windows = (['steps', 'running'] as const).map(
+        kind => ({
+          challengeId: kind,
+          kind,
+          from: getToday(),
+          to: getToday(),
+        }),
+      );
+      return prepare?.(environment);
+    },
+  });
+  await app.press(/Count automatically/);
+  return app;
+}
+
+async function authorizeStrava(
+  app: TestApp,
+  query = 'code=code&scope=read%2Cactivity%3Aread',
+) {
+  const { authorizationBrowser } = app.services;
+  await app.press('Connect with Strava');
+  await waitFor(() => expect(authorizationBrowser.openedUrls).toHaveLength(1));
+  act(() => authorizationBrowser.emitRedirect(`${REDIRECT_URL}&${query}`));
+}
+
+describe('the health store', () => {
+  test('shows its last sync once connected', async () => {
+    const app = await openConnections();
+
+    await app.press('Connect Health Connect');
+
+    expect(await screen.findByText('just now')).toBeOnTheScreen();
+  });
+
+  test('is not asked for access before the member has consented', async () => {
+    const app = await openConnections(({ server }) => {
+      server.accounts.me.member!.hasConsented = false;
+    });
+    const requestAccess = jest.spyOn(
+      app.services.healthSource,
+      'requestAccess',
+    );
+
+    await app.press('Connect Health Connect');
+
+    expect(
+      await screen.findByRole('button', { name: /agree/i }),
+    ).toBeOnTheScreen();
+    expect(requestAccess).not.toHaveBeenCalled();
+  });
+
+  test('leads to the settings when access is denied', async () => {
+    const app = await openConnections(({ services }) => {
+      services.healthSource.access = 'denied';
+    });
+    await app.press('Connect Health Connect');
+    await screen.findByText('Access denied');
+
+    await app.press('Open settings');
+
+    expect(app.services.healthSource.settingsOpenCount).toBe(1);
+  });
+
+  test('on iOS offers help until data arrives', async () => {
+    const app = await openConnections(({ services }) => {
+      Object.assign(services.healthSource, {
+        storeName: 'appleHealth',
+        access: 'undisclosed',
+      });
+    });
+    await app.press('Connect Apple Health');
+    await screen.findByText('just now');
+    expect(
+      screen.getByText('Connected, no data received yet'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('How to allow access')).toBeOnTheScreen();
+
+    app.services.healthSource.setSteps(getToday(), 4000);
+    await app.press('Sync Apple Health now');
+
+    expect(await screen.findByText('Connected')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['updateRequired', 'Needs installing or updating'],
+    ['unavailable', 'Not available on this phone'],
+  ] as const)(
+    'cannot be connected while it is %s',
+    async (availability, status) => {
+      await openConnections(({ services }) => {
+        services.healthSource.availability = availability;
+      });
+
+      expect(await screen.findByText(status)).toBeOnTheScreen();
+      expect(
+        screen.queryByRole('button', { name: 'Connect Health Connect' }),
+      ).toBeNull();
+    },
+  );
+
+  test('reports the items that the server skipped', async () => {
+    const app = await openConnections(({ server, services }) => {
+      services.healthSource.setSteps(getToday(), 900_000);
+      server.sync.skipped = [
+        {
+          externalId: 'steps',
+          reason: 'outOfRange',
+          message: 'Too many steps.',
+        },
+      ];
+    });
+
+    await app.press('Connect Health Connect');
+
+    expect(
+      await screen.findByText("1 item wasn't counted. Too many steps."),
+    ).toBeOnTheScreen();
+  });
+
+  test('can be disconnected', async () => {
+    const app = await openConnections();
+    await app.press('Connect Health Connect');
+
+    await app.press('Disconnect Health Connect');
+    await app.press('Stop syncing');
+
+    expect(
+      await screen.findByRole('button', { name: 'Connect Health Connect' }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('Strava', () => {
+  test('is not offered unless the operator has configured it', async () => {
+    await openConnections(({ server }) => {
+      server.sync.connections.isStravaAvailable = false;
+    });
+
+    await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+
+    expect(screen.queryByText('Strava')).toBeNull();
+  });
+
+  test('is connected by its redirect', async () => {
+    const app = await openConnections();
+
+    await authorizeStrava(app);
+
+    expect(
+      await screen.findByRole('button', { name: 'Sync Strava now' }),
+    ).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['declines', 'error=access_denied', "Strava wasn't connected"],
+    [
+      'withholds activities',
+      'code=code&scope=read',
+      'Allow Tallywell to view your activities.',
+    ],
+  ])('says so when the member %s', async (_, query, message) => {
+    const app = await openConnections();
+
+    await authorizeStrava(app, query);
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  test('asks to be reconnected after its grant is revoked', async () => {
+    const app = await openConnections();
+    await authorizeStrava(app);
+    await screen.findByText('just now');
+
+    app.server.sync.stravaTokens = null;
+    await app.press('Sync Strava now');
+
+    expect(
+      await screen.findByRole('button', { name: 'Reconnect with Strava' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('warns that disconnecting erases its entries', async () => {
+    const app = await openConnections();
+    await authorizeStrava(app);
+
+    await app.press('Disconnect Strava');
+    expect(
+      await screen.findByText(/erases every run and ride/),
+    ).toBeOnTheScreen();
+    await app.press('Disconnect and erase');
+
+    expect(
+      await screen.findByRole('button', { name: 'Connect with Strava' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('says when only another phone is connected', async () => {
+    await openConnections(({ server }) => {
+      server.sync.connections.strava.status = 'connected';
+    });
+
+    expect(
+      await screen.findByText('Not connected on this phone'),
+    ).toBeOnTheScreen();
+  });
+});
