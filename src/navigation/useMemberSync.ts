@@ -1,14 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAccountSync } from '../hooks/accountSync';
 import { useServices } from '../hooks/runtime';
+import { useAppDispatch } from '../hooks/store';
+import { linkedChallengeChanged } from '../store/onboardingSlice';
 import { useStravaRedirect } from './useStravaRedirect';
 
 /** Keeps a member's phone in sync, and opens the challenge of a tapped reminder. */
 export function useMemberSync(): void {
   const accountSync = useAccountSync();
   const { pushService } = useServices();
-  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   useStravaRedirect();
 
   useEffect(() => accountSync.start(), [accountSync]);
@@ -16,8 +17,8 @@ export function useMemberSync(): void {
   useEffect(
     () =>
       pushService.onMessage(({ challengeId }) =>
-        navigation.navigate('ChallengeDetail', { challengeId }),
+        dispatch(linkedChallengeChanged(challengeId)),
       ),
-    [navigation, pushService],
+    [dispatch, pushService],
   );
 }

@@ -5,11 +5,14 @@ import { registerAnalyticsRoute } from './analytics';
 import { registerChallengeEditingRoutes } from './challengeEditing';
 import { registerChallengeRoutes } from './challenges';
 import { registerEntryRoutes } from './entries';
+import { registerFeedRoutes } from './feed';
 import { registerHomeRoute } from './home';
 import { registerLeaderboardRoutes } from './leaderboards';
 import { registerMembershipRoutes } from './membership';
+import { registerNotificationRoutes } from './notifications';
 import { registerQuizRoutes } from './quizzes';
 import { Router } from './Router';
+import { registerSyncRoutes } from './sync';
 
 /** A small in-memory version of the API, with one account. */
 export class ApiServer extends Router {
@@ -21,6 +24,9 @@ readonly entries = registerEntryRoutes(this, this.challenges);
 readonly home = registerHomeRoute(this, this.challenges, this.entries);
 readonly quiz = registerQuizRoutes(this, this.challenges);
 readonly standings = registerLeaderboardRoutes(this);
+  readonly feed = registerFeedRoutes(this);
+  readonly notifications = registerNotificationRoutes(this, this.accounts);
+  readonly sync = registerSyncRoutes(this);
 
   constructor() {
     super();
