@@ -3,11 +3,14 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Compass from 'lucide-react-native/icons/compass';
 import House from 'lucide-react-native/icons/house';
 import User from 'lucide-react-native/icons/user';
 import { TabBar } from '../components/TabBar';
+import { useIsManager } from '../hooks/roles';
 import { i18n } from '../i18n';
+import { AnalyticsScreen } from '../screens/analytics/AnalyticsScreen';
 import { BrowseScreen } from '../screens/browse/BrowseScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
@@ -33,6 +36,11 @@ export const MainTabs = createBottomTabNavigator({
     Browse: {
       screen: BrowseScreen,
       options: createTabOptions(i18n.t('browse:title'), Compass),
+    },
+    Analytics: {
+      if: useIsManager,
+      screen: AnalyticsScreen,
+      options: createTabOptions(i18n.t('analytics:title'), ChartColumn),
     },
     Profile: {
       screen: ProfileScreen,
