@@ -12,7 +12,7 @@ export async function presetStorage(
   await page.addInitScript(`
     if (location.origin === ${JSON.stringify(getStackUrls().previewUrl)} && !localStorage.getItem(${marker})) {
       localStorage.setItem(${marker}, 'done');
-      localStorage.setItem(${JSON.stringify(key)}, ${JSON.stringify(JSON.stringify(value))});
+      localStorage.setItem(${JSON.stringify(key)}, ${JSON.stringify(JSON.stringify({ version: 1, data: value }))});
     }`);
 }
 
