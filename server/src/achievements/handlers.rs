@@ -5,6 +5,7 @@ use utoipa::ToSchema;
 use super::badges::{Badge, list_badges};
 use super::queries;
 use crate::auth::Caller;
+use crate::cheers;
 use crate::error::ApiResult;
 use crate::http::Json;
 use crate::state::AppState;
@@ -15,6 +16,8 @@ pub struct Achievements {
     streak_days: i64,
     longest_streak_days: i64,
     goals_met_count: i64,
+    /// Cheers that the caller has received.
+    cheer_count: i64,
     /// Every badge, earned or not.
     badges: Vec<Badge>,
 }
@@ -37,6 +40,7 @@ pub async fn get_achievements(
         streak_days: streaks.current_days,
         longest_streak_days: streaks.longest_days,
         goals_met_count: record.goals_met_count,
+        cheer_count: cheers::count_received(&state.pool, caller.member_id).await?,
         badges: list_badges(streaks, &record),
     }))
 }

@@ -126,9 +126,9 @@ pub async fn sync_activity(
         .collect();
     let mut after = before.clone();
     let outcome = batch.apply(&open_participations, &mut after.entries);
+    connections::record_sync(&mut *transaction, &caller, provider, now).await?;
     let changed_challenge_ids =
         totals::save_activity(&mut transaction, &before, &after, now).await?;
-    connections::record_sync(&mut *transaction, &caller, provider, now).await?;
     transaction.commit().await?;
 
     for challenge_id in changed_challenge_ids {

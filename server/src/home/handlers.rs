@@ -7,14 +7,15 @@ use uuid::Uuid;
 
 use super::queries::{self, DailyValue};
 use super::week::get_day_progress;
-use crate::achievements;
-use crate::auth::Caller;
+use crate::auth::{Caller, Role};
 use crate::challenges::{ChallengeKind, ChallengeScope, ChallengeState, GoalType, Metric};
 use crate::dates::DateRange;
 use crate::error::ApiResult;
 use crate::http::Json;
 use crate::leaderboards::Board;
+use crate::organizations::{LaunchChecklist, find_launch_checklist};
 use crate::state::AppState;
+use crate::{achievements, notifications};
 
 /// How long an ended challenge stays on Home: through its late entries, and then for its results.
 const ENDED_CHALLENGE_RETENTION: Days = Days::new(7);
@@ -29,6 +30,10 @@ pub struct Home {
     week: Vec<WeekDay>,
     /// Joined challenges: active ones, then scheduled ones, then those that ended in the last week.
     challenges: Vec<HomeChallenge>,
+    unread_notification_count: i64,
+    /// For an HR admin, until it is complete or dismissed.
+    #[schema(required)]
+    launch_checklist: Option<LaunchChecklist>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -87,6 +92,10 @@ pub async fn get_home(State(state): State<AppState>, caller: Caller) -> ApiResul
         queries::list_recent_challenges(pool, member_id, today - ENDED_CHALLENGE_RETENTION).await?;
     let boards = Board::load_all(&state, &caller, &challenges).await?;
     let daily_values = queries::list_daily_values(pool, member_id, week).await?;
+    let launch_checklist = match caller.role {
+        Role::Hr => find_launch_checklist(pool, caller.organization_id).await?,
+        Role::Leader | Role::Employee => None,
+    };
 
     let mut cards: Vec<_> = boards
         .iter()
@@ -103,6 +112,8 @@ pub async fn get_home(State(state): State<AppState>, caller: Caller) -> ApiResul
             .map(|date| build_week_day(date, &boards, &daily_values))
             .collect(),
         challenges: cards,
+        unread_notification_count: notifications::count_unread(pool, member_id).await?,
+        launch_checklist,
     }))
 }
 

@@ -2,8 +2,8 @@
 
 use serde_json::{Value, json};
 
+use super::assert_totals_are_exact;
 use super::fixture::Fixture;
-use super::recomputation::assert_totals_are_exact;
 use crate::support::{TestMember, pluck_values};
 
 /// `CalmOwl` in Sales has 30, and the fixture's member in General has 0.

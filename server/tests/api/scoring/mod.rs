@@ -17,3 +17,5 @@ mod random_operations;
 mod recomputation;
 mod standings_cache;
 mod sync;
+
+pub use self::recomputation::assert_totals_are_exact;
