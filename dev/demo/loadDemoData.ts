@@ -3,6 +3,7 @@ import { runServerCommand } from '../stack/serverProcess';
 import { DEMO_CHALLENGES } from './demoChallenges';
 import type { DemoOrganization } from './demoOrganizations';
 import { insertChallenge } from './insertChallenge';
+import { insertAnnouncement, insertCheers } from './insertCommunity';
 import { insertOrganization } from './insertOrganization';
 import { insertParticipations } from './insertParticipations';
 import type { Transaction } from './insertRows';
@@ -21,7 +22,11 @@ async function insertDemoOrganization(
     if (!challenge.isDraft) {
       await insertParticipations(sql, random, organization, challenge, id);
     }
+    if (challenge.prize) {
+      await insertAnnouncement(sql, organization, challenge, id);
+    }
   }
+  await insertCheers(sql, organization);
 }
 
 /** Any organization counts, so that a database in use never gets demo data. */

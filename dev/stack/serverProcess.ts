@@ -7,6 +7,8 @@ export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
 const START_TIMEOUT_MS = 60_000;
 
+const RUST_LOG = process.env.RUST_LOG ?? 'warn';
+
 type Environment = Record<string, string>;
 
 export interface ServerProcess {
@@ -21,7 +23,7 @@ async function runCommand(
 ): Promise<void> {
   const child = spawn(command, commandArguments, {
     cwd: SERVER_DIRECTORY,
-    env: { ...process.env, ...environment },
+    env: { ...process.env, RUST_LOG, ...environment },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const [exitCode] = await once(child, 'exit');
@@ -79,7 +81,7 @@ export async function startServerProcess(
   stdio: StdioOptions = ['ignore', 'inherit', 'inherit'],
 ): Promise<ServerProcess> {
   const child = spawn(binaryPath, ['serve'], {
-    env: { ...process.env, ...environment },
+    env: { ...process.env, RUST_LOG, ...environment },
     stdio,
   });
   await once(child, 'spawn');

@@ -61,7 +61,6 @@ export async function startBackend({
     MAIL_FROM: 'Tallywell <no-reply@tallywell.example>',
     PUBLIC_URL: apiUrl,
     REPORT_STORE_URL: pathToFileURL(reportDirectory).href,
-    RUST_LOG: process.env.RUST_LOG ?? 'warn',
     SMTP_URL: inbox.smtpUrl,
     STRAVA_WEBHOOK_SECRET,
     ...strava.serverEnvironment,
