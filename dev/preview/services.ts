@@ -15,6 +15,7 @@ import {
 } from './fileServices';
 import type { PreviewSettings } from './settings';
 import {
+  applyStoredFields,
   previewAuthorizationBrowser,
   previewConnectivity,
 } from './syncServices';
@@ -39,11 +40,11 @@ export function createPreviewServices(settings: PreviewSettings): Services {
     eventStreamTransport: xhrEventStreamTransport,
     filePicker: previewFilePicker,
     fileSharing: previewFileSharing,
-    healthSource: createSampleHealthSource(),
+    healthSource: applyStoredFields('healthSource', createSampleHealthSource()),
     locale: {
       getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     },
-    pushService: new FakePushService(),
+    pushService: applyStoredFields('pushService', new FakePushService()),
     secureStorage: createBrowserStorage('secure:'),
     storage: createBrowserStorage('storage:'),
     textSharing: previewTextSharing,

@@ -2,6 +2,18 @@ import type { AuthorizationBrowser } from '../../src/services/AuthorizationBrows
 import type { Connectivity } from '../../src/services/Connectivity';
 import { browser, type BrowserEventListener } from './browser';
 
+/**
+ * Overrides fields of `fake` with the JSON object in the page's local storage
+ * under `fake:<name>`, such as `{"access":"denied"}` for `healthSource`.
+ */
+export function applyStoredFields<Fake extends object>(
+  name: string,
+  fake: Fake,
+): Fake {
+  const json = browser.localStorage.getItem(`fake:${name}`);
+  return Object.assign(fake, JSON.parse(json ?? '{}'));
+}
+
 export const previewConnectivity: Connectivity = {
   subscribe(listener) {
     const reportState = (): void => listener(browser.navigator.onLine);

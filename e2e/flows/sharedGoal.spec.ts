@@ -1,0 +1,69 @@
+import { expect, test } from '@playwright/test';
+import { addMember, queryDatabase } from '../support/accounts';
+import { openApp } from '../support/app';
+import { joinNewChallenge, logAmount } from '../support/challenges';
+import { tapButton } from '../support/steps';
+
+/** Moves the challenge's dates back until its standings are final. */
+async function endChallenge(challengeId: string) {
+  await queryDatabase(
+    sql => sql`
+      UPDATE challenges
+      SET start_date = start_date - 20, end_date = end_date - 20
+      WHERE id = ${challengeId}`,
+  );
+}
+
+test('a shared goal is played through to a verified claim code', async ({
+  page,
+  browser,
+}) => {
+  const { challengeId, hrAdmin, member } = await joinNewChallenge({
+    title: 'Coast to Coast',
+    kind: 'running',
+    goalType: 'shared',
+    goal: 20,
+    prize: 'A team lunch',
+  });
+  const path = `/challenge/${challengeId}`;
+
+  await test.step('two members reach the goal together', async () => {
+    const colleague = await addMember(hrAdmin, { alias: 'CalmOwl' });
+    await colleague.call('POST', `/challenges/${challengeId}/join`);
+    const colleaguePage = await browser.newPage();
+    await openApp(colleaguePage, colleague, path);
+    await logAmount(colleaguePage, '8');
+    await colleaguePage.getByText('Saved 8 km').waitFor();
+    await colleaguePage.close();
+
+    await openApp(page, member, path);
+    await logAmount(page, '12.5');
+    await tapButton(page, 'Feed');
+    await expect(page.getByText('The shared goal is reached')).toBeVisible();
+  });
+
+  const claimCode =
+    await test.step('the winner reads the results', async () => {
+      await endChallenge(challengeId);
+      await openApp(page, undefined, path);
+      await tapButton(page, 'Results');
+      await expect(page.getByText('You did it together!')).toBeVisible();
+      await tapButton(page, 'Show my claim code');
+      return page.getByText(/^[A-Z\d]{4,}(-[A-Z\d]+)*$/).innerText();
+    });
+
+  await test.step('HR verifies and redeems the code', async () => {
+    const hrPage = await browser.newPage();
+    await openApp(hrPage, hrAdmin);
+    await hrPage.getByRole('tab', { name: 'Profile' }).click();
+    await tapButton(hrPage, /^Organization/);
+    await tapButton(hrPage, /^Prize/);
+    await hrPage.getByRole('textbox', { name: 'Claim code' }).fill(claimCode);
+    await tapButton(hrPage, 'Check code');
+    await expect(hrPage.getByText('BlueFox')).toBeVisible();
+    await tapButton(hrPage, 'Mark as redeemed');
+    await tapButton(hrPage, 'Yes, it’s redeemed');
+    await expect(hrPage.getByText(/^Redeemed/)).toBeVisible();
+    await hrPage.close();
+  });
+});

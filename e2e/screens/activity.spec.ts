@@ -1,0 +1,154 @@
+import type { Page } from '@playwright/test';
+import type { TestAccount } from '../support/accounts';
+import { openApp } from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+import {
+  connectStrava,
+  openConnections,
+  restartWithFake,
+  TestAthlete,
+} from '../support/connections';
+import { tapButton } from '../support/steps';
+
+const DATA_STATES = ['loading', 'error', 'offline'] as const;
+
+/** Returns an `open` function that follows a link of the challenge named `title`. */
+function openFromChallenge(
+  title: string,
+  link: string | RegExp,
+  status = 'open',
+) {
+  return async (page: Page, { account }: { account?: TestAccount }) => {
+    const { items } = await account!.call(
+      'GET',
+      `/challenges?status=${status}`,
+    );
+    const { id } = items.find((item: { title: string }) =>
+      item.title.startsWith(title),
+    );
+    await openApp(page, undefined, `/challenge/${id}`);
+    await page.getByRole('button', { name: link }).first().click();
+  };
+}
+
+async function connectHealthStore(
+  page: Page,
+  { account }: { account?: TestAccount },
+  fields: object = {},
+) {
+  await account!.call('PATCH', '/me', { hasConsented: true });
+  await restartWithFake(page, 'healthSource', fields);
+  await openConnections(page);
+  await tapButton(page, /^Connect (Apple )?Health/);
+}
+
+captureScreen('connections', {
+  login: 'employee',
+  states: [...DATA_STATES],
+  dataPath: /^\/connections$/,
+  open: openConnections,
+});
+
+captureScreen('connections-connected', {
+  login: 'leader',
+  open: async (page, context) => {
+    await connectHealthStore(page, context);
+    const athlete = new TestAthlete();
+    await athlete.update({ failure: 'rateLimit' });
+    await connectStrava(page, athlete);
+  },
+});
+
+captureScreen('connections-denied', {
+  login: 'employee',
+  open: (page, context) =>
+    connectHealthStore(page, context, { access: 'denied' }),
+});
+
+captureScreen('connections-awaiting-data', {
+  login: 'employee',
+  open: (page, context) =>
+    connectHealthStore(page, context, {
+      storeName: 'appleHealth',
+      access: 'undisclosed',
+      stepBuckets: [],
+      sleepSamples: [],
+      mindfulSessions: [],
+    }),
+});
+
+captureScreen('connections-revoked', {
+  login: 'hr',
+  open: async page => {
+    const athlete = new TestAthlete();
+    await openConnections(page);
+    await connectStrava(page, athlete);
+    await athlete.revokeGrant();
+    await restartWithFake(page, 'healthSource', {
+      availability: 'updateRequired',
+    });
+    await openConnections(page);
+  },
+});
+
+captureScreen('my-days', {
+  login: 'employee',
+  states: [...DATA_STATES, 'extreme'],
+  dataPath: /\/days$/,
+  open: openFromChallenge('Step It Up', 'My days'),
+});
+
+captureScreen('my-days-workouts', {
+  login: 'employee',
+  open: openFromChallenge('Coast to Coast', 'My days'),
+});
+
+captureScreen('feed', {
+  login: 'leader',
+  states: [...DATA_STATES, 'extreme'],
+  dataPath: /\/feed$/,
+  open: openFromChallenge('Coast to Coast', 'Feed'),
+});
+
+captureScreen('feed-empty', {
+  login: 'employee',
+  open: openFromChallenge('Page Turners', 'Feed'),
+});
+
+captureScreen('new-announcement', {
+  login: 'hr',
+  open: async (page, context) => {
+    await openFromChallenge('Step It Up', 'Feed')(page, context);
+    await tapButton(page, 'New announcement');
+    await page.getByRole('radio', { name: 'Later' }).click();
+  },
+});
+
+captureScreen('member-actions', {
+  login: 'employee',
+  states: ['extreme'],
+  open: openFromChallenge('Ten Pages a Day', /^\d(st|nd|rd)(?!.*\(you\))/),
+});
+
+captureScreen('results', {
+  login: 'employee',
+  states: [...DATA_STATES, 'extreme'],
+  dataPath: /\/results$/,
+  open: openFromChallenge('Walk This Way', 'Results', 'ended'),
+});
+
+captureScreen('inbox', {
+  login: 'employee',
+  states: [...DATA_STATES, 'extreme', 'empty'],
+  dataPath: /^\/notifications$/,
+  open: page => tapButton(page, /^Inbox/),
+});
+
+captureScreen('notification-settings', {
+  login: 'employee',
+  open: async page => {
+    await restartWithFake(page, 'pushService', { hasPermission: false });
+    await tapButton(page, /^Inbox/);
+    await tapButton(page, 'Notification settings');
+  },
+});
