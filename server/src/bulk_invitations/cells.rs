@@ -8,7 +8,10 @@ const MAX_QUOTED_LENGTH: usize = 60;
 /// Reads one or more addresses, each bare or as `Name <address>`.
 pub fn parse_addresses(cell: &str) -> impl Iterator<Item = Result<EmailAddress, String>> {
     split_addresses(cell).into_iter().map(|text| {
-        let address = text.trim().trim_start_matches("mailto:");
+        let address = text
+            .trim()
+            .trim_matches(['"', '\''])
+            .trim_start_matches("mailto:");
         EmailAddress::parse(address)
             .ok()
             // Rules out invisible characters and letters that a wrong encoding has replaced.

@@ -212,3 +212,6 @@ fn ensure_quotes_are_closed(row: &Row) -> Result<(), String> {
     }
     Ok(())
 }
+
+#[cfg(test)]
+mod tests;

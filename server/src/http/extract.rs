@@ -14,7 +14,7 @@ use serde_path_to_error::Segment;
 use crate::error::{ApiError, ApiResult};
 
 pub const MAX_BODY_BYTES: usize = 1024 * 1024;
-const NUL_MESSAGE: &str = "This text contains a character that can't be stored.";
+const NUL_MESSAGE: &str = "This text contains a character that can't be stored. If it comes from a file, save the file as UTF-8.";
 
 /// A JSON request or response body.
 pub struct Json<T>(pub T);

@@ -7,7 +7,9 @@ mod clock;
 mod database;
 mod event_stream;
 mod fixtures;
+mod organizations;
 mod smtp;
+mod unsubscribe;
 
 use std::time::Duration;
 
