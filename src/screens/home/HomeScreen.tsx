@@ -19,6 +19,7 @@ import { ConnectHealthCard } from '../connections/ConnectHealthCard';
 import { SyncBanner } from '../connections/SyncBanner';
 import { RefusedEntries } from '../days/RefusedEntries';
 import { InboxButton } from '../notifications/InboxButton';
+import { LaunchChecklist } from '../organization/LaunchChecklist';
 import { ProgressCard } from './components/ProgressCard';
 import { StreakCard } from './components/StreakCard';
 
@@ -36,6 +37,9 @@ export function HomeScreen(): ReactElement {
         <StaleDataNotice query={query} />
       )}
       <RefusedEntries />
+      {query.data?.launchChecklist && (
+        <LaunchChecklist checklist={query.data.launchChecklist} />
+      )}
       {query.data ? (
         <HomeContent home={query.data} />
       ) : (
