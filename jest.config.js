@@ -10,6 +10,7 @@ const untranspiledPackages = [
   '@hookform',
   '@iconify-icons',
   '@reduxjs',
+  'd3-[^/]*',
   'immer',
   'lucide-react-native',
   'nativewind',

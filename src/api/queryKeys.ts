@@ -1,6 +1,7 @@
 /** Everything about one challenge starts with `challenge(id)`, so that it is invalidated together. */
 export const queryKeys = {
   me: ['me'],
+  achievements: ['achievements'],
   connections: ['connections'],
   inbox: ['inbox'],
   /** A setting of the phone, not of the server. */

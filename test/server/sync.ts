@@ -65,6 +65,7 @@ export function registerSyncRoutes(router: Router): SyncState {
   router.route('get', '/connections', () => state.connections);
   router.route('put', '/connections/healthStore', ({ body }) => {
     state.connections.healthStore.status = body.status;
+    return state.connections;
   });
   router.route('get', '/sync/windows', () => ({ items: state.windows }));
   router.route('post', '/sync', ({ body }) => {

@@ -115,7 +115,7 @@ describe('the health store', () => {
       server.sync.skipped = [
         {
           externalId: 'steps',
-          reason: 'outOfRange',
+          reason: 'invalid',
           message: 'Too many steps.',
         },
       ];

@@ -15,11 +15,8 @@ import {
   IllustrationTile,
 } from '../../../components/Illustration';
 import { Text } from '../../../components/Text';
-import {
-  formatQuantity,
-  formatRank,
-  type Unit,
-} from '../../../i18n/formatters';
+import { formatQuantity, formatRank } from '../../../i18n/formatters';
+import type { Unit } from '../../../lib/challengeProgress';
 import { formatNumber } from '../../../lib/format';
 
 const MEDALS = [firstPlaceMedal, secondPlaceMedal, thirdPlaceMedal];
