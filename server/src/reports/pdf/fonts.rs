@@ -1,9 +1,11 @@
 //! The embedded fonts, and the choice of one that covers a text.
 
-use std::sync::{LazyLock, OnceLock};
+use std::collections::HashMap;
+use std::sync::{Arc, LazyLock, Mutex, PoisonError, OnceLock};
 
 use icu_properties::CodePointSetData;
 use icu_properties::props::DefaultIgnorableCodePoint;
+use rustybuzz::{Direction, GlyphBuffer, Script, ShapePlan, UnicodeBuffer};
 
 #[derive(Clone, Copy, PartialEq, Eq)]
 pub enum FontWeight {
@@ -13,9 +15,11 @@ pub enum FontWeight {
 
 /// One font file, parsed for shaping and, on first use, for embedding.
 pub struct Typeface {
-    pub face: rustybuzz::Face<'static>,
+    face: rustybuzz::Face<'static>,
     data: &'static [u8],
     font: OnceLock<krilla::text::Font>,
+    /// Building a plan costs many times more than shaping a table cell with it.
+    plans: Mutex<HashMap<(Direction, Script), Arc<ShapePlan>>>,
 }
 
 impl Typeface {
@@ -25,6 +29,7 @@ impl Typeface {
             face,
             data,
             font: OnceLock::new(),
+ plans: Mutex::default(),
         }
     }
 
@@ -32,6 +37,27 @@ impl Typeface {
         let parse_font =
             || krilla::text::Font::new(self.data.into(), 0).expect("an embedded font is valid");
         self.font.get_or_init(parse_font).clone()
+    }
+
+    pub fn units_per_em(&self) -> i32 {
+        self.face.units_per_em()
+    }
+
+    /// Shapes `text`, which is of one script.
+    pub fn shape_text(&self, text: &str, direction: Direction) -> GlyphBuffer {
+        let mut buffer = UnicodeBuffer::new();
+        buffer.push_str(text);
+        buffer.set_direction(direction);
+        buffer.guess_segment_properties();
+        let script = buffer.script();
+        let plan = self
+            .plans
+            .lock()
+            .unwrap_or_else(PoisonError::into_inner)
+            .entry((direction, script))
+            .or_insert_with(|| Arc::new(ShapePlan::new(&self.face, direction, Some(script), None, &[])))
+            .clone();
+        rustybuzz::shape_with_plan(&self.face, &plan, buffer)
     }
 
     fn covers_text(&self, text: &str) -> bool {

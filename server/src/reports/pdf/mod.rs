@@ -17,26 +17,21 @@ use crate::analytics::GroupFigures;
 const REPORT_TITLE: &str = "Wellness report";
 const DATE_FORMAT: &str = "%-d %B %Y";
 
-const NOTES: [&str; 3] = [
-    "An active member recorded activity above zero in the period. The participation rate is \
-     active members divided by current members.",
-    "Activity that counts in several challenges is counted once in figures that span challenges. \
-     Different units are never added.",
-    "Members appear by alias only, with totals for a whole challenge. Members who chose to be \
-     hidden are not listed.",
-];
+const DEFINITIONS: &str = "An active member recorded activity in the period. The participation \
+    rate is active members divided by current members. Activity that counts in several challenges \
+    is counted once in figures that span challenges.";
 
 pub fn render_pdf(content: &ReportContent, overview: &Overview) -> anyhow::Result<Vec<u8>> {
-    let title = format!(
-        "{REPORT_TITLE} · {} · {}",
-        content.organization_name,
-        format_period(content)
-    );
+    // The name comes last, where a right-to-left one cannot reorder the dates.
+    let title = format!("{REPORT_TITLE} · {} · {}", format_period(content), content.organization_name);
     let mut canvas = Canvas::new(title);
 
     cover::write_title_band(&mut canvas, content);
     cover::write_headline_figures(&mut canvas, content, &overview.figures);
     trend_chart::write_trend_chart(&mut canvas, "Active members per day", &overview.trend);
+    canvas.cursor += 8.0;
+    canvas.write_paragraph(DEFINITIONS, theme::CAPTION);
+
     if content.rows.is_empty() {
         canvas.write_heading("Challenges", theme::BODY.line_height());
         canvas.write_paragraph("No challenge ran in this period.", theme::BODY);
@@ -44,11 +39,6 @@ pub fn render_pdf(content: &ReportContent, overview: &Overview) -> anyhow::Resul
         sections::write_participation_table(&mut canvas, content);
         sections::write_totals_table(&mut canvas, content);
         sections::write_top_members_table(&mut canvas, content);
-    }
-
-    canvas.write_heading("About these figures", 4.0 * theme::CAPTION.line_height());
-    for note in NOTES {
-        canvas.write_paragraph(note, theme::CAPTION);
     }
     canvas.finish()
 }

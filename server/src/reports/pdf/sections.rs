@@ -12,6 +12,11 @@ use crate::quantity::format_quantity;
 use crate::reports::content::{Ranking, ReportContent, format_total, get_total, get_total_heading};
 use crate::reports::model::{ReportGrouping, ReportMetric};
 
+/// Thousands of teams in several challenges would otherwise fill over a thousand pages.
+const MAX_RANKING_COUNT: usize = 1_000;
+const TOP_MEMBERS_NOTE: &str =
+    "Totals are for the whole challenge. Members who chose to be hidden are not listed.";
+
 pub fn write_participation_table(canvas: &mut Canvas, content: &ReportContent) {
     let has_counts = content.has_metric(ReportMetric::ActiveMembers);
     let has_rate = content.has_metric(ReportMetric::ParticipationRate);
@@ -45,7 +50,7 @@ pub fn write_participation_table(canvas: &mut Canvas, content: &ReportContent) {
     });
     write_table(
         canvas,
-        &format_heading("Participation", content),
+        &format_heading("Participation", content), None,
         &columns,
         rows,
     );
@@ -69,7 +74,7 @@ pub fn write_totals_table(canvas: &mut Canvas, content: &ReportContent) {
                     }))
                     .collect()
             });
-        write_table(canvas, &heading, &columns, rows);
+        write_table(canvas, &heading, None, &columns, rows);
         return;
     }
 
@@ -87,7 +92,7 @@ pub fn write_totals_table(canvas: &mut Canvas, content: &ReportContent) {
             .chain(totals.map(|total| Cell::Number(format_quantity(total))))
             .collect()
     });
-    write_table(canvas, &heading, &columns, rows);
+    write_table(canvas, &heading, None, &columns, rows);
 }
 
 pub fn write_top_members_table(canvas: &mut Canvas, content: &ReportContent) {
@@ -98,12 +103,19 @@ pub fn write_top_members_table(canvas: &mut Canvas, content: &ReportContent) {
     // A ranking covers its whole challenge, so every week of a challenge has the same one.
     let is_by_team = content.grouping == ReportGrouping::Team;
     let mut listed_challenge_ids = HashSet::new();
-    let rows = content
+    let rankings: Vec<_> = content
         .rows
         .iter()
         .flat_map(|row| row.rankings.iter().map(move |ranking| (row, ranking)))
         .filter(|(_, ranking)| is_by_team || listed_challenge_ids.insert(ranking.challenge_id))
-        .map(|(row, ranking)| {
+        .collect();
+    let note = if rankings.len() > MAX_RANKING_COUNT {
+        let (shown, total) = (format_quantity(MAX_RANKING_COUNT.into()), format_quantity(rankings.len().into()));
+        format!("{TOP_MEMBERS_NOTE} These are the first {shown} of {total} rows; a CSV report has them all.")
+    } else {
+        TOP_MEMBERS_NOTE.to_owned()
+    };
+    let rows = rankings.into_iter().take(MAX_RANKING_COUNT).map(|(row, ranking)| {
             let title = ranking.challenge_title.clone();
             let label = if is_by_team {
                 Cell::Captioned(row.label.clone(), title)
@@ -127,7 +139,7 @@ pub fn write_top_members_table(canvas: &mut Canvas, content: &ReportContent) {
         Column::text("Second", 1.0),
         Column::text("Third", 1.0),
     ];
-    write_table(canvas, "Top members", &columns, rows);
+    write_table(canvas, "Top members", Some(&note), &columns, rows);
 }
 
 fn build_member_cells(ranking: &Ranking) -> impl Iterator<Item = Cell> {

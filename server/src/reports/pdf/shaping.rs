@@ -5,7 +5,7 @@ use std::ops::Range;
 use icu_properties::CodePointMapData;
 use icu_properties::props::Script;
 use krilla::text::{GlyphId, KrillaGlyph};
-use rustybuzz::{Direction, UnicodeBuffer};
+use rustybuzz::Direction;
 use unicode_bidi::ParagraphBidiInfo;
 use unicode_segmentation::UnicodeSegmentation;
 
@@ -93,21 +93,15 @@ fn find_script(grapheme: &str) -> Option<Script> {
 
 #[expect(clippy::cast_precision_loss, reason = "font units are far below 2^24")]
 fn shape_run(text: &str, typeface: &'static Typeface, is_right_to_left: bool) -> GlyphRun {
-    let mut buffer = UnicodeBuffer::new();
-    buffer.push_str(text);
-    buffer.set_direction(if is_right_to_left {
-        Direction::RightToLeft
-    } else {
-        Direction::LeftToRight
-    });
-    let shaped = rustybuzz::shape(&typeface.face, &[], buffer);
+    let direction = if is_right_to_left { Direction::RightToLeft } else { Direction::LeftToRight };
+    let shaped = typeface.shape_text(text, direction);
 
     let cluster_starts: Vec<usize> = shaped
         .glyph_infos()
         .iter()
         .map(|info| info.cluster as usize)
         .collect();
-    let convert_to_em = |units: i32| units as f32 / typeface.face.units_per_em() as f32;
+    let convert_to_em = |units: i32| units as f32 / typeface.units_per_em() as f32;
     let glyphs: Vec<_> = shaped
         .glyph_infos()
         .iter()

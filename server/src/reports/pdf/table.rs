@@ -7,7 +7,7 @@ use super::theme::{BODY, CAPTION, COLUMN_HEADING, CONTENT_WIDTH, FIELD, MARGIN, 
 const CELL_PADDING: f32 = 5.0;
 const BAR_HEIGHT: f32 = 6.0;
 /// A heading is not left at the bottom of a page with less of its table than this.
-const MIN_TABLE_HEIGHT: f32 = 90.0;
+const MIN_TABLE_HEIGHT: f32 = 110.0;
 
 pub struct Column {
     heading: &'static str,
@@ -60,11 +60,16 @@ struct ColumnLayout {
 pub fn write_table(
     canvas: &mut Canvas,
     heading: &str,
+    note: Option<&str>,
     columns: &[Column],
     rows: impl IntoIterator<Item = Vec<Cell>>,
 ) {
     let columns = lay_out_columns(columns);
     canvas.write_heading(heading, MIN_TABLE_HEIGHT);
+    if let Some(note) = note {
+        canvas.write_paragraph(note, CAPTION);
+        canvas.cursor += CELL_PADDING;
+    }
     write_header(canvas, &columns);
     for row in rows {
         let cells: Vec<_> = row
@@ -73,6 +78,8 @@ pub fn write_table(
             .map(|(cell, column)| lay_out_cell(cell, column.width))
             .collect();
         if canvas.reserve_height(measure_row_height(&cells)) {
+            canvas.write_paragraph(&format!("{heading} (continued)"), CAPTION);
+            canvas.cursor += CELL_PADDING;
             write_header(canvas, &columns);
         }
         write_row(canvas, &columns, cells);
