@@ -87,9 +87,14 @@ pub async fn summarize_cheers(
     Ok(summaries)
 }
 
+/// Omits the cheers for a goal that a correction or an exclusion has since taken back.
 pub async fn count_received(executor: impl PgExecutor<'_>, member_id: Uuid) -> sqlx::Result<i64> {
     sqlx::query_scalar!(
-        r#"SELECT count(*) AS "count!" FROM cheers WHERE recipient_id = $1"#,
+        r#"SELECT count(*) AS "count!" FROM cheers
+           WHERE recipient_id = $1 AND (feed_item_id IS NULL OR feed_item_id IN (
+               SELECT id FROM participations
+               WHERE member_id = $1 AND goal_met_at IS NOT NULL AND exclusion_reason IS NULL
+           ))"#,
         member_id
     )
     .fetch_one(executor)

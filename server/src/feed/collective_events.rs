@@ -37,7 +37,7 @@ impl Default for CollectiveEventCache {
     }
 }
 
-/// Each event sorts at the end of its date, or at the present while that is still to come.
+/// Each event sorts at the end of its date.
 pub async fn list_collective_events(
     state: &AppState,
     caller: &Caller,
@@ -60,16 +60,14 @@ pub async fn list_collective_events(
             .await?
     };
 
-    let (zone, now) = (&caller.organization_time_zone, state.clock.now());
-    let feed_events = events.iter().map(|event| {
-        let occurred_at = zone.to_instant(event.date, END_OF_DAY).min(now);
-        let content = event.content.clone();
-        FeedEvent {
-            id: event.id,
-            occurred_at,
-            date: zone.to_date(occurred_at),
-            content,
-        }
+    let zone = &caller.organization_time_zone;
+    let today = zone.to_date(state.clock.now());
+    let feed_events = events.iter().map(|event| FeedEvent {
+        id: event.id,
+        sort_time: zone.to_instant(event.date, END_OF_DAY),
+        // A member in an earlier time zone can already have entries for tomorrow.
+        date: event.date.min(today),
+        content: event.content.clone(),
     });
     Ok(feed_events.collect())
 }

@@ -46,15 +46,14 @@ pub enum FeedContent {
 #[derive(Clone, Debug)]
 pub struct FeedEvent {
     pub id: Uuid,
-    pub occurred_at: DateTime<Utc>,
-    /// The date of `occurred_at` in the organization's time zone.
+    pub sort_time: DateTime<Utc>,
     pub date: NaiveDate,
     pub content: FeedContent,
 }
 
 impl FeedEvent {
     pub fn sort_key(&self) -> SortKey {
-        (self.occurred_at, self.id)
+        (self.sort_time, self.id)
     }
 }
 

@@ -39,7 +39,7 @@ pub async fn list_goal_events(
     .await?;
     let events = rows.into_iter().map(|row| FeedEvent {
         id: row.id,
-        occurred_at: row.goal_met_at,
+        sort_time: row.goal_met_at,
         date: caller.organization_time_zone.to_date(row.goal_met_at),
         content: FeedContent::GoalMet {
             member_id: row.member_id,

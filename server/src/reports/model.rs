@@ -114,9 +114,7 @@ pub struct Report {
 
 impl Report {
     pub fn new(record: ReportRecord, config: &Config) -> Self {
-        let file_url = config
-            .build_public_url(&format!("reports/{}/file", record.id))
-            .to_string();
+        let file_url = config.build_public_url(&format!("reports/{}/file", record.id));
         Self {
             file_name: record.get_file_name(),
             file_url,

@@ -2,6 +2,8 @@
 
 use std::collections::HashSet;
 
+use sqlx::PgPool;
+
 use super::queries;
 use crate::challenges::{Challenge, LATE_ENTRY_PERIOD};
 use crate::event_stream::{Audience, Event};
@@ -29,9 +31,8 @@ pub async fn record_due_results(state: &AppState) -> anyhow::Result<()> {
 /// Awards the prizes of a final challenge and tells its participants, unless that has been done.
 pub async fn record_results(state: &AppState, challenge: &Challenge) -> sqlx::Result<()> {
     let now = state.clock.now();
+    wait_for_entry_writes(&state.pool, challenge).await?;
     let mut transaction = state.pool.begin().await?;
-    // Waits for entries that were accepted in the last moment and are not yet committed.
-    totals::lock_organization(&mut transaction, challenge.organization_id).await?;
     if !queries::insert_results(&mut transaction, challenge.id, now).await? {
         return Ok(());
     }
@@ -53,6 +54,13 @@ pub async fn record_results(state: &AppState, challenge: &Challenge) -> sqlx::Re
 
     publish_results_change(state, challenge);
     Ok(())
+}
+
+/// Waits for the entries that were accepted in the last moment and are not yet committed.
+async fn wait_for_entry_writes(pool: &PgPool, challenge: &Challenge) -> sqlx::Result<()> {
+    let mut transaction = pool.begin().await?;
+    totals::lock_organization(&mut transaction, challenge.organization_id).await?;
+    transaction.commit().await
 }
 
 pub fn publish_results_change(state: &AppState, challenge: &Challenge) {

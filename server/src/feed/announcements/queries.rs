@@ -74,7 +74,7 @@ pub async fn list_events(
     .await?;
     let events = rows.into_iter().map(|row| FeedEvent {
         id: row.id,
-        occurred_at: row.publish_at,
+        sort_time: row.publish_at,
         date: caller.organization_time_zone.to_date(row.publish_at),
         content: FeedContent::Announcement {
             text: row.text,

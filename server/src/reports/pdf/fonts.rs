@@ -1,7 +1,7 @@
 //! The embedded fonts, and the choice of one that covers a text.
 
 use std::collections::HashMap;
-use std::sync::{Arc, LazyLock, Mutex, PoisonError, OnceLock};
+use std::sync::{Arc, LazyLock, Mutex, OnceLock, PoisonError};
 
 use icu_properties::CodePointSetData;
 use icu_properties::props::DefaultIgnorableCodePoint;
@@ -29,7 +29,7 @@ impl Typeface {
             face,
             data,
             font: OnceLock::new(),
- plans: Mutex::default(),
+            plans: Mutex::default(),
         }
     }
 
@@ -55,7 +55,15 @@ impl Typeface {
             .lock()
             .unwrap_or_else(PoisonError::into_inner)
             .entry((direction, script))
-            .or_insert_with(|| Arc::new(ShapePlan::new(&self.face, direction, Some(script), None, &[])))
+            .or_insert_with(|| {
+                Arc::new(ShapePlan::new(
+                    &self.face,
+                    direction,
+                    Some(script),
+                    None,
+                    &[],
+                ))
+            })
             .clone();
         rustybuzz::shape_with_plan(&self.face, &plan, buffer)
     }

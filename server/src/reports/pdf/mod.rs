@@ -23,7 +23,11 @@ const DEFINITIONS: &str = "An active member recorded activity in the period. The
 
 pub fn render_pdf(content: &ReportContent, overview: &Overview) -> anyhow::Result<Vec<u8>> {
     // The name comes last, where a right-to-left one cannot reorder the dates.
-    let title = format!("{REPORT_TITLE} · {} · {}", format_period(content), content.organization_name);
+    let title = format!(
+        "{REPORT_TITLE} · {} · {}",
+        format_period(content),
+        content.organization_name
+    );
     let mut canvas = Canvas::new(title);
 
     cover::write_title_band(&mut canvas, content);

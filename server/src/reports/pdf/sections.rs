@@ -50,7 +50,8 @@ pub fn write_participation_table(canvas: &mut Canvas, content: &ReportContent) {
     });
     write_table(
         canvas,
-        &format_heading("Participation", content), None,
+        &format_heading("Participation", content),
+        None,
         &columns,
         rows,
     );
@@ -110,12 +111,20 @@ pub fn write_top_members_table(canvas: &mut Canvas, content: &ReportContent) {
         .filter(|(_, ranking)| is_by_team || listed_challenge_ids.insert(ranking.challenge_id))
         .collect();
     let note = if rankings.len() > MAX_RANKING_COUNT {
-        let (shown, total) = (format_quantity(MAX_RANKING_COUNT.into()), format_quantity(rankings.len().into()));
-        format!("{TOP_MEMBERS_NOTE} These are the first {shown} of {total} rows; a CSV report has them all.")
+        let (shown, total) = (
+            format_quantity(MAX_RANKING_COUNT.into()),
+            format_quantity(rankings.len().into()),
+        );
+        format!(
+            "{TOP_MEMBERS_NOTE} These are the first {shown} of {total} rows; a CSV report has them all."
+        )
     } else {
         TOP_MEMBERS_NOTE.to_owned()
     };
-    let rows = rankings.into_iter().take(MAX_RANKING_COUNT).map(|(row, ranking)| {
+    let rows = rankings
+        .into_iter()
+        .take(MAX_RANKING_COUNT)
+        .map(|(row, ranking)| {
             let title = ranking.challenge_title.clone();
             let label = if is_by_team {
                 Cell::Captioned(row.label.clone(), title)

@@ -93,7 +93,11 @@ fn find_script(grapheme: &str) -> Option<Script> {
 
 #[expect(clippy::cast_precision_loss, reason = "font units are far below 2^24")]
 fn shape_run(text: &str, typeface: &'static Typeface, is_right_to_left: bool) -> GlyphRun {
-    let direction = if is_right_to_left { Direction::RightToLeft } else { Direction::LeftToRight };
+    let direction = if is_right_to_left {
+        Direction::RightToLeft
+    } else {
+        Direction::LeftToRight
+    };
     let shaped = typeface.shape_text(text, direction);
 
     let cluster_starts: Vec<usize> = shaped

@@ -97,6 +97,21 @@ async fn an_event_that_the_sender_cannot_see_cannot_be_cheered() {
 }
 
 #[tokio::test]
+async fn a_correction_takes_back_the_cheers_for_the_goal() {
+    let (feed, item_id) = start_with_goal_event().await;
+    cheer_item(&feed, &feed.support, item_id, "clap")
+        .await
+        .expect_status(200);
+    let get_cheer_count =
+        async || feed.sales.get("/me/achievements").await.expect_status(200)["cheerCount"].clone();
+    assert_eq!(get_cheer_count().await, 1);
+
+    feed.log_entry(&feed.sales, 30).await;
+
+    assert_eq!(get_cheer_count().await, 0);
+}
+
+#[tokio::test]
 async fn members_cannot_cheer_themselves() {
     let (feed, item_id) = start_with_goal_event().await;
 

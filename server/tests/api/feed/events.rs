@@ -153,7 +153,6 @@ async fn pages_hold_every_item_once_latest_first() {
         .await
         .expect_status(201);
     feed.log_entry(&feed.support, 400).await;
-    feed.app.clock.advance(TimeDelta::days(1));
 
     let first_path = format!("/challenges/{}/feed?limit=2", feed.id);
     let mut next_path = Some(first_path.clone());

@@ -25,10 +25,10 @@ async fn start_with_activity() -> (TestApp, TestMember, TestMember) {
     let spring_id = app
         .publish_challenge(&hr, json!({ "kind": "steps", "title": "Spring" }))
         .await;
-    let sprint_id = app
-        .publish_challenge(&hr, json!({ "kind": "steps", "title": "Sprint" }))
+    let stairs_id = app
+        .publish_challenge(&hr, json!({ "kind": "steps", "title": "Stairs" }))
         .await;
-    for challenge_id in [spring_id, sprint_id] {
+    for challenge_id in [spring_id, stairs_id] {
         fox.join_challenge(challenge_id).await;
         app.log_entry(&fox, challenge_id, 8_000).await;
     }
@@ -56,7 +56,7 @@ async fn grouping_by_team_gives_one_row_per_team() {
         "Team,Participation rate (%),Active members,Members,Steps,Top members",
         "General,0.0,0,1,0,",
         "Legal,–,0,0,0,",
-        "Sales,100.0,2,2,11000,\"Spring: BlueFox (8,000 steps), CalmOwl (3,000 steps) | Sprint: BlueFox (8,000 steps)\"",
+        "Sales,100.0,2,2,11000,\"Spring: BlueFox (8,000 steps), CalmOwl (3,000 steps) | Stairs: BlueFox (8,000 steps)\"",
     ];
     assert_eq!(lines, expected);
 }
@@ -69,7 +69,7 @@ async fn grouping_by_challenge_gives_each_its_own_total() {
 
     let expected = [
         "Spring,66.7,2,3,11000,\"Spring: BlueFox (8,000 steps), CalmOwl (3,000 steps)\"",
-        "Sprint,33.3,1,3,8000,\"Sprint: BlueFox (8,000 steps)\"",
+        "Stairs,33.3,1,3,8000,\"Stairs: BlueFox (8,000 steps)\"",
     ];
     assert_eq!(lines[1..], expected);
 }
