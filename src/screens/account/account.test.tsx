@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { enterEmailCode } from '../../../test/emailCode';
 import { renderApp } from '../../../test/renderApp';
 import { EMAIL_CODE, TEST_PASSWORD } from '../../../test/server/accounts';
 import { createProblem } from '../../../test/server/Router';
@@ -63,7 +64,7 @@ test('a first password needs an e-mailed code', async () => {
 
   await app.press('Set a password');
   await app.press('Send code');
-  await app.fill('6-digit code', EMAIL_CODE);
+  await enterEmailCode(EMAIL_CODE);
   await app.fill('New password', 'lantern otter meadow');
   await app.press('Save password');
 
@@ -77,7 +78,7 @@ test('a new address shows once its code is entered', async () => {
   await app.press(/^E-mail address/);
   await app.fill('New e-mail address', 'new@example.com');
   await app.press('Send code');
-  await app.fill('6-digit code', EMAIL_CODE);
+  await enterEmailCode(EMAIL_CODE);
 
   expect(
     await screen.findByRole('button', { name: /new@example.com/ }),

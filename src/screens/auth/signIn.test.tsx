@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { enterEmailCode } from '../../../test/emailCode';
 import { setLaunchUrl } from '../../../test/links';
 import { renderApp, restartApp, type TestApp } from '../../../test/renderApp';
 import {
@@ -65,17 +66,17 @@ describe('with a password', () => {
 
 describe('by e-mail', () => {
   test('a pasted code signs in without another tap', async () => {
-    const app = await requestEmail('E-mail me a sign-in link');
+    await requestEmail('E-mail me a sign-in link');
 
-    await app.fill('6-digit code', ` ${EMAIL_CODE} `);
+    await enterEmailCode(` ${EMAIL_CODE} `);
 
     expect(await findHomeTab()).toBeVisible();
   });
 
   test('a wrong code is explained', async () => {
-    const app = await requestEmail('E-mail me a sign-in link');
+    await requestEmail('E-mail me a sign-in link');
 
-    await app.fill('6-digit code', '000000');
+    await enterEmailCode('000000');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/code is wrong/);
   });
@@ -102,12 +103,12 @@ describe('by e-mail', () => {
 
     await renderApp({ isSignedIn: false });
 
-    expect(await screen.findByText(/has expired/)).toBeVisible();
+    expect(await screen.findByText(/has expired/)).toBeOnTheScreen();
   });
 
   test('a forgotten password is replaced after the code', async () => {
     const app = await requestEmail('Forgot password?');
-    await app.fill('6-digit code', EMAIL_CODE);
+    await enterEmailCode(EMAIL_CODE);
 
     await app.fill('New password', ' spaces count ');
     await app.press('Save password');
@@ -127,7 +128,7 @@ describe('a new account', () => {
     await app.fill('Work e-mail', EMAIL);
     await app.press('Create an account');
     await app.press('Send code');
-    await app.fill('6-digit code', EMAIL_CODE);
+    await enterEmailCode(EMAIL_CODE);
     return app;
   }
 

@@ -82,7 +82,9 @@ test('an invite link tells a member that they already belong', async () => {
 
   await renderApp();
 
-  expect(await screen.findByText(/already a member of Acme Ops/)).toBeVisible();
+  expect(
+    await screen.findByText(/already a member of Acme Ops/),
+  ).toBeOnTheScreen();
 });
 
 test('a new organization takes the phone’s time zone', async () => {

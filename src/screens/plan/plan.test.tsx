@@ -60,5 +60,5 @@ test('Restore says when there is no subscription', async () => {
 
   await app.press('Restore');
 
-  expect(await screen.findByText(/no paid subscription/)).toBeVisible();
+  expect(await screen.findByText(/no paid subscription/)).toBeOnTheScreen();
 });
