@@ -27,7 +27,7 @@ test('registers a token and schedules the upcoming reminders', async () => {
     {
       id: 'reminder-1',
       title: '3 days left',
-      body: "There's still time to add to New Year Steps.",
+      body: 'There’s still time to add to New Year Steps.',
       challengeId: 'challenge-1',
       deliverAt: new Date(reminder.deliverAt),
     },

@@ -124,7 +124,7 @@ describe('the health store', () => {
     await app.press('Connect Health Connect');
 
     expect(
-      await screen.findByText("1 item wasn't counted. Too many steps."),
+      await screen.findByText('1 item wasn’t counted. Too many steps.'),
     ).toBeOnTheScreen();
   });
 
@@ -163,7 +163,7 @@ describe('Strava', () => {
   });
 
   test.each([
-    ['declines', 'error=access_denied', "Strava wasn't connected"],
+    ['declines', 'error=access_denied', 'Strava wasn’t connected'],
     [
       'withholds activities',
       'code=code&scope=read',

@@ -59,7 +59,7 @@ test('shows a failed sync until a retry succeeds', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   app.services.healthSource.isLocked = true;
   await app.press('Sync now');
-  await screen.findByText("Couldn't read Health Connect. Nothing was lost.");
+  await screen.findByText('Couldn’t read Health Connect. Nothing was lost.');
 
   app.services.healthSource.isLocked = false;
   await app.press('Retry');
@@ -100,12 +100,12 @@ test('says why a queued entry was refused, until that is dismissed', async () =>
   setOnline(app, true);
   expect(
     await screen.findByText(
-      /5,000 .* wasn't saved to New Year Steps. The standings are final./,
+      /5,000 .* wasn’t saved to New Year Steps. The standings are final./,
     ),
   ).toBeOnTheScreen();
   await app.press('Dismiss');
 
-  expect(screen.queryByText(/wasn't saved/)).toBeNull();
+  expect(screen.queryByText(/wasn’t saved/)).toBeNull();
 });
 
 test('shows the cached Home with its time after a cold start without network', async () => {

@@ -53,7 +53,7 @@ describe('the inbox', () => {
   test('says when it is empty', async () => {
     await openInbox();
 
-    expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();
+    expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
   });
 
   test('marks its items as read, and still shows which were new', async () => {
@@ -75,7 +75,7 @@ describe('the inbox', () => {
 
   test('shows a notification that arrives while it is open', async () => {
     const { server, services } = await openInbox();
-    await screen.findByText("You're all caught up");
+    await screen.findByText('You’re all caught up');
 
     server.notifications.add({ ...challenge, kind: 'threeDaysLeft' });
     services.eventStreamTransport.emitEvent({ type: 'inbox' });
@@ -130,7 +130,7 @@ describe('the settings', () => {
 
     await app.press('3 days left', 'switch');
 
-    expect(await screen.findByText(/Can't reach Tallywell/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Can’t reach Tallywell/)).toBeOnTheScreen();
     expect(
       await screen.findByRole('switch', { name: '3 days left', checked: true }),
     ).toBeOnTheScreen();
