@@ -3,6 +3,7 @@ import '../../src/polyfills';
 import { NativeModules } from 'react-native';
 import { registerApp } from '../../src/registerApp';
 import { createNativeServices } from '../../src/services/native';
+import { registerHeadlessTask } from '../../src/services/native/backgroundFetchScheduler';
 import { createFakeBillingFactory } from '../billing/fakeBilling';
 
 const API_PORT = 3000;
@@ -13,9 +14,10 @@ const CONTROL_PORT = 3001;
 const { scriptURL } = NativeModules.SourceCode.getConstants();
 const { hostname } = new URL(scriptURL);
 
-registerApp({
+const { sync } = registerApp({
   ...createNativeServices(
     process.env.TALLYWELL_API_URL ?? `http://${hostname}:${API_PORT}`,
   ),
   createBilling: createFakeBillingFactory(`http://${hostname}:${CONTROL_PORT}`),
 });
+registerHeadlessTask(() => sync.syncHeadless());

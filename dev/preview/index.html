@@ -19,10 +19,6 @@
         font-family: Rubik-SemiBold;
         src: url('/Rubik-SemiBold.ttf');
       }
-      @font-face {
-        font-family: Rubik-Bold;
-        src: url('/Rubik-Bold.ttf');
-      }
       html,
       body,
       #root {

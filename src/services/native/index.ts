@@ -23,7 +23,7 @@ export function createNativeServices(apiUrl: string): Services {
   return {
     authorizationBrowser: systemAuthorizationBrowser,
     backgroundScheduler: backgroundFetchScheduler,
-    config: { apiUrl, appVersion: version },
+    config: { apiUrl: apiUrl.replace(/\/+$/, ''), appVersion: version },
     connectivity: netInfoConnectivity,
     createBilling: createInvoiceBilling,
     datePicker: nativeDatePicker,
