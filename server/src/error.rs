@@ -7,11 +7,13 @@ use axum::{
     response::{IntoResponse, Response},
 };
 use serde::Serialize;
+use sqlx::error::DatabaseError;
 use utoipa::ToSchema;
 
 use crate::database;
 
 pub const PROBLEM_CONTENT_TYPE: &str = "application/problem+json";
+const DATETIME_FIELD_OVERFLOW: &str = "22008";
 const UNAVAILABLE_RETRY_AFTER_SECONDS: i64 = 5;
 
 pub type ApiResult<T> = Result<T, ApiError>;
@@ -115,6 +117,11 @@ impl From<anyhow::Error> for ApiError {
 
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
+        // Request fields are validated first, but a date inside an opaque cursor is not.
+        let sql_state = error.as_database_error().and_then(DatabaseError::code);
+        if sql_state.as_deref() == Some(DATETIME_FIELD_OVERFLOW) {
+            return Self::invalid_field("cursor", "This list has changed. Reload it.");
+        }
         anyhow::Error::from(error).into()
     }
 }

@@ -8,13 +8,12 @@ use uuid::Uuid;
 
 use super::access::{get_current_state, get_owning_team, get_visible_challenge, is_editor};
 use super::definition::{ChallengeDefinition, CreateChallengeRequest, UpdateChallengeRequest};
-use super::queries::ChallengeUsage;
 use super::response::{ChallengeResponse, build_response};
-use super::validation::validate_definition;
+use super::validation::{ensure_fields_are_editable, validate_definition};
 use super::{Challenge, ChallengeState, queries};
 use crate::auth::{Caller, Leader};
 use crate::billing::ensure_plan_is_current;
-use crate::error::{ApiError, ApiResult, FieldErrors};
+use crate::error::{ApiError, ApiResult};
 use crate::event_stream::{Audience, Event};
 use crate::http::{Json, Path};
 use crate::quizzes;
@@ -215,28 +214,6 @@ async fn load_definition(
 ) -> sqlx::Result<ChallengeDefinition> {
     let questions = quizzes::list_questions(connection, challenge.id).await?;
     Ok(ChallengeDefinition::from_challenge(challenge, questions))
-}
-
-fn ensure_fields_are_editable(
-    changed_fields: &[&'static str],
-    state: ChallengeState,
-    usage: &ChallengeUsage,
-) -> ApiResult<()> {
-    // A member in a time zone ahead of the organization's can have entries before it is active.
-    let has_started = state == ChallengeState::Active || usage.has_entries;
-    let mut errors = FieldErrors::default();
-    for &field in changed_fields {
-        if has_started && !matches!(field, "title" | "goal") {
-            errors.add(
-                field,
-                "Only the title and goal of an active challenge can be edited.",
-            );
-        } else if usage.has_participants && matches!(field, "kind" | "scope") {
-            // Members agreed to share one kind of activity with one audience.
-            errors.add(field, "This can't be changed after people have joined.");
-        }
-    }
-    errors.into_result()
 }
 
 fn publish_change_event(state: &AppState, challenge: &Challenge) {

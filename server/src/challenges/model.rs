@@ -107,7 +107,7 @@ impl Challenge {
 
     /// The instant at which the challenge ends.
     pub fn get_end(&self, organization_zone: &TimeZone) -> DateTime<Utc> {
-        get_final_at(self.end_date, organization_zone) - LATE_ENTRY_PERIOD
+        get_end_of_date(self.end_date, organization_zone)
     }
 
     /// Whether the standings can no longer change at `now`.
@@ -118,5 +118,9 @@ impl Challenge {
 
 /// The instant from which a challenge with `end_date` has final standings and refuses entries.
 pub fn get_final_at(end_date: NaiveDate, organization_zone: &TimeZone) -> DateTime<Utc> {
-    organization_zone.to_start_of_day(end_date + Days::new(1)) + LATE_ENTRY_PERIOD
+    get_end_of_date(end_date, organization_zone) + LATE_ENTRY_PERIOD
+}
+
+fn get_end_of_date(date: NaiveDate, zone: &TimeZone) -> DateTime<Utc> {
+    zone.to_start_of_day(date + Days::new(1))
 }

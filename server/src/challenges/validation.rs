@@ -1,4 +1,4 @@
-//! The rules that a challenge's definition must meet.
+//! The rules that a challenge's definition, and an edit of it, must meet.
 
 use std::ops::RangeInclusive;
 
@@ -6,7 +6,8 @@ use chrono::NaiveDate;
 use rust_decimal::Decimal;
 
 use super::definition::ChallengeDefinition;
-use super::{ChallengeKind, GoalType};
+use super::queries::ChallengeUsage;
+use super::{ChallengeKind, ChallengeState, GoalType};
 use crate::error::{ApiResult, FieldErrors};
 use crate::quantity::format_quantity;
 use crate::quizzes::validate_questions;
@@ -62,6 +63,29 @@ pub fn validate_definition(
         questions,
         ..definition.clone()
     })
+}
+
+/// Refuses each of `changed_fields` that the challenge's state or its participants have fixed.
+pub fn ensure_fields_are_editable(
+    changed_fields: &[&'static str],
+    state: ChallengeState,
+    usage: &ChallengeUsage,
+) -> ApiResult<()> {
+    // A member in a time zone ahead of the organization's can have entries before it is active.
+    let has_started = state == ChallengeState::Active || usage.has_entries;
+    let mut errors = FieldErrors::default();
+    for &field in changed_fields {
+        if has_started && !matches!(field, "title" | "goal") {
+            errors.add(
+                field,
+                "Only the title and goal of an active challenge can be edited.",
+            );
+        } else if usage.has_participants && matches!(field, "kind" | "scope") {
+            // Members agreed to share one kind of activity with one audience.
+            errors.add(field, "This can't be changed after people have joined.");
+        }
+    }
+    errors.into_result()
 }
 
 fn omit_blank(text: Option<&str>) -> Option<&str> {

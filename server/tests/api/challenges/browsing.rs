@@ -1,3 +1,4 @@
+use base64::{Engine, prelude::BASE64_URL_SAFE_NO_PAD};
 use chrono::TimeDelta;
 use serde_json::{Value, json};
 use tallywell_server::auth::Role;
@@ -143,4 +144,15 @@ async fn ended_challenges_are_paged_latest_first() {
         list_ids(&hr, &format!("status=ended&cursor={cursor}")).await,
         json!([ids[0]])
     );
+}
+
+#[tokio::test]
+async fn a_cursor_with_a_date_that_the_database_cannot_hold_is_refused() {
+    let app = TestApp::start().await;
+    let hr = app.create_organization().await.hr;
+    let cursor = BASE64_URL_SAFE_NO_PAD.encode(json!(["-9999-01-01", hr.id]).to_string());
+
+    let response = hr.get(&format!("/challenges?cursor={cursor}")).await;
+
+    response.expect_field_error("cursor");
 }

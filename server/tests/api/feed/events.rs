@@ -182,3 +182,16 @@ async fn pages_hold_every_item_once_latest_first() {
         ]
     );
 }
+
+#[tokio::test]
+async fn a_challenge_with_many_teams_has_lead_changes() {
+    let feed = FeedFixture::start(json!({})).await;
+    feed.app.insert_single_member_teams(feed.id, 150).await;
+
+    feed.log_entry(&feed.support, 10).await;
+
+    assert_eq!(
+        feed.list_field(&feed.sales, "leadChange", "teamName").await,
+        json!(["Support"])
+    );
+}

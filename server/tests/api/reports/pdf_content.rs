@@ -112,3 +112,20 @@ async fn a_period_without_challenges_says_so() {
 
     assert!(text.contains("No challenge ran in this period."), "{text}");
 }
+
+#[tokio::test]
+async fn a_shortened_top_members_table_says_so() {
+    let app = TestApp::start().await;
+    let hr = app.create_organization().await.hr;
+    let challenge_id = app.publish_challenge(&hr, json!({})).await;
+    app.insert_single_member_teams(challenge_id, 1_001).await;
+    sqlx::query("UPDATE participations SET total = 1")
+        .execute(&app.pool)
+        .await
+        .unwrap();
+
+    let text = extract_pdf_text(&app, &hr, "team").await.replace('\n', " ");
+
+    assert!(text.contains("These are the first 1,000 of 1,001 rows"));
+    assert_eq!(text.matches("Ten Pages a Day").count(), 1_000);
+}

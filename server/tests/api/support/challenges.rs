@@ -42,6 +42,38 @@ impl TestApp {
         challenge_id
     }
 
+    /// Inserts `team_count` teams by SQL, each with one member who has joined the challenge.
+    pub async fn insert_single_member_teams(&self, challenge_id: Uuid, team_count: i32) {
+        sqlx::query(
+            "WITH new_teams AS (
+                INSERT INTO teams (organization_id, name, name_key, created_at)
+                SELECT organization_id, 'Team ' || number, 'team ' || number, $3
+                FROM challenges, generate_series(1, $2) AS number
+                WHERE id = $1
+                RETURNING organization_id, id, name_key
+            ), new_accounts AS (
+                INSERT INTO auth.accounts (id, email, created_at)
+                SELECT id, id || '@staff.example', $3 FROM new_teams
+            ), new_members AS (
+                INSERT INTO members
+                    (organization_id, account_id, team_id, alias, alias_key, avatar, role, time_zone, joined_at)
+                SELECT organization_id, id, id, name_key, name_key, 'fox', 'employee', 'UTC', $3
+                FROM new_teams
+                RETURNING organization_id, id, team_id
+            )
+            INSERT INTO participations
+                (organization_id, challenge_id, member_id, team_id, joined_at, joined_spans)
+            SELECT organization_id, $1, id, team_id, $3, ARRAY[daterange($4, NULL)] FROM new_members",
+        )
+        .bind(challenge_id)
+        .bind(team_count)
+        .bind(self.now())
+        .bind(self.get_date(0))
+        .execute(&self.pool)
+        .await
+        .unwrap();
+    }
+
     /// Logs `value` for today.
     pub async fn log_entry(&self, member: &Client, challenge_id: Uuid, value: impl Into<Value>) {
         self.log_dated_entry(member, challenge_id, self.get_date(0), value)
