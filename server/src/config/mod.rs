@@ -3,10 +3,7 @@
 mod environment;
 mod strava;
 
-use std::{
-    net::{Ipv4Addr, SocketAddr},
-    num::NonZeroU32,
-};
+use std::net::{Ipv4Addr, SocketAddr};
 
 use anyhow::{Context, ensure};
 use lettre::message::Mailbox;
@@ -19,6 +16,8 @@ pub use self::{environment::Environment, strava::StravaConfig};
 use crate::auth::EmailAddress;
 
 const MIN_JWT_SECRET_BYTES: usize = 32;
+/// The event listener holds one connection permanently.
+const MIN_POOL_SIZE: u32 = 2;
 const DEFAULT_POOL_SIZE: u32 = 16;
 const DEFAULT_MAX_EVENT_STREAMS: usize = 10_000;
 const DEFAULT_LISTEN_PORT: u16 = 8080;
@@ -118,11 +117,16 @@ pub struct DatabaseConfig {
 
 impl DatabaseConfig {
     pub fn read(environment: &Environment) -> anyhow::Result<Self> {
+        let pool_size = environment
+            .parse_optional("DATABASE_POOL_SIZE")?
+            .unwrap_or(DEFAULT_POOL_SIZE);
+        ensure!(
+            pool_size >= MIN_POOL_SIZE,
+            "DATABASE_POOL_SIZE must be at least {MIN_POOL_SIZE}"
+        );
         Ok(Self {
             options: environment.parse_required("DATABASE_URL")?,
-            pool_size: environment
-                .parse_optional("DATABASE_POOL_SIZE")?
-                .map_or(DEFAULT_POOL_SIZE, NonZeroU32::get),
+            pool_size,
         })
     }
 }

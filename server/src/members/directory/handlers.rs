@@ -31,6 +31,10 @@ pub async fn list_members(
 ) -> ApiResult<Json<MemberPage>> {
     let after_key: String = page.decode_cursor()?.unwrap_or_default();
     let organization_id = caller.organization_id;
+    if let Some(team_id) = filter.team_id {
+        // Gives 404 for a team of another organization.
+        teams::lock_team(&mut *state.pool.acquire().await?, organization_id, team_id).await?;
+    }
     let rows = queries::list_members(
         &state.pool,
         organization_id,

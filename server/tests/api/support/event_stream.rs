@@ -44,6 +44,16 @@ impl EventStream {
         }
     }
 
+    /// Returns the types of the remaining events, other than `resync`, once the stream has ended.
+    pub async fn read_to_end(&mut self) -> Vec<Value> {
+        let mut event_types = Vec::new();
+        while let Some(mut event) = self.read_event().await {
+            event_types.push(event["type"].take());
+        }
+        event_types.retain(|event_type| event_type != "resync");
+        event_types
+    }
+
     /// Skips events until one has `event_type`.
     pub async fn wait_for_event(&mut self, event_type: &str) -> Value {
         while let Some(event) = self.read_event().await {

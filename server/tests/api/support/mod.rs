@@ -7,7 +7,10 @@ mod clock;
 mod database;
 mod event_stream;
 mod fixtures;
+mod inspection;
 mod organizations;
+mod process;
+mod scenario;
 mod smtp;
 mod unsubscribe;
 
@@ -21,6 +24,8 @@ pub use self::{
     database::TestDatabase,
     event_stream::EventStream,
     fixtures::{TestAccount, TestMember, TestOrganization},
+    process::ServerProcess,
+    scenario::Scenario,
     smtp::{CapturedMail, SmtpServer},
 };
 

@@ -1,0 +1,89 @@
+use wiremock::{Mock, MockServer, ResponseTemplate, matchers::method};
+
+use super::{Proxy, ProxyMode, request_sign_in_mail, start_smtp_proxy, wait_for_mails};
+use crate::support::{TestApp, wait_until};
+
+#[tokio::test]
+async fn mail_is_retried_until_the_smtp_server_is_back() {
+    let app = TestApp::start_at_system_time().await;
+    let (smtp_proxy, smtp_url) = start_smtp_proxy(&app, ProxyMode::Close).await;
+    let server = app.start_process(&[("SMTP_URL", &smtp_url)]).await;
+    request_sign_in_mail(&server.anonymous(), "member@staff.example").await;
+    server.wait_for_log("job failed").await;
+
+    smtp_proxy.set_mode(ProxyMode::Forward);
+
+    assert_eq!(wait_for_mails(&app, 1).await[0].to, "member@staff.example");
+}
+
+#[tokio::test]
+async fn routes_answer_while_the_smtp_server_is_stalled() {
+    const MAIL_COUNT: usize = 12;
+    let app = TestApp::start_at_system_time().await;
+    let member = app.create_organization().await.hr;
+    let (smtp_proxy, smtp_url) = start_smtp_proxy(&app, ProxyMode::Stall).await;
+    let server = app.start_process(&[("SMTP_URL", &smtp_url)]).await;
+    for index in 0..MAIL_COUNT {
+        request_sign_in_mail(&server.anonymous(), &format!("member{index}@staff.example")).await;
+    }
+    wait_until("a job is running", async || {
+        smtp_proxy.count_connections() > 0
+    })
+    .await;
+
+    member
+        .with_base_url(&server.base_url)
+        .get("/home")
+        .await
+        .expect_status(200);
+
+    smtp_proxy.set_mode(ProxyMode::Forward);
+    assert_eq!(wait_for_mails(&app, MAIL_COUNT).await.len(), MAIL_COUNT);
+}
+
+#[tokio::test]
+async fn routes_answer_while_the_s3_store_is_stalled() {
+    let app = TestApp::start_at_system_time().await;
+    let s3 = MockServer::builder().start().await;
+    Mock::given(method("PUT"))
+        .respond_with(ResponseTemplate::new(200).insert_header("etag", "1"))
+        .mount(&s3)
+        .await;
+    let s3_proxy = Proxy::start(s3.address().to_string(), ProxyMode::Stall).await;
+    let server = app
+        .start_process(&[
+            ("REPORT_STORE_URL", "s3://bucket/prefix"),
+            ("AWS_ENDPOINT", &format!("http://{}", s3_proxy.address)),
+            ("AWS_ALLOW_HTTP", "true"),
+            ("AWS_ACCESS_KEY_ID", "test"),
+            ("AWS_SECRET_ACCESS_KEY", "test"),
+            ("DATABASE_POOL_SIZE", "2"),
+        ])
+        .await;
+    let hr = app
+        .create_organization()
+        .await
+        .hr
+        .with_base_url(&server.base_url);
+
+    let other_request = async {
+        wait_until("the upload has started", async || {
+            s3_proxy.count_connections() > 0
+        })
+        .await;
+        hr.get("/home").await.expect_status(200);
+        s3_proxy.set_mode(ProxyMode::Forward);
+    };
+    let (report_response, ()) = tokio::join!(
+        hr.post("/reports", app.build_report_request()),
+        other_request
+    );
+
+    report_response.expect_status(201);
+    assert!(
+        s3.received_requests().await.unwrap()[0]
+            .url
+            .path()
+            .starts_with("/bucket/prefix/")
+    );
+}

@@ -1,0 +1,169 @@
+use std::{
+    collections::HashSet,
+    sync::atomic::{AtomicUsize, Ordering},
+};
+
+use chrono::NaiveDate;
+use futures_util::future::join_all;
+use reqwest::Method;
+use serde_json::json;
+use tallywell_server::auth::Role;
+use uuid::Uuid;
+
+use super::{ProxyMode, request_sign_in_mail, start_challenge, start_smtp_proxy, wait_for_mails};
+use crate::{
+    scoring::assert_totals_are_exact,
+    support::{EventStream, TestApp, wait_until},
+};
+
+const WRITER_COUNT: usize = 8;
+const DATES_PER_WRITER: i64 = 10;
+const WRITES_BEFORE_KILL: usize = 20;
+
+#[tokio::test]
+async fn acknowledged_entries_survive_sigkill_and_retries_count_once() {
+    let app = TestApp::start_at_system_time().await;
+    let organization = app.create_organization().await;
+    let members = join_all(
+        (0..WRITER_COUNT).map(|_| app.create_member(organization.team_id, Role::Employee)),
+    )
+    .await;
+    let challenge_id = start_challenge(&app, &organization.hr, &members).await;
+    let (mut killed, survivor) = tokio::join!(app.start_process(&[]), app.start_process(&[]));
+    let killed_url = killed.base_url.clone();
+    let acknowledged_count = AtomicUsize::new(0);
+    let retried_count = AtomicUsize::new(0);
+    let dates: Vec<NaiveDate> = (0..DATES_PER_WRITER)
+        .map(|offset| app.get_date(-offset))
+        .collect();
+
+    // Like the app's queue, a writer resends an entry only if it got no response.
+    let writers = join_all(members.iter().map(async |member| {
+        for date in &dates {
+            let entry = json!({
+                "clientId": Uuid::new_v4(),
+                "challengeId": challenge_id,
+                "date": date,
+                "value": 10,
+                "recordedAt": app.now(),
+            });
+            let request = member
+                .with_base_url(&killed_url)
+                .build_request(Method::PUT, "/entries");
+            if let Ok(response) = request.json(&entry).send().await {
+                assert_eq!(response.status(), 200);
+                acknowledged_count.fetch_add(1, Ordering::Relaxed);
+            } else {
+                member
+                    .with_base_url(&survivor.base_url)
+                    .put("/entries", entry)
+                    .await
+                    .expect_status(200);
+                retried_count.fetch_add(1, Ordering::Relaxed);
+            }
+        }
+    }));
+    let killer = async {
+        while acknowledged_count.load(Ordering::Relaxed) < WRITES_BEFORE_KILL {
+            tokio::task::yield_now().await;
+        }
+        killed.kill().await;
+    };
+    tokio::join!(writers, killer);
+
+    assert!(
+        retried_count.into_inner() > 0,
+        "the kill interrupted no write"
+    );
+    for member in &members {
+        assert_eq!(
+            member.get_challenge(challenge_id).await["participation"]["total"],
+            100.0
+        );
+    }
+    assert_totals_are_exact(&app).await;
+}
+
+#[tokio::test]
+async fn stream_resumes_on_another_server_after_sigkill() {
+    let app = TestApp::start_at_system_time().await;
+    let member = app.create_organization().await.hr;
+    let challenge_id = start_challenge(&app, &member, std::slice::from_ref(&member)).await;
+    let (mut killed, survivor) = tokio::join!(app.start_process(&[]), app.start_process(&[]));
+    let mut stream = EventStream::open(&member.with_base_url(&killed.base_url)).await;
+
+    killed.kill().await;
+
+    stream.read_to_end().await;
+    let member = member.with_base_url(&survivor.base_url);
+    let mut stream = EventStream::open(&member).await;
+    app.log_entry(&member, challenge_id, 10).await;
+    assert_eq!(
+        stream.wait_for_event("standings").await["challengeId"],
+        json!(challenge_id)
+    );
+}
+
+#[tokio::test]
+async fn running_and_queued_jobs_of_a_killed_server_run_once_on_another() {
+    const JOB_COUNT: usize = 8;
+    let app = TestApp::start_at_system_time().await;
+    let (smtp_proxy, smtp_url) = start_smtp_proxy(&app, ProxyMode::Stall).await;
+    let mut killed = app.start_process(&[("SMTP_URL", &smtp_url)]).await;
+    for index in 0..JOB_COUNT {
+        request_sign_in_mail(&killed.anonymous(), &format!("member{index}@staff.example")).await;
+    }
+    wait_until("a job is running", async || {
+        smtp_proxy.count_connections() > 0
+    })
+    .await;
+
+    killed.kill().await;
+    let mut survivor = app.start_process(&[]).await;
+
+    let mut mails = wait_for_mails(&app, JOB_COUNT).await;
+    survivor.terminate().await;
+    mails.extend(app.smtp.take_mails());
+    let recipients: HashSet<_> = mails.iter().map(|mail| &mail.to).collect();
+    assert_eq!((mails.len(), recipients.len()), (JOB_COUNT, JOB_COUNT));
+}
+
+#[tokio::test]
+async fn sigterm_ends_streams_and_exits_successfully() {
+    let app = TestApp::start_at_system_time().await;
+    let member = app.create_organization().await.hr;
+    let mut server = app.start_process(&[]).await;
+    let mut stream = EventStream::open(&member.with_base_url(&server.base_url)).await;
+
+    let (exit_status, _) = tokio::join!(server.terminate(), stream.read_to_end());
+
+    assert!(exit_status.success(), "{}", server.get_log());
+}
+
+#[tokio::test]
+async fn sigterm_lets_a_running_job_finish() {
+    let app = TestApp::start_at_system_time().await;
+    let (smtp_proxy, smtp_url) = start_smtp_proxy(&app, ProxyMode::Stall).await;
+    let mut server = app.start_process(&[("SMTP_URL", &smtp_url)]).await;
+    request_sign_in_mail(&server.anonymous(), "member@staff.example").await;
+    wait_until("the job is running", async || {
+        smtp_proxy.count_connections() > 0
+    })
+    .await;
+    let health_request = server.anonymous();
+
+    let resume_smtp = async {
+        wait_until("the server stops listening", async || {
+            health_request
+                .build_request(Method::GET, "/health")
+                .send()
+                .await
+                .is_err()
+        })
+        .await;
+        smtp_proxy.set_mode(ProxyMode::Forward);
+    };
+    tokio::join!(server.terminate(), resume_smtp);
+
+    assert_eq!(app.smtp.take_mails().len(), 1);
+}

@@ -1,0 +1,51 @@
+use serde_json::json;
+
+use crate::support::TestApp;
+
+const APPLE_PATH: &str = "/.well-known/apple-app-site-association";
+const ANDROID_PATH: &str = "/.well-known/assetlinks.json";
+
+#[tokio::test]
+async fn apple_association_names_the_app_and_its_link_paths() {
+    let app = TestApp::start_with(&[("APPLE_TEAM_ID", "ABCDE12345")]).await;
+
+    let association = app.anonymous().get(APPLE_PATH).await.expect_status(200);
+
+    assert_eq!(
+        association["applinks"]["details"],
+        json!([{
+            "appIDs": ["ABCDE12345.app.tallywell"],
+            "components": [{ "/": "/sign-in/*" }, { "/": "/invite/*" }],
+        }]),
+    );
+}
+
+#[tokio::test]
+async fn android_asset_links_list_every_fingerprint() {
+    let app = TestApp::start_with(&[("ANDROID_CERTIFICATE_FINGERPRINTS", "AA:01, BB:02")]).await;
+
+    let statements = app.anonymous().get(ANDROID_PATH).await.expect_status(200);
+
+    assert_eq!(
+        statements[0]["target"]["sha256_cert_fingerprints"],
+        json!(["AA:01", "BB:02"])
+    );
+}
+
+#[tokio::test]
+async fn app_link_files_are_absent_until_configured() {
+    let app = TestApp::start().await;
+
+    for path in [APPLE_PATH, ANDROID_PATH] {
+        app.anonymous().get(path).await.expect_status(404);
+    }
+}
+
+#[tokio::test]
+async fn privacy_notice_names_the_operator() {
+    let app = TestApp::start().await;
+
+    let page = app.anonymous().get("/privacy").await.get_text();
+
+    assert!(page.contains("mailto:operator@tallywell.test"));
+}

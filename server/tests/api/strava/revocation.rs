@@ -1,0 +1,156 @@
+use serde_json::{Value, json};
+use uuid::Uuid;
+use wiremock::ResponseTemplate;
+
+use super::{ATHLETE_ID, StravaFixture, WEBHOOK_SECRET, build_run};
+use crate::support::TestResponse;
+
+/// Connects a member who has 5 km from Strava and 2 km entered by hand.
+async fn start_with_entries() -> (StravaFixture, Uuid) {
+    let fixture = StravaFixture::start().await;
+    let challenge_id = fixture.join_challenge("running").await;
+    fixture.connect().await;
+    fixture.sync_activities(&[build_run(1, 5_000)]).await;
+    fixture
+        .app
+        .log_entry(&fixture.member, challenge_id, 2)
+        .await;
+    (fixture, challenge_id)
+}
+
+async fn disconnect(fixture: &StravaFixture, revoke_status: u16) -> TestResponse {
+    fixture
+        .mock_response("/oauth/revoke", ResponseTemplate::new(revoke_status))
+        .await;
+    fixture
+        .member
+        .post(
+            "/strava/disconnect",
+            json!({ "refreshToken": "strava-refresh-token" }),
+        )
+        .await
+}
+
+async fn send_event(
+    fixture: &StravaFixture,
+    secret: &str,
+    object_type: &str,
+    updates: Value,
+) -> TestResponse {
+    let event = json!({
+        "object_type": object_type,
+        "object_id": ATHLETE_ID,
+        "aspect_type": "update",
+        "updates": updates,
+        "owner_id": ATHLETE_ID,
+        "subscription_id": 1,
+        "event_time": 1_804_680_000,
+    });
+    let response = fixture
+        .app
+        .anonymous()
+        .post(&format!("/strava/webhook/{secret}"), event)
+        .await;
+    fixture.app.run_queued_jobs().await;
+    response
+}
+
+#[tokio::test]
+async fn disconnecting_revokes_the_grant() {
+    let fixture = StravaFixture::start().await;
+
+    disconnect(&fixture, 200).await.expect_status(204);
+
+    let request = fixture.get_last_request().await;
+    assert_eq!(
+        request.headers["authorization"],
+        "Basic MTIzNDpjbGllbnQtc2VjcmV0"
+    );
+    assert_eq!(
+        request.body,
+        b"token=strava-refresh-token&token_type_hint=refresh_token"
+    );
+}
+
+#[tokio::test]
+async fn disconnecting_erases_only_strava_entries() {
+    let (fixture, challenge_id) = start_with_entries().await;
+
+    disconnect(&fixture, 200).await.expect_status(204);
+
+    assert_eq!(fixture.get_total(challenge_id).await, 2.0);
+    assert_eq!(fixture.get_status().await, "disconnected");
+}
+
+#[tokio::test]
+async fn failed_revocation_changes_nothing() {
+    let (fixture, challenge_id) = start_with_entries().await;
+
+    disconnect(&fixture, 503)
+        .await
+        .expect_problem(503, "stravaUnavailable");
+
+    assert_eq!(fixture.get_total(challenge_id).await, 7.0);
+    assert_eq!(fixture.get_status().await, "connected");
+}
+
+#[tokio::test]
+async fn webhook_echoes_the_subscription_challenge() {
+    let fixture = StravaFixture::start().await;
+    let path = format!(
+        "/strava/webhook/{WEBHOOK_SECRET}?hub.mode=subscribe&hub.verify_token={WEBHOOK_SECRET}&hub.challenge=15f7d1"
+    );
+
+    let confirmation = fixture.app.anonymous().get(&path).await.expect_status(200);
+
+    assert_eq!(confirmation, json!({ "hub.challenge": "15f7d1" }));
+}
+
+#[tokio::test]
+async fn deauthorization_erases_strava_entries_and_sets_the_connection_to_error() {
+    let (fixture, challenge_id) = start_with_entries().await;
+
+    send_event(
+        &fixture,
+        WEBHOOK_SECRET,
+        "athlete",
+        json!({ "authorized": "false" }),
+    )
+    .await
+    .expect_status(200);
+
+    assert_eq!(fixture.get_total(challenge_id).await, 2.0);
+    assert_eq!(fixture.get_status().await, "error");
+}
+
+#[tokio::test]
+async fn activity_event_is_acknowledged_and_ignored() {
+    let (fixture, challenge_id) = start_with_entries().await;
+
+    send_event(
+        &fixture,
+        WEBHOOK_SECRET,
+        "activity",
+        json!({ "title": "Renamed" }),
+    )
+    .await
+    .expect_status(200);
+
+    assert_eq!(fixture.get_total(challenge_id).await, 7.0);
+}
+
+#[tokio::test]
+async fn event_without_the_secret_is_refused() {
+    let (fixture, challenge_id) = start_with_entries().await;
+
+    send_event(
+        &fixture,
+        "another-secret",
+        "athlete",
+        json!({ "authorized": "false" }),
+    )
+    .await
+    .expect_status(404);
+
+    assert_eq!(fixture.get_total(challenge_id).await, 7.0);
+}
