@@ -62,6 +62,7 @@ pub struct UpdateOrganizationRequest {
 pub struct OrganizationChanges {
     pub name: Option<String>,
     pub time_zone: Option<TimeZone>,
+    #[expect(clippy::option_option, reason = "null and omitted differ")]
     pub headcount: Option<Option<i32>>,
     pub is_checklist_dismissed: Option<bool>,
 }

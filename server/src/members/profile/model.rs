@@ -80,6 +80,7 @@ pub struct UpdateProfileRequest {
 pub struct ProfileChanges {
     pub alias: Option<DisplayName>,
     pub time_zone: Option<TimeZone>,
+    #[expect(clippy::option_option, reason = "null and omitted differ")]
     pub push_token: Option<Option<String>>,
     pub avatar: Option<Avatar>,
     pub is_hidden: Option<bool>,
