@@ -7,7 +7,7 @@ use super::queue;
 use crate::{
     auth, billing, bulk_invitations, feed,
     mail::{self, Mail, Recipient},
-    members, notifications, rate_limit, reports, results,
+    members, notifications, organizations, rate_limit, reports, results,
     state::AppState,
     strava,
 };
@@ -31,6 +31,9 @@ pub enum Job {
     EraseRevokedAthlete {
         organization_id: Uuid,
         member_id: Uuid,
+    },
+    PurgeOrganization {
+        organization_id: Uuid,
     },
     DeleteExpiredRateLimitWindows,
     DeleteExpiredCredentials,
@@ -72,6 +75,9 @@ impl Job {
                 organization_id,
                 member_id,
             } => strava::erase_revoked_athlete(state, *organization_id, *member_id).await,
+            Self::PurgeOrganization { organization_id } => {
+                organizations::purge_organization(state, *organization_id).await
+            }
             Self::DeleteExpiredRateLimitWindows => rate_limit::delete_expired_windows(state).await,
             Self::DeleteExpiredCredentials => auth::delete_expired_credentials(state).await,
             Self::DeleteFinishedJobs => queue::delete_finished_jobs(state).await,

@@ -2,6 +2,7 @@ use axum::extract::State;
 use axum::http::StatusCode;
 use chrono::TimeDelta;
 
+use super::deletion::close_organization;
 use super::model::{
     CreateOrganizationRequest, Organization, UpdateOrganizationRequest, parse_organization_name,
 };
@@ -118,7 +119,8 @@ pub async fn update_organization(
     ))
 }
 
-/// Deletes the caller's organization with all of its data. Its members keep their accounts.
+/// Deletes the caller's organization. Access ends at once, and a job then erases its data.
+/// Its members keep their accounts.
 #[utoipa::path(
     delete,
     path = "/organizations/current",
@@ -131,7 +133,7 @@ pub async fn delete_organization(
     HrAdmin(caller): HrAdmin,
 ) -> ApiResult<StatusCode> {
     let mut transaction = members::begin_hr_transaction(&state.pool, &caller).await?;
-    queries::delete_organization(&mut transaction, caller.organization_id).await?;
+    close_organization(&mut transaction, caller.organization_id, state.clock.now()).await?;
     transaction.commit().await?;
     state.events.publish(
         Audience::Organization(caller.organization_id),

@@ -1,5 +1,6 @@
 //! Organizations and their settings.
 
+mod deletion;
 mod display_name;
 mod handlers;
 mod model;
@@ -9,6 +10,7 @@ mod time_zones;
 
 use utoipa_axum::{router::OpenApiRouter, routes};
 
+pub use self::deletion::purge_organization;
 pub use self::display_name::{DisplayName, build_name_key};
 pub use self::model::Organization;
 pub use self::overview::{LaunchChecklist, find_launch_checklist};

@@ -79,6 +79,52 @@ pub async fn update_organization(
     Ok(())
 }
 
+pub async fn delete_invites(
+    connection: &mut PgConnection,
+    organization_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM invites WHERE organization_id = $1",
+        organization_id
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+pub async fn end_all_access(
+    connection: &mut PgConnection,
+    organization_id: Uuid,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE members SET access_ended_at = $2
+         WHERE organization_id = $1 AND access_ended_at IS NULL",
+        organization_id,
+        now,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Deletes up to `limit` members with their own rows, and returns how many.
+pub async fn delete_members(
+    connection: &mut PgConnection,
+    organization_id: Uuid,
+    limit: i64,
+) -> sqlx::Result<u64> {
+    let result = sqlx::query!(
+        "DELETE FROM members
+         WHERE id = ANY(ARRAY(SELECT id FROM members WHERE organization_id = $1 LIMIT $2))",
+        organization_id,
+        limit,
+    )
+    .execute(connection)
+    .await?;
+    Ok(result.rows_affected())
+}
+
 pub async fn delete_organization(
     connection: &mut PgConnection,
     organization_id: Uuid,

@@ -198,6 +198,37 @@ async fn deletion_keeps_the_accounts_of_members() {
 }
 
 #[tokio::test]
+async fn deletion_disables_invites_at_once() {
+    let app = TestApp::start().await;
+    let organization = app.create_organization().await;
+    let invite = app.create_invite(&organization, 5).await;
+
+    organization
+        .hr
+        .delete("/organizations/current")
+        .await
+        .expect_status(204);
+
+    organization
+        .hr
+        .look_up_invite(&invite["code"])
+        .await
+        .expect_problem(404, "inviteNotFound");
+}
+
+#[tokio::test]
+async fn purge_spares_the_organization_that_a_member_has_created_since() {
+    let app = TestApp::start().await;
+    let hr = app.create_organization().await.hr;
+    hr.delete("/organizations/current").await.expect_status(204);
+    create_organization(&hr, "Second").await.expect_status(201);
+
+    app.run_queued_jobs().await;
+
+    assert_eq!(hr.get_json("/me").await["organization"]["name"], "Second");
+}
+
+#[tokio::test]
 async fn deletion_leaves_no_row_of_the_organization() {
     let app = TestApp::start().await;
     let organization = app.create_organization().await;
@@ -223,6 +254,7 @@ async fn deletion_leaves_no_row_of_the_organization() {
         .expect_status(204);
 
     hr.delete("/organizations/current").await.expect_status(204);
+    app.run_queued_jobs().await;
 
     let table_names: Vec<String> = sqlx::query_scalar(
         "SELECT table_name::text FROM information_schema.columns
