@@ -40,7 +40,6 @@ module.exports = {
       SPACING_STEPS.map(step => [step, `${step * 4}px`]),
     ),
     fontSize: {
-      hero: ['56px', '66px'],
       display: ['34px', '40px'],
       title: ['28px', '34px'],
       heading: ['1.25rem', '1.625rem'],
@@ -48,6 +47,7 @@ module.exports = {
       body: ['1rem', '1.375rem'],
       caption: ['0.875rem', '1.1875rem'],
       footnote: ['0.75rem', '1rem'],
+      label: ['17px', '22px'],
       compact: ['14px', '18px'],
       micro: ['12px', '16px'],
     },

@@ -2,6 +2,7 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 import type { Schema } from '../src/api/types';
 import { App } from '../src/App';
 import type { Runtime } from '../src/runtime';
+import { assertControlsAreAccessible } from './accessibility';
 import {
   createTestEnvironment,
   createTestRuntime,
@@ -19,7 +20,10 @@ interface RenderOptions {
 export interface TestApp extends TestEnvironment {
   runtime: Runtime;
   user: ReturnType<typeof userEvent.setup>;
-  /** Waits for the control with this accessible name, and presses it. */
+  /**
+   * Waits for the control with this accessible name, and presses it. It also
+   * checks that every control on the screen has a role and a name.
+   */
   press(name: string | RegExp, role?: string): Promise<void>;
   /** Waits for the field with this label, and replaces its text. */
   fill(label: string | RegExp, text: string): Promise<void>;
@@ -37,7 +41,10 @@ async function launchApp(
     runtime,
     user,
     async press(name, role = 'button') {
-      await user.press(await screen.findByRole(role, { name }));
+      const control = await screen.findByRole(role, { name });
+      assertControlsAreAccessible();
+      await user.press(control);
+      assertControlsAreAccessible();
     },
     async fill(label, text) {
       await user.paste(await screen.findByLabelText(label), text);

@@ -21,15 +21,23 @@ const SETTLE_MS = 400;
 /** Covers the app's retries of a failed query. */
 const ERROR_TIMEOUT_MS = 30_000;
 
-/** Doubles every text size, as the phone's largest common setting does. */
+/**
+ * Applies the phone's 200% text size. Text that is sized in rem doubles. Text
+ * that is sized in px has a scale limit in the app, and grows to that limit.
+ */
 const ENLARGE_TEXT_SCRIPT = `
-  [...document.querySelectorAll('#root [dir], #root input, #root textarea, [aria-modal] [dir]')]
-    .map(element => [element, getComputedStyle(element)])
-    .map(([element, style]) => [element, parseFloat(style.fontSize), parseFloat(style.lineHeight)])
-    .forEach(([element, fontSize, lineHeight]) => {
-      element.style.fontSize = fontSize * 2 + 'px';
-      element.style.lineHeight = lineHeight ? lineHeight * 2 + 'px' : '';
-    })`;
+  const elements = [...document.querySelectorAll('[dir=auto], [dir=ltr]')];
+  const readSizes = () => elements
+    .map(element => getComputedStyle(element))
+    .map(style => [parseFloat(style.fontSize), parseFloat(style.lineHeight)]);
+  const initialSizes = readSizes();
+  document.documentElement.style.fontSize = '200%';
+  readSizes().forEach(([fontSize, lineHeight], index) => {
+    if (fontSize === initialSizes[index][0]) {
+      elements[index].style.fontSize = fontSize * 1.3 + 'px';
+      elements[index].style.lineHeight = lineHeight * 1.3 + 'px';
+    }
+  })`;
 
 type ScreenState =
   'loaded' | 'extreme' | 'empty' | 'loading' | 'error' | 'offline';

@@ -57,7 +57,7 @@ export function Button({
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       className={clsx(
-        'min-w-11 flex-row items-center justify-center gap-2 py-2 active:opacity-70',
+        'flex-row items-center justify-center gap-2 py-2 active:opacity-70',
         isSmall ? 'min-h-11 rounded-field' : 'min-h-13 rounded-button',
         variant === 'text' ? 'px-2' : 'px-4',
         backgroundClass,

@@ -41,7 +41,8 @@ export function Chip({
       disabled={isDisabled}
       onPress={() => onPress()}
       className={clsx(
-        'min-h-11 min-w-12 max-w-64 flex-row items-center justify-center gap-1.5 rounded-full px-3.5 active:opacity-70',
+        'min-h-11 min-w-12 max-w-64 flex-row items-center justify-center rounded-full active:opacity-70',
+        trailingIcon ? 'gap-0.5 pl-3.5 pr-2' : 'gap-1.5 px-3',
         isSelected ? 'bg-primary' : backgroundClass,
         isDisabled && 'opacity-50',
       )}

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from './IconButton';
-import { LIMITED_FONT_SCALE, Text } from './Text';
+import { Text } from './Text';
 
 interface HeaderProps {
   title: string;
@@ -27,10 +27,10 @@ export function Header({
         onPress={onBack ?? navigation.goBack}
       />
       <Text
-        variant="subheading"
+        variant="label"
         role="heading"
         numberOfLines={2}
-        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+
         className="flex-1 text-center"
       >
         {title}

@@ -93,6 +93,7 @@ export function List<Item>({
       }
       onEndReached={loadNextPage}
       windowSize={7}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={contentPadding}

@@ -8,13 +8,14 @@ import {
 } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
+  type ScrollView,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GradientBackground } from './GradientBackground';
+import { KeyboardScrollView } from './KeyboardScrollView';
 import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
 export const SCREEN_MARGIN = 16;
@@ -70,7 +71,10 @@ export function ScreenFrame({
           {footer ? (
             <View
               className="gap-2 px-4 pt-2"
-              style={{ paddingBottom: bottomInset + SCREEN_MARGIN / 2 }}
+              style={{
+                paddingBottom:
+                  Math.max(bottomInset, SCREEN_MARGIN / 2) + SCREEN_MARGIN / 2,
+              }}
             >
               {footer}
             </View>
@@ -95,14 +99,13 @@ function ScrollContent({
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView
+    <KeyboardScrollView
       ref={scrollRef}
-      keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={contentPadding}
     >
-      <View className="grow gap-3">{children}</View>
-    </ScrollView>
+      {children}
+    </KeyboardScrollView>
   );
 }
 

@@ -5,7 +5,6 @@ import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -18,6 +17,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCRIM_COLOR } from '../themes/palettes';
 import { ThemeScope } from '../themes/ThemeProvider';
 import { IconButton } from './IconButton';
+import { KeyboardScrollView } from './KeyboardScrollView';
 import { SCREEN_MARGIN } from './Screen';
 import { Text } from './Text';
 import { useSheetMotion } from './useSheetMotion';
@@ -121,14 +121,13 @@ export function Sheet({
                   </View>
                 </GestureDetector>
                 {isScrollable ? (
-                  <ScrollView
-                    keyboardShouldPersistTaps="handled"
+                  <KeyboardScrollView
                     alwaysBounceVertical={false}
                     className="grow-0"
-                    contentContainerClassName="gap-3 px-5"
+                    contentContainerClassName="px-5"
                   >
                     {children}
-                  </ScrollView>
+                  </KeyboardScrollView>
                 ) : (
                   children
                 )}

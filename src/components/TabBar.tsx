@@ -8,6 +8,7 @@ import { Pressable, View } from 'react-native';
 import { FLOATING_SHADOW } from '../themes/palettes';
 import { useTheme } from '../themes/ThemeProvider';
 import { Text } from './Text';
+import { VerticalGradient } from './VerticalGradient';
 
 const MIN_BOTTOM_MARGIN = 12;
 
@@ -23,12 +24,13 @@ export function TabBar({
   return (
     <View
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
-      className="absolute bottom-0 w-full max-w-[480px] self-center px-4"
+      className="absolute bottom-0 w-full px-4"
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
     >
+      <VerticalGradient color={colors.background} opacities={[0, 0.9, 1, 1]} />
       <View
         role="tablist"
-        className="flex-row rounded-full border border-track bg-surface p-1"
+        className="w-full max-w-[480px] flex-row self-center rounded-full border border-track bg-surface p-1"
         style={{ boxShadow: FLOATING_SHADOW }}
       >
         {state.routes.map((route, index) => {

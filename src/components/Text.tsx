@@ -28,7 +28,7 @@ type TextWeight = keyof typeof WEIGHT_CLASSES;
 
 export const MAX_FONT_SCALE = 2;
 /** The limit for text that is already large, or that sits inside a drawing. */
-export const LIMITED_FONT_SCALE = 1.3;
+const LIMITED_FONT_SCALE = 1.3;
 
 interface Variant {
   sizeClass: string;
@@ -53,6 +53,11 @@ const VARIANTS = {
   body: { sizeClass: 'text-body' },
   caption: { sizeClass: 'text-caption', color: 'textMuted' },
   footnote: { sizeClass: 'text-footnote', color: 'textMuted' },
+  label: {
+    sizeClass: 'text-label',
+    weight: 'medium',
+    maxScale: LIMITED_FONT_SCALE,
+  },
   compact: {
     sizeClass: 'text-compact',
     weight: 'medium',

@@ -64,3 +64,8 @@ export function getPace({
       Math.ceil((remainder * precision) / (daysLeft * 1000)) / precision,
   };
 }
+
+/** Drops the decimals of a large team score, where they are noise. */
+export function roundScore(score: number): number {
+  return score >= 1000 ? Math.round(score) : score;
+}

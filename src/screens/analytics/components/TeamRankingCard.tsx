@@ -5,6 +5,7 @@ import type { Analytics } from '../../../api/analytics';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
+import { roundScore } from '../../../lib/challengeProgress';
 import { formatNumber, formatPercent } from '../../../lib/format';
 import { BarRow } from './BarRow';
 
@@ -24,7 +25,8 @@ export function TeamRankingCard({
   const { t } = useTranslation('analytics');
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const fullValue = isRankedByScore ? (teams[0]?.score ?? 0) : 100;
-  const formatValue = isRankedByScore ? formatNumber : formatPercent;
+  const formatValue = (value: number): string =>
+    isRankedByScore ? formatNumber(roundScore(value)) : formatPercent(value);
   return (
     <Card>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">

@@ -127,7 +127,8 @@ export function TrendChart({
       </View>
       <View
         accessible
-        role="slider"
+        // iOS gives no adjustable trait to role="slider".
+        accessibilityRole="adjustable"
         aria-label={t('summary', {
           title,
           value: formatNumber(peak.value),

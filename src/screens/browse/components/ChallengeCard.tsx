@@ -91,6 +91,7 @@ export function ChallengeCard({
           {!isJoined && state !== 'ended' && (
             <Button
               size="small"
+              className="min-w-20"
               label={t('join')}
               accessibilityLabel={t('joinNamed', { title })}
               isLoading={isJoining}

@@ -16,6 +16,8 @@ import { formatNumber } from '../../../lib/format';
 import { KIND_STYLES } from '../../../themes/challengeKinds';
 import type { ChallengeCardProps } from './ChallengeCard';
 
+const MAX_LARGE_TITLE_LENGTH = 20;
+
 /** A banner in the kind's color, for the next challenge to start. */
 export function FeaturedChallenge({
   challenge,
@@ -56,7 +58,10 @@ export function FeaturedChallenge({
         <Text variant="footnote" weight="medium" color="white">
           {timing}
         </Text>
-        <Text variant="heading" color="white">
+        <Text
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'label' : 'title'}
+          color="white"
+        >
           {title}
         </Text>
         <Text variant="caption" color="white">

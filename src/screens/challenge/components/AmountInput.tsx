@@ -28,6 +28,13 @@ const SHORTCUTS: Record<ManualKind, { increment: number; presets: number[] }> =
     reading: { increment: 5, presets: [10, 20, 30, 60] },
   };
 
+function getSizeClass({ length }: string): string {
+  if (length > 7) {
+    return 'text-[26px]';
+  }
+  return length > 4 ? 'text-[36px]' : 'text-[54px]';
+}
+
 interface AmountInputProps {
   kind: ManualKind;
   value: string;
@@ -68,6 +75,7 @@ export function AmountInput({
         />
         <View className="flex-1 items-center">
           <TextInput
+            accessibilityLabel="Text input field"
             aria-label={t('value', { unit: unitName })}
             value={value}
             onChangeText={onChange}
@@ -80,8 +88,8 @@ export function AmountInput({
             keyboardAppearance={scheme}
             allowFontScaling={false}
             className={clsx(
-              'h-16 w-full p-0 text-center font-rubik-semibold outline-0',
-              value.length > 5 ? 'text-[38px]' : 'text-[54px]',
+              'h-16 w-full p-0 text-center font-rubik-semibold',
+              getSizeClass(value),
               hasError ? 'text-danger' : 'text-text',
             )}
           />
@@ -94,7 +102,7 @@ export function AmountInput({
           onPress={() => setAmount(amount + increment)}
         />
       </View>
-      <View className="flex-row flex-wrap justify-center gap-2">
+      <View className="flex-row flex-wrap justify-center gap-1.5">
         {presets.map(preset => (
           <Chip
             key={preset}

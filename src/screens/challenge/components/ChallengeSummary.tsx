@@ -72,15 +72,16 @@ function Introduction({ challenge }: { challenge: Challenge }): ReactElement {
           />
           <Text variant="heading">{describeGoal(challenge)}</Text>
           <Text variant="footnote">
-            {joinDetails(
-              formatDateRange(challenge.startDate, challenge.endDate),
-              state !== 'draft' &&
-                t('participants', {
-                  count: participantCount,
-                  value: formatNumber(participantCount),
-                }),
-            )}
+            {formatDateRange(challenge.startDate, challenge.endDate)}
           </Text>
+          {state !== 'draft' && (
+            <Text variant="footnote">
+              {t('participants', {
+                count: participantCount,
+                value: formatNumber(participantCount),
+              })}
+            </Text>
+          )}
         </View>
       </View>
       {description !== null && <Text>{description}</Text>}

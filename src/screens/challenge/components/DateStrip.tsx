@@ -68,7 +68,7 @@ export function DateStrip({
                   : formatDate(date, 'weekdayShort')}
               </Text>
               <Text
-                variant="subheading"
+                variant="label"
                 weight="semibold"
                 color={isSelected ? 'onPrimary' : 'text'}
               >

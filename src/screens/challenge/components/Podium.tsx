@@ -1,10 +1,10 @@
-import { useId, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import type { IndividualStanding } from '../../../api/leaderboards';
 import { Avatar } from '../../../components/Avatar';
 import { Text } from '../../../components/Text';
+import { VerticalGradient } from '../../../components/VerticalGradient';
 import { describeStanding } from '../../../i18n/formatters';
 import type { Unit } from '../../../lib/challengeProgress';
 import { formatNumber } from '../../../lib/format';
@@ -36,7 +36,7 @@ export function Podium({
   onSelect,
 }: PodiumProps): ReactElement {
   return (
-    <View className="flex-row items-end gap-2 pb-1">
+    <View className="flex-row items-end gap-2 py-1">
       {COLUMN_ORDER.flatMap(index => standings[index] ?? []).map(standing => (
         <PodiumColumn
           key={standing.participationId}
@@ -64,7 +64,6 @@ function PodiumColumn({
   onPress,
 }: PodiumColumnProps): ReactElement {
   const { t } = useTranslation('leaderboard');
-  const gradientId = useId();
   const { rank, alias, avatar, total } = standing;
   const { color, pedestalHeight, avatarSize } = RANK_STYLES[rank - 1] ?? BRONZE;
   const name = isOwn ? t('you', { alias }) : alias;
@@ -85,7 +84,7 @@ function PodiumColumn({
       <Text
         variant="compact"
         color={isOwn ? 'primary' : 'text'}
-        numberOfLines={isOwn ? 2 : 1}
+        numberOfLines={2}
         className="max-w-full text-center"
       >
         {name}
@@ -95,18 +94,8 @@ function PodiumColumn({
         className="mt-1 items-center justify-center self-stretch overflow-hidden rounded-t-tile"
         style={{ height: pedestalHeight }}
       >
-        <View className="absolute inset-0">
-          <Svg width="100%" height="100%">
-            <Defs>
-              <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-                <Stop offset={0} stopColor={color} stopOpacity={0.4} />
-                <Stop offset={1} stopColor={color} stopOpacity={0.03} />
-              </LinearGradient>
-            </Defs>
-            <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-          </Svg>
-        </View>
-        <Text variant="heading" maxFontSizeMultiplier={1}>
+        <VerticalGradient color={color} opacities={[0.4, 0.03]} />
+        <Text variant="label" weight="semibold">
           {formatNumber(rank)}
         </Text>
       </View>

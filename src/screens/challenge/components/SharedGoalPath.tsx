@@ -13,7 +13,6 @@ import { Card } from '../../../components/Card';
 import { Illustration } from '../../../components/Illustration';
 import { clampProgress } from '../../../components/progress';
 import { Text } from '../../../components/Text';
-import { joinDetails } from '../../../i18n/challengeText';
 import { formatQuantity } from '../../../i18n/formatters';
 import { isDecimalMetric } from '../../../lib/challengeKinds';
 import { getGoalPercentage } from '../../../lib/challengeProgress';
@@ -197,15 +196,16 @@ export function SharedGoalPath({
           <PathDrawing fraction={fraction} width={width} color={color} />
         )}
       </View>
-      <Text variant="caption">
-        {joinDetails(
-          describeNextMilestone(),
-          participation &&
-            t('contribution', {
+      <View>
+        <Text weight="medium">{describeNextMilestone()}</Text>
+        {participation && (
+          <Text variant="caption">
+            {t('contribution', {
               amount: formatQuantity(participation.total, metric),
-            }),
+            })}
+          </Text>
         )}
-      </Text>
+      </View>
     </Card>
   );
 }

@@ -12,7 +12,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { joinDetails } from '../../../i18n/challengeText';
 import { describeStanding, formatRank } from '../../../i18n/formatters';
-import type { Unit } from '../../../lib/challengeProgress';
+import { roundScore, type Unit } from '../../../lib/challengeProgress';
 import { formatNumber } from '../../../lib/format';
 
 const ROW_CLASSES =
@@ -41,16 +41,16 @@ function StandingContent({
         {formatNumber(rank)}
       </Text>
       {leading}
-      <View className="flex-1 gap-1.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <View className="grow basis-[5rem]">
-            <Text weight="medium" numberOfLines={1}>
-              {name}
-            </Text>
-            <Text variant="footnote">{detail}</Text>
-          </View>
+      <View className="flex-1">
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Text weight="medium" className="shrink">
+            {name}
+          </Text>
           <Text weight="medium">{formatNumber(score)}</Text>
         </View>
+        <Text variant="footnote" numberOfLines={2}>
+          {detail}
+        </Text>
         {children}
       </View>
     </>
@@ -148,7 +148,8 @@ export const TeamRow = memo(function TeamRowView({
   topScore,
 }: TeamRowProps): ReactElement {
   const { t } = useTranslation('leaderboard');
-  const { rank, score, total, memberCount } = standing;
+  const { rank, total, memberCount } = standing;
+  const score = isAverage ? roundScore(standing.score) : standing.score;
   const name = isOwn ? t('yourTeam', { name: standing.name }) : standing.name;
   const members = t('memberCount', {
     count: memberCount,
@@ -168,7 +169,9 @@ export const TeamRow = memo(function TeamRowView({
       className={clsx(ROW_CLASSES, 'pb-3', isOwn && 'bg-primarySoft')}
     >
       <StandingContent rank={rank} name={name} detail={detail} score={score}>
-        <ProgressBar progress={score / topScore} height={6} />
+        <View className="pt-1.5">
+          <ProgressBar progress={score / topScore} height={6} />
+        </View>
       </StandingContent>
     </View>
   );

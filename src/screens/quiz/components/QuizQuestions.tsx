@@ -15,6 +15,7 @@ import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useSubmitQuizMutation } from '../../../hooks/quizzes';
 import { QuizOption } from './QuizOption';
+import { ReportQuestionButton } from './ReportQuestionButton';
 
 export function QuizQuestions({ quiz }: { quiz: Quiz }): ReactElement {
   const { t } = useTranslation('quiz');
@@ -70,7 +71,17 @@ export function QuizQuestions({ quiz }: { quiz: Quiz }): ReactElement {
   );
 
   return (
-    <Screen header={<Header title={quiz.title} />} footer={footer}>
+    <Screen
+      header={
+        <Header
+          title={quiz.title}
+          actions={
+            question && <ReportQuestionButton questionId={question.id} />
+          }
+        />
+      }
+      footer={footer}
+    >
       <View
         aria-hidden
         className={clsx(
