@@ -6,7 +6,6 @@ const untranspiledPackages = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@formatjs',
   '@hookform',
   '@iconify-icons',
   '@reduxjs',
