@@ -33,7 +33,7 @@ async fn get_apple_association(State(state): State<AppState>) -> ApiResult<Json<
         "applinks": {
             "details": [{
                 "appIDs": app_ids,
-                "components": [{ "/": "/sign-in/*" }, { "/": "/invite/*" }],
+                "components": [{ "/": "/sign-in/*" }, { "/": "/invite/*" }, { "/": "/challenge/*" }],
             }],
         },
         "webcredentials": { "apps": app_ids },

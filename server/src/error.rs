@@ -86,7 +86,7 @@ impl ApiError {
         match self {
             Self::Unavailable(cause) => tracing::warn!(error = format!("{cause:#}"), "unavailable"),
             Self::Internal(cause) => {
-                tracing::error!(error = format!("{cause:#}"), "request failed")
+                tracing::error!(error = format!("{cause:#}"), "request failed");
             }
             _ => {}
         }

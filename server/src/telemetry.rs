@@ -15,7 +15,13 @@ use tracing_subscriber::EnvFilter;
 
 use crate::state::AppState;
 
-pub const UNMATCHED_ROUTE: &str = "unmatched";
+const KNOWN_METHODS: [Method; 5] = [
+    Method::GET,
+    Method::POST,
+    Method::PUT,
+    Method::PATCH,
+    Method::DELETE,
+];
 const DURATION_BUCKETS_SECONDS: [f64; 9] = [0.001, 0.005, 0.01, 0.025, 0.1, 0.25, 1.0, 5.0, 30.0];
 const SAMPLE_INTERVAL: Duration = Duration::from_secs(5);
 
@@ -63,11 +69,11 @@ pub async fn start_metrics(state: AppState, address: SocketAddr) -> anyhow::Resu
 
 pub fn record_request(method: &Method, route: &str, status: StatusCode, duration: Duration) {
     // A client can invent methods, and each would add a time series.
-    let is_routed = !matches!(
-        status,
-        StatusCode::METHOD_NOT_ALLOWED | StatusCode::UPGRADE_REQUIRED
-    ) && route != UNMATCHED_ROUTE;
-    let method = if is_routed { method.as_str() } else { "other" };
+    let method = if KNOWN_METHODS.contains(method) {
+        method.as_str()
+    } else {
+        "other"
+    };
     histogram!(
         "http_request_duration_seconds",
         "method" => method.to_owned(),

@@ -7,7 +7,7 @@ use axum::{
 };
 use serde::{Deserialize, Serialize};
 
-use crate::error::ApiError;
+use crate::{config::Config, error::ApiError};
 
 /// The prefix of deep links into the app.
 pub const APP_URL_PREFIX: &str = "tallywell://";
@@ -16,6 +16,22 @@ pub const APP_URL_PREFIX: &str = "tallywell://";
 pub struct Link {
     pub label: String,
     pub url: String,
+}
+
+/// Returns a link to each app store that the operator has configured.
+pub fn list_store_links(config: &Config) -> Vec<Link> {
+    [
+        ("Download on the App Store", &config.app_store_url),
+        ("Get it on Google Play", &config.play_store_url),
+    ]
+    .into_iter()
+    .filter_map(|(label, url)| {
+        Some(Link {
+            label: label.into(),
+            url: url.as_ref()?.to_string(),
+        })
+    })
+    .collect()
 }
 
 /// A form that posts to the page's own URL.

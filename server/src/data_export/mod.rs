@@ -1,4 +1,4 @@
-//! A copy of everything that the server stores about a person's memberships.
+//! A member's copy of their own settings and activity.
 
 use axum::{extract::State, http::header, response::IntoResponse};
 use chrono::{DateTime, TimeDelta, Utc};

@@ -13,7 +13,6 @@ use serde_path_to_error::Segment;
 
 use crate::error::{ApiError, ApiResult};
 
-pub const MAX_BODY_BYTES: usize = 1024 * 1024;
 const NUL_MESSAGE: &str = "This text contains a character that can't be stored. If it comes from a file, save the file as UTF-8.";
 
 /// A JSON request or response body.
@@ -91,7 +90,7 @@ async fn read_body<S: Send + Sync>(request: Request, state: &S) -> ApiResult<Byt
         .await
         .map_err(|rejection| {
             if rejection.status() == StatusCode::PAYLOAD_TOO_LARGE {
-                let detail = format!("The request body exceeds {MAX_BODY_BYTES} bytes.");
+                let detail = "This is too large to send at once. Send it in smaller parts.";
                 ApiError::refusal(rejection.status(), "bodyTooLarge", detail)
             } else {
                 build_malformed_body_error(&rejection)
@@ -123,7 +122,7 @@ fn parse_urlencoded<T: DeserializeOwned>(input: &[u8]) -> ApiResult<T> {
 
 /// Returns the path segments of the first string in `value` that contains NUL.
 fn find_nul_path(value: &Value) -> Option<Vec<String>> {
-    fn search_child(segment: impl ToString, child: &Value) -> Option<Vec<String>> {
+    fn search_child(segment: &impl ToString, child: &Value) -> Option<Vec<String>> {
         let mut path = find_nul_path(child)?;
         path.insert(0, segment.to_string());
         Some(path)
@@ -133,7 +132,7 @@ fn find_nul_path(value: &Value) -> Option<Vec<String>> {
         Value::Array(items) => items
             .iter()
             .enumerate()
-            .find_map(|(index, item)| search_child(index, item)),
+            .find_map(|(index, item)| search_child(&index, item)),
         Value::Object(fields) => fields
             .iter()
             .find_map(|(name, field)| search_child(name, field)),

@@ -28,7 +28,7 @@ pub(super) async fn observe_request(request: Request, next: Next) -> Response {
     let matched_path = request.extensions().get::<MatchedPath>().cloned();
     let route = matched_path
         .as_ref()
-        .map_or(telemetry::UNMATCHED_ROUTE, MatchedPath::as_str);
+        .map_or("unmatched", MatchedPath::as_str);
     // At the error level, so that every filter keeps these fields on warnings and errors.
     let span = tracing::error_span!("request", request_id, %method, route);
 
@@ -36,7 +36,7 @@ pub(super) async fn observe_request(request: Request, next: Next) -> Response {
     let mut response = next.run(request).instrument(span.clone()).await;
     let duration = started_at.elapsed();
     let status = response.status();
-    tracing::info!(parent: &span, status = status.as_u16(), duration_ms = duration.as_millis(), "response");
+    tracing::info!(parent: &span, status = status.as_u16(), duration_ms = u64::try_from(duration.as_millis()).ok(), "response");
     telemetry::record_request(&method, route, status, duration);
 
     let request_id = HeaderValue::try_from(request_id).expect("a UUID is a valid header value");

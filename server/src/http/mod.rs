@@ -29,6 +29,7 @@ pub use self::{
 };
 use crate::{error::ApiError, state::AppState};
 
+const MAX_BODY_BYTES: usize = 1024 * 1024;
 const CORS_PREFLIGHT_LIFETIME: Duration = Duration::from_hours(1);
 
 pub fn build_openapi() -> utoipa::openapi::OpenApi {
@@ -53,7 +54,7 @@ pub fn build_router(state: AppState) -> Router {
             }),
             from_fn_with_state(state.clone(), middleware::require_supported_app),
             from_fn(middleware::enforce_timeout),
-            DefaultBodyLimit::max(extract::MAX_BODY_BYTES),
+            DefaultBodyLimit::max(MAX_BODY_BYTES),
         ))
         .with_state(state)
 }

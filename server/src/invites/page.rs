@@ -6,7 +6,7 @@ use axum::http::StatusCode;
 use crate::http::Path;
 use crate::short_code::ShortCode;
 use crate::state::AppState;
-use crate::web_page::{APP_URL_PREFIX, Link, WebPage};
+use crate::web_page::{APP_URL_PREFIX, Link, WebPage, list_store_links};
 
 /// Shows an invite code with links to the app and its stores.
 ///
@@ -38,16 +38,7 @@ pub async fn show_invite_page(State(state): State<AppState>, Path(input): Path<S
         label: "Open the app".into(),
         url: format!("{APP_URL_PREFIX}invite/{}", code.as_str()),
     };
-    let stores = [
-        ("Download on the App Store", &state.config.app_store_url),
-        ("Get it on Google Play", &state.config.play_store_url),
-    ];
-    let store_links = stores.into_iter().filter_map(|(label, url)| {
-        Some(Link {
-            label: label.into(),
-            url: url.as_ref()?.to_string(),
-        })
-    });
+    let store_links = list_store_links(&state.config);
     WebPage {
         heading: "Join your colleagues on Tallywell".into(),
         paragraphs: vec![

@@ -65,7 +65,7 @@ async fn concurrent_migrations_of_an_empty_database_both_succeed() {
             app.build_command(&["migrate"])
                 .env("DATABASE_URL", database.get_url().as_str()),
         )
-        .await
+        .await;
     };
 
     tokio::join!(migrate(), migrate());

@@ -15,7 +15,7 @@ async fn apple_association_names_the_app_and_its_link_paths() {
         association["applinks"]["details"],
         json!([{
             "appIDs": ["ABCDE12345.app.tallywell"],
-            "components": [{ "/": "/sign-in/*" }, { "/": "/invite/*" }],
+            "components": [{ "/": "/sign-in/*" }, { "/": "/invite/*" }, { "/": "/challenge/*" }],
         }]),
     );
 }
@@ -48,4 +48,14 @@ async fn privacy_notice_names_the_operator() {
     let page = app.anonymous().get("/privacy").await.get_text();
 
     assert!(page.contains("mailto:operator@tallywell.test"));
+}
+
+#[tokio::test]
+async fn home_page_links_to_the_configured_stores() {
+    let app = TestApp::start_with(&[("APP_STORE_URL", "https://store.example/tallywell")]).await;
+
+    let page = app.anonymous().get("/").await.get_text();
+
+    assert!(page.contains(r#"href="https://store.example/tallywell">Download on the App Store"#));
+    assert!(!page.contains("Google Play"));
 }

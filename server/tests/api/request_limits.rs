@@ -134,3 +134,25 @@ async fn app_below_the_minimum_version_is_told_to_update() {
         .expect_problem(426, "updateRequired");
     get_health_as_app(&app, "1.10.0").await.expect_status(200);
 }
+
+#[tokio::test]
+async fn client_limit_follows_the_address_that_the_trusted_proxy_reports() {
+    let app = TestApp::start_with(&[("TRUSTED_PROXY_COUNT", "1")]).await;
+    let request_mail = async |forwarded_for: &str| {
+        let request = app.anonymous().build_request(Method::POST, "/auth/magic");
+        let body = json!({ "email": "member@staff.example" });
+        TestResponse::receive(request.header("x-forwarded-for", forwarded_for).json(&body)).await
+    };
+    request_mail("192.0.2.1").await.expect_status(202);
+    sqlx::query(
+        "UPDATE rate_limit_windows SET used_count = 2000 WHERE limit_name = 'secretMailsPerClient'",
+    )
+    .execute(&app.pool)
+    .await
+    .unwrap();
+
+    request_mail("192.0.2.2, 192.0.2.1")
+        .await
+        .expect_status(429);
+    request_mail("192.0.2.2").await.expect_status(202);
+}

@@ -62,7 +62,7 @@ async fn perform_full_run() -> FullRun {
     }
 }
 
-/// Signs in by link and fails to by password. Returns the secrets that this involved.
+/// Signs in by link, then attempts a password. Returns the secrets that this involved.
 async fn sign_in(app: &TestApp, server: &ServerProcess, email: &str) -> Vec<String> {
     let client = server.anonymous();
     client

@@ -63,13 +63,13 @@ async fn acknowledged_entries_survive_sigkill_and_retries_count_once() {
             }
         }
     }));
-    let killer = async {
+    let kill_under_load = async {
         while acknowledged_count.load(Ordering::Relaxed) < WRITES_BEFORE_KILL {
             tokio::task::yield_now().await;
         }
         killed.kill().await;
     };
-    tokio::join!(writers, killer);
+    tokio::join!(writers, kill_under_load);
 
     assert!(
         retried_count.into_inner() > 0,

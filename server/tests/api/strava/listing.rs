@@ -1,5 +1,3 @@
-use std::time::Duration;
-
 use serde_json::json;
 use wiremock::ResponseTemplate;
 
@@ -206,7 +204,7 @@ async fn other_routes_answer_while_more_syncs_than_database_connections_wait_for
     const SYNC_COUNT: usize = 12;
     let fixture = StravaFixture::start().await;
     fixture
-        .mock_pages([ResponseTemplate::new(200).set_delay(WAIT_TIMEOUT + Duration::from_secs(1))])
+        .mock_pages([ResponseTemplate::new(200).set_delay(WAIT_TIMEOUT)])
         .await;
     let syncs = futures_util::future::join_all((0..SYNC_COUNT).map(|_| fixture.sync()));
 

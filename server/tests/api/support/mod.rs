@@ -30,7 +30,7 @@ pub use self::{
 };
 
 /// Bounds every wait, so that a defect fails its test instead of hanging the run.
-pub const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
+pub const WAIT_TIMEOUT: Duration = Duration::from_mins(1);
 
 /// Polls `condition` until it holds.
 pub async fn wait_until(description: &str, mut condition: impl AsyncFnMut() -> bool) {

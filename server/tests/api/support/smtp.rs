@@ -19,8 +19,8 @@ pub struct CapturedMail {
 }
 
 impl CapturedMail {
-    fn parse(raw: String) -> Self {
-        let message = MessageParser::new().parse(&raw).unwrap();
+    fn parse(raw: &str) -> Self {
+        let message = MessageParser::new().parse(raw).unwrap();
         Self {
             to: message
                 .to()
@@ -33,7 +33,7 @@ impl CapturedMail {
             subject: message.subject().unwrap().into(),
             text: message.body_text(0).unwrap().into(),
             html: message.body_html(0).unwrap().into(),
-            raw: raw.clone(),
+            raw: raw.to_owned(),
         }
     }
 
@@ -116,7 +116,7 @@ impl SmtpServer {
                         }
                         raw.extend([line.strip_prefix('.').unwrap_or(&line), "\r\n"]);
                     }
-                    self.mails.lock().unwrap().push(CapturedMail::parse(raw));
+                    self.mails.lock().unwrap().push(CapturedMail::parse(&raw));
                     "250 ok"
                 }
                 Some("QUIT") => "221 closing",
