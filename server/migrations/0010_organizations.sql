@@ -103,14 +103,16 @@ CREATE INDEX invites_listed ON invites (organization_id, created_at DESC, id DES
 CREATE INDEX invites_team ON invites (organization_id, team_id);
 CREATE INDEX invites_batch ON invites (batch_id) WHERE batch_id IS NOT NULL;
 
--- A block stops a removed person from rejoining. A removal by alias stores `alias`; a removal
--- by e-mail address stores `address_hash`. No row holds both, since that would pair them.
+-- A block stops a removed person from rejoining. A removal by alias stores `member_id` and
+-- `alias`. A removal by e-mail address stores `address_hash`, and `account_id` if a member had the
+-- address. That row outlives the account, or HR would learn that the address was a member's.
 CREATE TABLE member_blocks (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     organization_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
     member_id uuid,
     alias text,
     address_hash bytea,
+    account_id uuid REFERENCES auth.accounts ON DELETE SET NULL,
     created_at timestamptz NOT NULL,
     UNIQUE (organization_id, member_id),
     UNIQUE (organization_id, address_hash),
@@ -118,3 +120,5 @@ CREATE TABLE member_blocks (
     CHECK ((member_id IS NULL) = (alias IS NULL)),
     CHECK ((alias IS NULL) <> (address_hash IS NULL))
 );
+
+CREATE INDEX member_blocks_account ON member_blocks (account_id);

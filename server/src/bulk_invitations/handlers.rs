@@ -29,7 +29,7 @@ use crate::teams;
 pub async fn preview_invitations(
     State(state): State<AppState>,
     HrAdmin(caller): HrAdmin,
-    Json(request): Json<InvitationRequest>,
+    request: ApiResult<Json<InvitationRequest>>,
 ) -> ApiResult<Json<InvitationPreview>> {
     let roster = parse_roster(request).await?;
     let team_ids_by_key = teams::lock_teams_by_key(&state.pool, caller.organization_id).await?;
@@ -58,7 +58,7 @@ pub async fn preview_invitations(
 pub async fn send_invitations(
     State(state): State<AppState>,
     HrAdmin(caller): HrAdmin,
-    Json(request): Json<InvitationRequest>,
+    request: ApiResult<Json<InvitationRequest>>,
 ) -> ApiResult<(StatusCode, Json<InvitationBatch>)> {
     let now = state.clock.now();
     ensure_plan_is_current(&caller, now)?;
@@ -143,9 +143,22 @@ pub async fn revoke_invitation_batch(
 }
 
 /// Parses on a blocking thread, since a long list takes tens of milliseconds.
-async fn parse_roster(request: InvitationRequest) -> ApiResult<Roster> {
+async fn parse_roster(request: ApiResult<Json<InvitationRequest>>) -> ApiResult<Roster> {
+    let Json(request) = request.map_err(describe_oversized_list)?;
     tokio::task::spawn_blocking(move || Roster::parse(&request.text))
         .await
         .map_err(anyhow::Error::from)?
         .map_err(|message| ApiError::invalid_field("text", message))
+}
+
+/// The extractor's own message names the default body limit, which these routes raise.
+fn describe_oversized_list(error: ApiError) -> ApiError {
+    match error.get_status_and_code() {
+        (status @ StatusCode::PAYLOAD_TOO_LARGE, code) => ApiError::refusal(
+            status,
+            code,
+            "A list can be at most 4 MB. Keep only its address and team columns.",
+        ),
+        _ => error,
+    }
 }

@@ -15,7 +15,7 @@ use crate::teams::parse_team_name;
 
 const MAX_ROW_COUNT: usize = 10_000;
 
-pub const ENCODING_MESSAGE: &str =
+const ENCODING_MESSAGE: &str =
     "This file isn’t UTF-8 text. Save it as “CSV UTF-8” and pick it again.";
 
 #[derive(Debug, Default)]

@@ -3,11 +3,11 @@ use axum::http::StatusCode;
 use chrono::TimeDelta;
 use uuid::Uuid;
 
-use super::content::remove_content;
 use super::model::{
     ContentReport, ModerationAction, ReportContentRequest, ResolveContentReportRequest,
 };
 use super::queries;
+use super::removal::remove_content;
 use crate::auth::{Caller, HrAdmin};
 use crate::challenges::get_visible_challenge;
 use crate::error::{ApiError, ApiResult};

@@ -1,9 +1,10 @@
 //! Members' reports of an alias or a text, and HR's handling of them.
 
-mod content;
 mod handlers;
 mod model;
 mod queries;
+mod removal;
+mod replacements;
 
 use utoipa_axum::{router::OpenApiRouter, routes};
 

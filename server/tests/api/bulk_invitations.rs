@@ -358,3 +358,17 @@ async fn utf16_file_gets_a_message_that_names_the_encoding() {
 
     assert!(message.contains("UTF-8"), "{message}");
 }
+
+#[tokio::test]
+async fn oversized_list_gets_a_message_that_names_the_limit() {
+    let app = TestApp::start().await;
+    let hr = app.create_organization().await.hr;
+
+    let response = preview_list(&hr, &"x".repeat(4 * 1024 * 1024)).await;
+
+    let problem = response.expect_problem(413, "bodyTooLarge");
+    assert!(
+        problem["detail"].as_str().unwrap().contains("4 MB"),
+        "{problem}"
+    );
+}

@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use crate::support::{TestApp, TestMember, TestOrganization, TestResponse, get_id, pluck_values};
 
-/// An organization with a member who has logged 20 minutes in a running challenge.
+/// An organization with a member who has logged 20 minutes in an active challenge.
 struct Scenario {
     app: TestApp,
     organization: TestOrganization,
@@ -248,6 +248,20 @@ async fn member_removed_by_email_rejoins_only_after_the_block_is_lifted() {
         .expect_status(204);
 
     scenario.rejoin().await.expect_status(201);
+}
+
+#[tokio::test]
+async fn block_by_email_follows_a_changed_address() {
+    let scenario = Scenario::start().await;
+    scenario.remove_by_email().await;
+
+    sqlx::query("UPDATE auth.accounts SET email = 'changed@staff.example' WHERE id = $1")
+        .bind(scenario.member.account.id)
+        .execute(&scenario.app.pool)
+        .await
+        .unwrap();
+
+    scenario.rejoin().await.expect_problem(403, "memberBlocked");
 }
 
 #[tokio::test]

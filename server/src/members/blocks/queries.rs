@@ -25,17 +25,22 @@ pub async fn block_member(
     Ok(())
 }
 
+/// `account_id` keeps a member blocked after they change their address.
 pub async fn block_address(
     connection: &mut PgConnection,
     organization_id: Uuid,
     address: &EmailAddress,
+    account_id: Option<Uuid>,
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "INSERT INTO member_blocks (organization_id, address_hash, created_at) VALUES ($1, $2, $3)
-         ON CONFLICT DO NOTHING",
+        "INSERT INTO member_blocks (organization_id, address_hash, account_id, created_at)
+         VALUES ($1, $2, $3, $4)
+         ON CONFLICT (organization_id, address_hash)
+         DO UPDATE SET account_id = coalesce(excluded.account_id, member_blocks.account_id)",
         organization_id,
         hash_address(organization_id, address),
+        account_id,
         now,
     )
     .execute(connection)
@@ -50,11 +55,14 @@ pub async fn is_blocked(
     address: &EmailAddress,
 ) -> sqlx::Result<bool> {
     sqlx::query_scalar!(
-        r#"SELECT EXISTS (SELECT FROM member_blocks WHERE organization_id = $1 AND address_hash = $3)
-               OR EXISTS (
-                   SELECT FROM members JOIN member_blocks ON member_blocks.member_id = members.id
-                   WHERE member_blocks.organization_id = $1 AND account_id = $2
-               ) AS "is_blocked!""#,
+        r#"SELECT EXISTS (
+               SELECT FROM member_blocks
+               WHERE organization_id = $1 AND (
+                   address_hash = $3
+                   OR account_id = $2
+                   OR member_id = ANY(ARRAY(SELECT id FROM members WHERE members.account_id = $2))
+               )
+           ) AS "is_blocked!""#,
         organization_id,
         account_id,
         hash_address(organization_id, address),

@@ -11,10 +11,10 @@ use crate::error::{ApiError, ApiResult};
 use crate::event_stream::{Audience, Event};
 use crate::http::{Json, Path};
 use crate::mail::{self, Mail, Recipient};
+use crate::members::begin_hr_transaction;
 use crate::members::blocks::{self, AddressRequest};
 use crate::members::directory::find_member;
 use crate::members::roles::ensure_not_last_hr_admin;
-use crate::members::{begin_hr_transaction, find_profile};
 use crate::organizations::get_organization;
 use crate::rate_limit::RateLimit;
 use crate::state::AppState;
@@ -105,17 +105,20 @@ pub async fn remove_member_by_email(
         .await?;
 
     let mut transaction = begin_hr_transaction(&state.pool, &caller).await?;
-    let profile = match auth::find_account_id(&mut *transaction, &address).await? {
-        Some(account_id) if account_id == caller.account_id => {
-            return Err(build_self_removal_error());
-        }
-        Some(account_id) => find_profile(&mut *transaction, account_id).await?,
-        None => None,
-    };
-    let member_id = profile
-        .filter(|profile| profile.org_id == organization_id)
-        .map(|profile| profile.id);
-    blocks::block_address(&mut transaction, organization_id, &address, now).await?;
+    let account_id = auth::find_account_id(&mut *transaction, &address).await?;
+    if account_id == Some(caller.account_id) {
+        return Err(build_self_removal_error());
+    }
+    let member_id = queries::find_member_id(&mut transaction, organization_id, account_id).await?;
+    let member_account_id = member_id.and(account_id);
+    blocks::block_address(
+        &mut transaction,
+        organization_id,
+        &address,
+        member_account_id,
+        now,
+    )
+    .await?;
     if let Some(member_id) = member_id {
         let due_at = get_removal_due_time(now, &caller.organization_time_zone);
         end_access_and_notify(

@@ -9,6 +9,22 @@ pub struct Membership {
     pub organization_id: Uuid,
 }
 
+/// Returns the account's member in the organization, if it has access.
+pub async fn find_member_id(
+    connection: &mut PgConnection,
+    organization_id: Uuid,
+    account_id: Option<Uuid>,
+) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT id FROM members
+         WHERE organization_id = $1 AND account_id = $2 AND access_ended_at IS NULL",
+        organization_id,
+        account_id,
+    )
+    .fetch_optional(connection)
+    .await
+}
+
 /// Ends the member's access. Returns the member's account, unless its access had already ended.
 /// `removal_due_at` schedules the visible removal.
 pub async fn end_access(

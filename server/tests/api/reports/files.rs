@@ -97,6 +97,7 @@ async fn the_files_of_a_deleted_organization_are_deleted() {
     create_report(&app, &hr).await;
 
     hr.delete("/organizations/current").await.expect_status(204);
+    app.run_queued_jobs().await;
     app.run_due_jobs().await;
 
     assert_eq!(count_files(&app), 0);

@@ -5,10 +5,12 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::model::{Content, ContentKind};
+use super::replacements::{
+    delete_announcement, reset_challenge_text, reset_question_text, reset_team_name,
+};
 use crate::event_stream::{Audience, Event};
 use crate::members;
 use crate::notifications::{NewNotification, NotificationContent, create_notification};
-use crate::organizations::DisplayName;
 
 /// Returns the events to publish after the commit.
 pub async fn remove_content(
@@ -55,58 +57,4 @@ async fn reset_alias(
         content: NotificationContent::AliasReset,
     };
     create_notification(connection, &notification, now).await
-}
-
-/// Covers deleted teams too, whose names stay in past standings.
-async fn reset_team_name(connection: &mut PgConnection, team_id: Uuid) -> sqlx::Result<()> {
-    // The id's first digits make the name unique.
-    let name = DisplayName::from_trusted(format!("Team {:08X}", team_id.as_fields().0));
-    sqlx::query!(
-        "UPDATE teams SET name = $2, name_key = $3 WHERE id = $1",
-        team_id,
-        name.text,
-        name.key
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
-async fn reset_challenge_text(
-    connection: &mut PgConnection,
-    challenge_id: Uuid,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE challenges
-         SET title = initcap(kind::text) || ' challenge', description = NULL, prize = NULL
-         WHERE id = $1",
-        challenge_id,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
-/// Keeps the number of options, since attempts refer to them by index.
-async fn reset_question_text(connection: &mut PgConnection, question_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE quiz_questions
-         SET text = 'An HR admin removed this question. Pick any answer.',
-             options = (ARRAY['A', 'B', 'C', 'D'])[:cardinality(options)]
-         WHERE id = $1",
-        question_id,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
-async fn delete_announcement(
-    connection: &mut PgConnection,
-    announcement_id: Uuid,
-) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM announcements WHERE id = $1", announcement_id)
-        .execute(connection)
-        .await?;
-    Ok(())
 }
