@@ -49,7 +49,10 @@ test('a shared goal is played through to a verified claim code', async ({
       await tapButton(page, 'Results');
       await expect(page.getByText('You did it together!')).toBeVisible();
       await tapButton(page, 'Show my claim code');
-      return page.getByText(/^[A-Z\d]{4,}(-[A-Z\d]+)*$/).innerText();
+      return page
+        .getByText(/^[A-Z\d]{8}$/)
+        .filter({ visible: true })
+        .innerText();
     });
 
   await test.step('HR verifies and redeems the code', async () => {
