@@ -39,6 +39,7 @@ function buildBundle(platform: string, bundlePath: string): void {
     '--dev=false',
     // As in the native builds, Hermes does the minification.
     '--minify=false',
+    `--assets-dest=${bundlePath}.assets`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);

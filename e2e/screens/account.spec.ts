@@ -3,7 +3,9 @@ import {
   createEmailAddress,
   createHrAdmin,
   createInvite,
+  type TestAccount,
 } from '../support/accounts';
+import { controlBilling } from '../support/billing';
 import { captureScreen } from '../support/captureScreen';
 import { getStackUrls } from '../support/stackUrls';
 import { tapButton, verifyNewAddress } from '../support/steps';
@@ -18,6 +20,13 @@ function openFromProfile(...buttonNames: (string | RegExp)[]) {
   };
 }
 
+async function restartWithoutCache(page: Page) {
+  await page.addInitScript(`Object.keys(localStorage)
+    .filter(key => key.startsWith('storage:') && key !== 'storage:preferences')
+    .forEach(key => localStorage.removeItem(key))`);
+  await page.reload();
+}
+
 /** Returns a function that restarts the app with `GET /me` answered as given. */
 function restartWithMeResponse(response: { status: number; json?: object }) {
   return async (page: Page) => {
@@ -27,11 +36,19 @@ function restartWithMeResponse(response: { status: number; json?: object }) {
         headers: { 'Access-Control-Allow-Origin': '*' },
       }),
     );
-    await page.evaluate(`Object.keys(localStorage)
-      .filter(key => key.startsWith('storage:') && key !== 'storage:preferences')
-      .forEach(key => localStorage.removeItem(key))`);
-    await page.reload();
+    await restartWithoutCache(page);
   };
+}
+
+/** Opens the plan of a new organization, after a call to the billing control server. */
+async function openPlan(page: Page, account: TestAccount, controlPath: string) {
+  await account.call('POST', '/organizations', {
+    name: 'Acme Ops',
+    timeZone: 'UTC',
+  });
+  await controlBilling(account, controlPath);
+  await restartWithoutCache(page);
+  await openFromProfile(/^Organization/)(page);
 }
 
 captureScreen('sign-in', { login: 'signedOut' });
@@ -111,6 +128,22 @@ for (const [name, buttonName] of Object.entries({
     open: openFromProfile('Privacy and account', buttonName),
   });
 }
+
+captureScreen('plan-active', {
+  login: 'newAccount',
+  open: (page, { account }) => openPlan(page, account!, '/plan/active'),
+});
+captureScreen('plan-expired', {
+  login: 'newAccount',
+  open: (page, { account }) => openPlan(page, account!, '/plan/expired'),
+});
+captureScreen('plan-declined', {
+  login: 'newAccount',
+  async open(page, { account }) {
+    await openPlan(page, account!, '/behavior/refuse');
+    await tapButton(page, 'Subscribe');
+  },
+});
 
 captureScreen('account-unavailable', {
   login: 'employee',

@@ -12,7 +12,7 @@ import {
   type NewOrganization,
 } from '../api/membership';
 import { queryKeys } from '../api/queryKeys';
-import { inviteCodeChanged } from '../store/onboardingSlice';
+import { membershipChanged } from '../store/onboardingSlice';
 import { removeOrganizationQueries } from './me';
 import { useApi, useRuntime, useServices } from './runtime';
 
@@ -30,7 +30,7 @@ function useMembershipMutation<Values>(
         }
       });
       const me = await fetchMe(api);
-      store.dispatch(inviteCodeChanged(null));
+      store.dispatch(membershipChanged());
       removeOrganizationQueries(queryClient);
       queryClient.setQueryData(queryKeys.me, me);
     },

@@ -1,10 +1,6 @@
 import { useContext } from 'react';
 import { MeContext } from './me';
 
-export function useIsMember(): boolean {
-  return Boolean(useContext(MeContext)?.member);
-}
-
 export function useIsHr(): boolean {
   return useContext(MeContext)?.member?.role === 'hr';
 }

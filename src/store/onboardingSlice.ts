@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { signedOut } from './sessionSlice';
+import { sessionExpired, signedOut } from './sessionSlice';
 
 /** What the user set out to do before signing in, and resumes afterwards. */
 interface OnboardingState {
@@ -29,6 +29,7 @@ export const onboardingSlice = createSlice({
     linkedChallengeChanged(state, action: PayloadAction<string | null>) {
       state.linkedChallengeId = action.payload;
     },
+    membershipChanged: () => initialState,
     signInEmailSent(state, action: PayloadAction<{ isReset: boolean }>) {
       state.isResettingPassword = action.payload.isReset;
       state.isEmailVerified = false;
@@ -41,12 +42,18 @@ export const onboardingSlice = createSlice({
       state.isEmailVerified = false;
     },
   },
-  extraReducers: builder => builder.addCase(signedOut, () => initialState),
+  extraReducers: builder =>
+    builder
+      .addCase(signedOut, () => initialState)
+      .addCase(sessionExpired, state => {
+        state.isEmailVerified = false;
+      }),
 });
 
 export const {
   inviteCodeChanged,
   linkedChallengeChanged,
+  membershipChanged,
   signInEmailSent,
   emailVerified,
   passwordStepFinished,

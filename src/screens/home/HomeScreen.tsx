@@ -7,6 +7,7 @@ import type { Home } from '../../api/home';
 import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
 import { LargeHeader } from '../../components/Header';
+import { PlanExpiredNotice } from '../../components/PlanExpiredNotice';
 import { QueryFallback, StaleDataNotice } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -36,6 +37,7 @@ export function HomeScreen(): ReactElement {
       ) : (
         <StaleDataNotice query={query} />
       )}
+      <PlanExpiredNotice />
       <RefusedEntries />
       {query.data?.launchChecklist && (
         <LaunchChecklist checklist={query.data.launchChecklist} />

@@ -62,3 +62,12 @@ test('Restore says when there is no subscription', async () => {
 
   expect(await screen.findByText(/no paid subscription/)).toBeOnTheScreen();
 });
+
+test('Home tells a member that the plan has ended', async () => {
+  await renderApp({
+    prepare: ({ server }) =>
+      (server.accounts.me.organization!.planStatus = 'expired'),
+  });
+
+  expect(await screen.findByText(/Ask your HR admin to renew/)).toBeVisible();
+});

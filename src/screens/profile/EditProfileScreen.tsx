@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
+import { Field } from '../../components/Field';
 import { FormError } from '../../components/FormError';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
+import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { useMembership, useUpdateMeMutation } from '../../hooks/me';
 import { useRuntime } from '../../hooks/runtime';
@@ -46,12 +47,9 @@ export function EditProfileScreen(): ReactElement {
       }
     >
       <IdentityFields control={control}>
-        <TextField
-          label={t('identity.team')}
-          hint={t('identity.teamHint')}
-          value={teamName}
-          editable={false}
-        />
+        <Field label={t('identity.team')} hint={t('identity.teamHint')}>
+          <Text className="px-1">{teamName}</Text>
+        </Field>
       </IdentityFields>
       <DiscardGuard isDirty={isDirty && !isSubmitting} />
     </Screen>

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { QueryFallback, type QueryStatus } from '../../components/QueryState';
+import { RowGroup } from '../../components/Row';
 import { useTheme } from '../../themes/ThemeProvider';
 import { SignOutRow } from '../account/components/SignOutRow';
-import { RowGroup } from '../../components/Row';
 import { MessageScreen } from './MessageScreen';
 
 export function AccountLoadingScreen({
