@@ -83,6 +83,7 @@ captureScreen('connections-revoked', {
     const athlete = new TestAthlete();
     await openConnections(page);
     await connectStrava(page, athlete);
+    await page.getByText('just now', { exact: true }).waitFor();
     await athlete.revokeGrant();
     await restartWithFake(page, 'healthSource', {
       availability: 'updateRequired',

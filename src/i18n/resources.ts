@@ -3,6 +3,7 @@ import analytics from './locales/en/analytics.json';
 import auth from './locales/en/auth.json';
 import browse from './locales/en/browse.json';
 import challenge from './locales/en/challenge.json';
+import community from './locales/en/community.json';
 import components from './locales/en/components.json';
 import consent from './locales/en/consent.json';
 import editor from './locales/en/editor.json';
@@ -23,7 +24,6 @@ import quiz from './locales/en/quiz.json';
 import reports from './locales/en/reports.json';
 import sync from './locales/en/sync.json';
 import templates from './locales/en/templates.json';
-import together from './locales/en/together.json';
 import units from './locales/en/units.json';
 import validation from './locales/en/validation.json';
 
@@ -34,6 +34,7 @@ export const resources = {
   auth,
   browse,
   challenge,
+  community,
   components,
   consent,
   editor,
@@ -54,7 +55,6 @@ export const resources = {
   reports,
   sync,
   templates,
-  together,
   units,
   validation,
 };

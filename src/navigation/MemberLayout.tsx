@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useAccessCheck } from './useAccessCheck';
-import { useCurrentTimeZone } from './useCurrentTimeZone';
 import { useMemberSync } from './useMemberSync';
 import { useUnusedInviteNotice } from './useUnusedInviteNotice';
 
 /** Runs the effects that last for as long as a member uses the app. */
 export function MemberLayout({ children }: { children: ReactNode }): ReactNode {
   useAccessCheck();
-  useCurrentTimeZone();
   useMemberSync();
   useUnusedInviteNotice();
   return children;

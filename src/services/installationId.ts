@@ -1,17 +1,21 @@
 import { v4 as createUuid } from 'uuid';
+import { SerialExecutor } from '../lib/SerialExecutor';
 import { StoredDocument } from '../lib/StoredDocument';
 import type { KeyValueStorage } from './KeyValueStorage';
 
+/** Keeps concurrent first calls from creating two ids. */
+const lookups = new SerialExecutor();
+
 /** Returns this installation's random id, creating it on first use. */
-export async function getInstallationId(
-  storage: KeyValueStorage,
-): Promise<string> {
+export function getInstallationId(storage: KeyValueStorage): Promise<string> {
   const storedId = new StoredDocument<string>(storage, 'installationId', 1);
-  const existingId = await storedId.read();
-  if (existingId) {
-    return existingId;
-  }
-  const id = createUuid();
-  await storedId.write(id);
-  return id;
+  return lookups.run(async () => {
+    const existingId = await storedId.read();
+    if (existingId) {
+      return existingId;
+    }
+    const id = createUuid();
+    await storedId.write(id);
+    return id;
+  });
 }

@@ -6,6 +6,7 @@ import type { StreamEvent } from './EventStream';
 import { LiveUpdates } from './LiveUpdates';
 import { QueryCacheStorage } from './QueryCacheStorage';
 import { Reminders } from './Reminders';
+import { updateTimeZone } from './timeZone';
 
 /** Everything that keeps one account's phone and the server in step. */
 export class AccountSync {
@@ -72,6 +73,7 @@ export class AccountSync {
   /** Uploads entries and activity, and refreshes the reminders. Never rejects. */
   async syncAll(): Promise<void> {
     await this.restoration;
+    await updateTimeZone(this.scope).catch(() => undefined);
     await Promise.allSettled([
       this.entryQueue.flush(),
       this.activity.sync('automatic'),

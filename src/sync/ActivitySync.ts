@@ -24,6 +24,7 @@ import { HealthUploader } from './HealthUploader';
 import { countChanges, isWorkoutWindow } from './providerSync';
 import { invalidateActivityQueries } from './queryInvalidation';
 import { StravaClient, StravaGrantLostError } from './StravaClient';
+import { updateTimeZone } from './timeZone';
 
 /** Every member shares Strava's rate limit, so automatic syncs are spaced out. */
 const STRAVA_AUTOMATIC_INTERVAL_MS = 15 * 60_000;
@@ -116,7 +117,7 @@ export class ActivitySync {
   private async syncProviders(trigger: SyncTrigger): Promise<void> {
     let windowsRequest: Promise<SyncWindow[]> | undefined;
     const getWindows = (): Promise<SyncWindow[]> =>
-      (windowsRequest ??= fetchSyncWindows(this.scope.api, this.scope.signal));
+      (windowsRequest ??= this.fetchWindows());
 
     if (this.connections.healthStore.status !== 'disconnected') {
       await this.runProviderSync('healthStore', async () => {
@@ -131,6 +132,11 @@ export class ActivitySync {
         this.syncStrava(await getWindows()),
       );
     }
+  }
+
+  private async fetchWindows(): Promise<SyncWindow[]> {
+    await updateTimeZone(this.scope);
+    return fetchSyncWindows(this.scope.api, this.scope.signal);
   }
 
   private async runProviderSync(

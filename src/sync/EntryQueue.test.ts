@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { createProblem } from '../../test/server/Router';
 import { startAccount, type TestAccount } from '../../test/startAccount';
+import { queryKeys } from '../api/queryKeys';
 import {
   selectPendingEntries,
   selectRefusedEntries,
@@ -205,6 +206,20 @@ test('uploads a correction made while the entry was in flight', async () => {
   await correction;
 
   expect(listUploads(account).map(upload => upload.value)).toEqual([20, 30]);
+});
+
+test('updates the time zone before it uploads an entry made after travelling', async () => {
+  const account = await startMember();
+  const { queryClient, server, services, sync } = account;
+  queryClient.setQueryData(queryKeys.me, structuredClone(server.accounts.me));
+  services.locale.getTimeZone = () => 'Asia/Tokyo';
+
+  await sync.entryQueue.submit(draft);
+
+  expect(server.requests).toMatchObject([
+    { url: '/me', body: { timeZone: 'Asia/Tokyo' } },
+    { url: '/entries' },
+  ]);
 });
 
 describe('when the session expires with an entry queued', () => {

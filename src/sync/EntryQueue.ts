@@ -19,6 +19,7 @@ import {
 } from '../store/entryQueueSlice';
 import type { AccountScope } from './AccountScope';
 import { invalidateActivityQueries } from './queryInvalidation';
+import { updateTimeZone } from './timeZone';
 
 /** A change of format needs a migration: entries must survive an app update. */
 const FORMAT_VERSION = 1;
@@ -100,6 +101,7 @@ export class EntryQueue {
       if (!entry) {
         return;
       }
+      await updateTimeZone(this.scope);
       await this.uploadEntry(entry);
     }
   }

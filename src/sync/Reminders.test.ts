@@ -1,3 +1,4 @@
+import { createProblem } from '../../test/server/Router';
 import { startAccount } from '../../test/startAccount';
 
 const reminder = {
@@ -72,6 +73,18 @@ test('keeps the schedule while the server is unreachable', async () => {
   await sync.reminders.refresh();
 
   expect(push.scheduledMessages).toHaveLength(1);
+});
+
+test('clears the schedule of a member who was removed', async () => {
+  const { push, server, sync } = await startWithReminder();
+  await sync.reminders.refresh();
+  server.route('get', '/reminders', () => {
+    throw createProblem(403, 'notMember');
+  });
+
+  await sync.reminders.refresh();
+
+  expect(push.scheduledMessages).toEqual([]);
 });
 
 test('clears the schedule at sign-out', async () => {

@@ -1,3 +1,4 @@
+import { hasStatus } from '../api/ApiError';
 import { fetchMe, updateMe } from '../api/me';
 import { fetchReminders, type Reminder } from '../api/notifications';
 import { queryKeys } from '../api/queryKeys';
@@ -27,7 +28,9 @@ function createMessage(reminder: Reminder): ScheduledPushMessage {
 /** Keeps the server's push token and the phone's schedule of reminders current. */
 export class Reminders {
   private readonly storedRegistration: StoredDocument<Registration>;
-  private readonly tasks = new SerialExecutor();
+  private readonly refreshes = new SerialExecutor();
+  /** Keeps a refresh from scheduling after `clear`, which never waits for the network. */
+  private readonly scheduleWrites = new SerialExecutor();
 
   constructor(private readonly scope: AccountScope) {
     this.storedRegistration = scope.createDocument('pushRegistration', 1);
@@ -49,28 +52,40 @@ export class Reminders {
 
   /** Shows no dialog. After a failure the previous schedule stays in place. */
   refresh(): Promise<void> {
-    const { api, services, signal } = this.scope;
-    const { pushService } = services;
-    return this.tasks
-      .run(async () => {
-        if (this.scope.isClosed) {
-          return;
-        }
-        const token = (await pushService.isPermitted())
-          ? await this.register()
-          : null;
-        await this.sendToken(token);
-        const reminders = token ? await fetchReminders(api, signal) : [];
-        await pushService.replaceSchedule(reminders.map(createMessage));
-      })
+    return this.refreshes
+      .run(async () => this.replaceSchedule(await this.listReminders()))
       .catch(() => undefined);
   }
 
-  /** Waits for a refresh in progress, which could schedule messages again. */
   clear(): Promise<void> {
-    return this.tasks.run(() =>
+    return this.scheduleWrites.run(() =>
       this.scope.services.pushService.clearMessages(),
     );
+  }
+
+  private async listReminders(): Promise<Reminder[]> {
+    const { api, services, signal } = this.scope;
+    const isPermitted = await services.pushService.isPermitted();
+    const token = isPermitted ? await this.register() : null;
+    try {
+      await this.sendToken(token);
+      return token ? await fetchReminders(api, signal) : [];
+    } catch (error) {
+      // The account is no longer a member.
+      if (hasStatus(error, 403)) {
+        return [];
+      }
+      throw error;
+    }
+  }
+
+  private replaceSchedule(reminders: Reminder[]): Promise<void> {
+    const { pushService } = this.scope.services;
+    return this.scheduleWrites.run(async () => {
+      if (!this.scope.isClosed) {
+        await pushService.replaceSchedule(reminders.map(createMessage));
+      }
+    });
   }
 
   private async register(): Promise<string | null> {
@@ -83,7 +98,10 @@ export class Reminders {
   }
 
   private async sendToken(token: string | null): Promise<void> {
-    const { api, queryClient, signal } = this.scope;
+    const { api, isClosed, queryClient, signal } = this.scope;
+    if (isClosed) {
+      return;
+    }
     const { member } = await queryClient.fetchQuery({
       queryKey: queryKeys.me,
       queryFn: () => fetchMe(api),

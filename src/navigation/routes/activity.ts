@@ -2,9 +2,9 @@ import { ConnectionsScreen } from '../../screens/connections/ConnectionsScreen';
 import { MyDaysScreen } from '../../screens/days/MyDaysScreen';
 import { InboxScreen } from '../../screens/notifications/InboxScreen';
 import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen';
-import { FeedScreen } from '../../screens/together/FeedScreen';
-import { NewAnnouncementScreen } from '../../screens/together/NewAnnouncementScreen';
-import { ResultsScreen } from '../../screens/together/ResultsScreen';
+import { FeedScreen } from '../../screens/community/FeedScreen';
+import { NewAnnouncementScreen } from '../../screens/community/NewAnnouncementScreen';
+import { ResultsScreen } from '../../screens/community/ResultsScreen';
 
 /** Screens for connections, notifications and team activity. */
 export const activityRoutes = {

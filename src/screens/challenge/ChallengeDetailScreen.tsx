@@ -14,7 +14,7 @@ import { Screen } from '../../components/Screen';
 import { invalidateChallenge, useChallengeQuery } from '../../hooks/challenges';
 import { useSyncActivity } from '../../hooks/accountSync';
 import { RefusedEntries } from '../days/RefusedEntries';
-import { ChallengeLinks } from '../together/ChallengeLinks';
+import { ChallengeLinks } from '../community/ChallengeLinks';
 import { ChallengeAction, getMainAction } from './components/ChallengeAction';
 import { ChallengeMenu } from './components/ChallengeMenu';
 import { ChallengeNotices } from './components/ChallengeNotices';

@@ -59,6 +59,15 @@ export function InboxScreen(): ReactElement {
             illustration={bell}
             title={t('emptyTitle')}
             message={t('emptyMessage')}
+            action={{
+              label: t('emptyAction'),
+              onPress: () =>
+                navigation.navigate(
+                  'Tabs',
+                  { screen: 'Browse' },
+                  { pop: true },
+                ),
+            }}
           />
         }
       />

@@ -23,6 +23,12 @@ function createService() {
   return createLocalPushService(async () => 'installation-1');
 }
 
+function createSettings(status: keyof typeof AuthorizationStatus) {
+  return {
+    authorizationStatus: AuthorizationStatus[status],
+  } as NotificationSettings;
+}
+
 function stubScheduledNotification(id: string, offsetMs: number) {
   library.getTriggerNotifications.mockResolvedValue([
     {
@@ -46,13 +52,24 @@ test.each([
 ] as const)(
   'registering with status %s gives token %s',
   async (status, expected) => {
-    library.requestPermission.mockResolvedValue({
-      authorizationStatus: AuthorizationStatus[status],
-    } as NotificationSettings);
+    library.getNotificationSettings.mockResolvedValue(
+      createSettings('NOT_DETERMINED'),
+    );
+    library.requestPermission.mockResolvedValue(createSettings(status));
 
     expect(await createService().register()).toBe(expected);
   },
 );
+
+test('does not request a permission that it already has', async () => {
+  library.getNotificationSettings.mockResolvedValue(
+    createSettings('AUTHORIZED'),
+  );
+
+  await createService().register();
+
+  expect(library.requestPermission).not.toHaveBeenCalled();
+});
 
 test('schedules future messages only', async () => {
   const deliverAt = new Date(Date.now() + HOUR_MS);

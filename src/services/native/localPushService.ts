@@ -26,6 +26,10 @@ function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
   );
 }
 
+async function isPermitted(): Promise<boolean> {
+  return isAuthorized(await notifee.getNotificationSettings());
+}
+
 function parseMessage(notification?: Notification): PushMessage | null {
   const challengeId = notification?.data?.challengeId;
   if (!notification?.id || typeof challengeId !== 'string') {
@@ -87,13 +91,15 @@ export function createLocalPushService(
 
   return {
     async register() {
-      const settings = await notifee.requestPermission();
-      return isAuthorized(settings) ? getInstallationId() : null;
+      // On Android a request pauses the app even when it shows no dialog, and
+      // resuming the app registers again.
+      const hasPermission =
+        (await isPermitted()) ||
+        isAuthorized(await notifee.requestPermission());
+      return hasPermission ? getInstallationId() : null;
     },
 
-    async isPermitted() {
-      return isAuthorized(await notifee.getNotificationSettings());
-    },
+    isPermitted,
 
     onMessage(listener) {
       listeners.add(listener);

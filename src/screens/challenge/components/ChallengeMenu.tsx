@@ -16,7 +16,7 @@ import { KindTile } from '../../../components/Illustration';
 import { showToast } from '../../../components/Toast';
 import { useLeaveChallengeMutation } from '../../../hooks/challenges';
 import { useIsHr, useIsManager } from '../../../hooks/roles';
-import { ReportSheet } from '../../together/ReportSheet';
+import { ReportSheet } from '../../community/ReportSheet';
 
 export function ChallengeMenu({
   challenge,
@@ -24,7 +24,7 @@ export function ChallengeMenu({
   challenge: Challenge;
 }): ReactElement {
   const { id: challengeId, title, state } = challenge;
-  const { t } = useTranslation(['challenge', 'together']);
+  const { t } = useTranslation(['challenge', 'community']);
   const navigation = useNavigation();
   const isManager = useIsManager();
   const isHr = useIsHr();
@@ -73,7 +73,7 @@ export function ChallengeMenu({
     },
     {
       isAvailable: state !== 'draft' && !isHr,
-      label: t('together:report.confirm'),
+      label: t('community:report.confirm'),
       icon: Flag,
       onPress: () => setOpenSheet('report'),
     },

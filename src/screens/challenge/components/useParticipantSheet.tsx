@@ -3,7 +3,7 @@ import type { Challenge } from '../../../api/challenges';
 import type { IndividualStanding } from '../../../api/leaderboards';
 import { useSheetTarget } from '../../../components/useSheetTarget';
 import { useIsHr } from '../../../hooks/roles';
-import { MemberActionsSheet } from '../../together/MemberActionsSheet';
+import { MemberActionsSheet } from '../../community/MemberActionsSheet';
 import { ExcludeAction } from './ExcludeAction';
 
 interface ParticipantSheet {

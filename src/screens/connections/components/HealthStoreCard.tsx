@@ -52,7 +52,8 @@ export function HealthStoreCard(): ReactElement {
       )}
       {status === 'disconnected' && (
         <Button
-          label={t('connect', { provider })}
+          label={t('connect')}
+          accessibilityLabel={t('connectLabel', { provider })}
           isLoading={connect.isPending}
           onPress={() => requireConsent(connect.mutate)}
         />

@@ -26,13 +26,18 @@ const SOURCE_ICONS = {
   strava: Route,
 };
 
+interface EntryLineProps {
+  entry: DayEntry;
+  metric: Metric;
+  /** False when the date's total already gives the entry's value. */
+  showsValue: boolean;
+}
+
 function EntryLine({
   entry,
   metric,
-}: {
-  entry: DayEntry;
-  metric: Metric;
-}): ReactElement {
+  showsValue,
+}: EntryLineProps): ReactElement {
   const { t } = useTranslation('sync', { keyPrefix: 'days' });
   const isCounted = entry.status === 'counted';
   const source = t(`source.${entry.source}`);
@@ -46,9 +51,11 @@ function EntryLine({
             ? t('sourceAt', { source, time: formatTime(entry.startedAt) })
             : source}
         </Text>
-        <Text variant="caption" color={isCounted ? 'text' : 'textMuted'}>
-          {isCounted ? quantity : t('notCounted', { quantity })}
-        </Text>
+        {showsValue && (
+          <Text variant="caption" color={isCounted ? 'text' : 'textMuted'}>
+            {isCounted ? quantity : t('notCounted', { quantity })}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -102,7 +109,12 @@ export function DayCard({
       {day.entries.length > 0 && (
         <View className="gap-1.5">
           {day.entries.map(entry => (
-            <EntryLine key={entry.id} entry={entry} metric={metric} />
+            <EntryLine
+              key={entry.id}
+              entry={entry}
+              metric={metric}
+              showsValue={day.entries.length > 1 || day.isCapped}
+            />
           ))}
         </View>
       )}

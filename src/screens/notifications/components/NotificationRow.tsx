@@ -79,13 +79,13 @@ export function NotificationRow({
   notification,
   ageText,
 }: NotificationRowProps): ReactElement {
-  const { t } = useTranslation(['notifications', 'together']);
+  const { t } = useTranslation(['notifications', 'community']);
   const openSubject = useOpenAction(notification);
   const { kind, challengeTitle, cheer, isRead } = notification;
   const values = {
     challengeTitle,
     alias: cheer?.senderAlias,
-    reaction: cheer && t(`together:reaction.${cheer.reaction}`),
+    reaction: cheer && t(`community:reaction.${cheer.reaction}`),
   };
 
   const content = (

@@ -2,7 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
-import { ReportSheet } from '../../together/ReportSheet';
+import { ReportSheet } from '../../community/ReportSheet';
 
 export function ReportQuestionButton({
   questionId,

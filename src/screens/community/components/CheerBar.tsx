@@ -22,7 +22,7 @@ export function CheerBar({
   challengeId: string;
   item: FeedItem;
 }): ReactElement {
-  const { t } = useTranslation('together');
+  const { t } = useTranslation('community');
   const cheer = useCheerFeedItemMutation(challengeId, item.id);
   const ownReaction = cheer.isPending
     ? cheer.variables
@@ -74,7 +74,7 @@ export function CheerBar({
 export function ReceivedCheers({
   counts,
 }: Pick<CheerSummary, 'counts'>): ReactElement | null {
-  const { t } = useTranslation('together');
+  const { t } = useTranslation('community');
   if (counts.length === 0) {
     return null;
   }

@@ -23,7 +23,7 @@ function ResultsContent({
   challenge,
   results,
 }: ResultsContentProps): ReactElement {
-  const { t } = useTranslation('together', { keyPrefix: 'results' });
+  const { t } = useTranslation('community', { keyPrefix: 'results' });
   const unit = getScoreUnit(challenge);
   return (
     <>
@@ -54,7 +54,7 @@ function ResultsContent({
 export function ResultsScreen({
   route,
 }: StaticScreenProps<{ challengeId: string }>): ReactElement {
-  const { t } = useTranslation('together');
+  const { t } = useTranslation('community');
   const challengeQuery = useChallengeQuery(route.params.challengeId);
   const resultsQuery = useResultsQuery(route.params.challengeId);
   const challenge = challengeQuery.data;

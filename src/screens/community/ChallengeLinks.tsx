@@ -1,5 +1,5 @@
+import megaphone from '@iconify-icons/fluent-emoji-flat/megaphone';
 import spiralCalendar from '@iconify-icons/fluent-emoji-flat/spiral-calendar';
-import speechBalloon from '@iconify-icons/fluent-emoji-flat/speech-balloon';
 import trophy from '@iconify-icons/fluent-emoji-flat/trophy';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -15,7 +15,7 @@ export function ChallengeLinks({
 }: {
   challenge: Challenge;
 }): ReactElement | null {
-  const { t } = useTranslation(['together', 'sync']);
+  const { t } = useTranslation(['community', 'sync']);
   const navigation = useNavigation();
   const { id: challengeId, isFinal, kind, participation, state } = challenge;
   if (state === 'draft') {
@@ -41,7 +41,7 @@ export function ChallengeLinks({
       isAvailable: true,
       screen: 'Feed',
       label: t('feed.title'),
-      illustration: speechBalloon,
+      illustration: megaphone,
     },
   ] as const;
 

@@ -1,4 +1,4 @@
-import speechBalloon from '@iconify-icons/fluent-emoji-flat/speech-balloon';
+import megaphone from '@iconify-icons/fluent-emoji-flat/megaphone';
 import {
   useNavigation,
   type StaticScreenProps,
@@ -24,7 +24,7 @@ function DeleteAnnouncementSheet({
   id,
   ...sheet
 }: SheetControlProps & { id: string }): ReactElement {
-  const { t } = useTranslation('together', { keyPrefix: 'feed' });
+  const { t } = useTranslation('community', { keyPrefix: 'feed' });
   return (
     <MutationConfirmSheet
       {...sheet}
@@ -43,7 +43,7 @@ export function FeedScreen({
   route,
 }: StaticScreenProps<{ challengeId: string }>): ReactElement {
   const { challengeId } = route.params;
-  const { t } = useTranslation('together');
+  const { t } = useTranslation('community');
   const navigation = useNavigation();
   const isManager = useIsManager();
   const query = useFeedQuery(challengeId);
@@ -79,9 +79,14 @@ export function FeedScreen({
         )}
         empty={
           <EmptyState
-            illustration={speechBalloon}
+            illustration={megaphone}
             title={t('feed.emptyTitle')}
             message={t('feed.emptyMessage')}
+            action={
+              isManager
+                ? undefined
+                : { label: t('feed.emptyAction'), onPress: navigation.goBack }
+            }
           />
         }
       />

@@ -24,7 +24,7 @@ export const announcementSchema = z
     addIssue(
       context,
       ['hour'],
-      isPast ? i18n.t('together:announcement.pastTime') : undefined,
+      isPast ? i18n.t('community:announcement.pastTime') : undefined,
     );
   })
   .transform(({ text, timing, date, hour }): NewAnnouncement => ({

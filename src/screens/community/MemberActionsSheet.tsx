@@ -28,7 +28,7 @@ export function MemberActionsSheet({
   children,
   ...sheet
 }: MemberActionsSheetProps): ReactElement {
-  const { t } = useTranslation('together');
+  const { t } = useTranslation('community');
   const { member: currentMember } = useMembership();
   const runAfterClose = useAfterSheetCloses();
   const [isReporting, setIsReporting] = useState(false);

@@ -17,7 +17,7 @@ import { formatDate } from '../../../lib/format';
 
 /** Shows the code only after the member has read what claiming reveals. */
 function ClaimCode({ code }: { code: string }): ReactElement {
-  const { t } = useTranslation('together', { keyPrefix: 'results.prize' });
+  const { t } = useTranslation('community', { keyPrefix: 'results.prize' });
   const { alias } = useMembership().member;
   const { textSharing } = useServices();
   const [isRevealed, setIsRevealed] = useState(false);
@@ -66,7 +66,7 @@ export function PrizeCard({
   prize,
   description,
 }: PrizeCardProps): ReactElement {
-  const { t } = useTranslation('together', { keyPrefix: 'results.prize' });
+  const { t } = useTranslation('community', { keyPrefix: 'results.prize' });
   return (
     <SummaryCard
       illustration={wrappedGift}

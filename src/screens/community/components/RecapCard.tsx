@@ -35,7 +35,7 @@ interface RecapCardProps {
 }
 
 export function RecapCard({ challenge, recap }: RecapCardProps): ReactElement {
-  const { t } = useTranslation('together', { keyPrefix: 'results.recap' });
+  const { t } = useTranslation('community', { keyPrefix: 'results.recap' });
   const { activeDayCount, bestDay, rank, total } = recap;
   const hasDays = challenge.kind !== 'quiz';
   return (

@@ -38,7 +38,7 @@ function renderTile(source: IllustrationSource): ReactElement {
 }
 
 function getHeadline(content: FeedItem['content'], isOwn: boolean): Headline {
-  const t = i18n.getFixedT(null, 'together', 'feed');
+  const t = i18n.getFixedT(null, 'community', 'feed');
   switch (content.type) {
     case 'goalMet':
       return {
@@ -84,7 +84,7 @@ export function FeedCard({
   onDelete,
   onReport,
 }: FeedCardProps): ReactElement {
-  const { t } = useTranslation('together', { keyPrefix: 'feed' });
+  const { t } = useTranslation('community', { keyPrefix: 'feed' });
   const { member } = useMembership();
   const { content } = item;
   const announcement = content.type === 'announcement' ? content : null;

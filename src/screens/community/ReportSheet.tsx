@@ -10,7 +10,7 @@ export function ReportSheet({
   subject,
   ...sheet
 }: SheetControlProps & { subject: ReportSubject }): ReactElement {
-  const { t } = useTranslation('together', { keyPrefix: 'report' });
+  const { t } = useTranslation('community', { keyPrefix: 'report' });
   const report = useReportContentMutation();
   return (
     <MutationConfirmSheet

@@ -21,7 +21,7 @@ export function TeammateCheers({
   alias,
   onSent,
 }: TeammateCheersProps): ReactElement {
-  const { t } = useTranslation('together');
+  const { t } = useTranslation('community');
   const cheer = useCheerTeammateMutation(memberId);
 
   function sendCheer(reaction: Reaction): void {

@@ -43,7 +43,7 @@ export function ResultsHero({
   challenge,
   results,
 }: ResultsHeroProps): ReactElement {
-  const { t } = useTranslation('together', { keyPrefix: 'results' });
+  const { t } = useTranslation('community', { keyPrefix: 'results' });
   const outcome = getOutcome({ challenge, results });
   return (
     <View

@@ -33,7 +33,7 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 export function NewAnnouncementScreen({
   route,
 }: StaticScreenProps<{ challengeId: string }>): ReactElement {
-  const { t } = useTranslation('together', { keyPrefix: 'announcement' });
+  const { t } = useTranslation('community', { keyPrefix: 'announcement' });
   const navigation = useNavigation();
   const isHr = useIsHr();
   const create = useCreateAnnouncementMutation(route.params.challengeId);

@@ -92,7 +92,7 @@ export function WinnersCard({
   totalCount,
   unit,
 }: WinnersCardProps): ReactElement | null {
-  const { t } = useTranslation('together', { keyPrefix: 'results' });
+  const { t } = useTranslation('community', { keyPrefix: 'results' });
   if (winners.length === 0) {
     return null;
   }
@@ -147,7 +147,7 @@ export function TeamsCard({
   results: ChallengeResults;
   unit: Unit;
 }): ReactElement | null {
-  const { t } = useTranslation('together', { keyPrefix: 'results' });
+  const { t } = useTranslation('community', { keyPrefix: 'results' });
   const { ownTeam, topTeams } = results;
   const isOwnTeamListed = topTeams.some(
     team => team.teamId === ownTeam?.teamId,
