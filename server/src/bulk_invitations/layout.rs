@@ -68,7 +68,8 @@ pub fn is_header_row(row: &Row) -> bool {
         && !row.cells.iter().any(|cell| cell.contains('@'))
 }
 
-/// Finds the header below any title rows. One that follows an address heads only a part of the list.
+/// Finds the header below any title rows. One that follows an address heads only a part of the
+/// list.
 fn find_header_row(rows: impl Iterator<Item = Row>) -> Option<Row> {
     rows.take_while(|row| score_addresses(row) <= 0)
         .find(is_header_row)

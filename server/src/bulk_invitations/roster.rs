@@ -172,13 +172,19 @@ fn read_fields_by_content(row: &Row) -> Result<RowFields<'_>, String> {
     let address_count = cells.iter().filter(|cell| cell.contains('@')).count();
     match cells[..] {
         [first, ..] if address_count == 0 => Err(describe_invalid_address(first)),
-        [address, team] if !team.contains('@') => {
-            Ok(RowFields { address_cells: vec![address], team_cell: Some(team) })
-        }
+        [address, team] if !team.contains('@') => Ok(RowFields {
+            address_cells: vec![address],
+            team_cell: Some(team),
+        }),
         [_, _, ..] if address_count == 1 => Err(
-            "It’s unclear which column is the team. Add a first row with the headings “Email” and “Team”.".into(),
+            "It’s unclear which column is the team. Add a first row with the headings \
+             “Email” and “Team”."
+                .into(),
         ),
-        _ => Ok(RowFields { address_cells: cells, team_cell: None }),
+        _ => Ok(RowFields {
+            address_cells: cells,
+            team_cell: None,
+        }),
     }
 }
 
@@ -206,7 +212,8 @@ fn ensure_quotes_are_closed(row: &Row) -> Result<(), String> {
         .any(|cell| cell.lines().skip(1).any(|line| line.contains('@')));
     if has_swallowed_rows {
         return Err(format!(
-            "Row {} has a quotation mark that isn’t closed, or addresses on several lines of one cell.",
+            "Row {} has a quotation mark that isn’t closed, or addresses on several lines \
+             of one cell.",
             row.number,
         ));
     }

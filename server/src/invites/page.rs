@@ -19,7 +19,12 @@ use crate::web_page::{APP_URL_PREFIX, Link, WebPage, list_store_links};
     params(("code" = String, Path)),
     responses(
         (status = 200, description = "The invite page", content_type = "text/html", body = String),
-        (status = 404, description = "The code is malformed", content_type = "text/html", body = String),
+        (
+            status = 404,
+            description = "The code is malformed",
+            content_type = "text/html",
+            body = String,
+        ),
     ),
 )]
 pub async fn show_invite_page(State(state): State<AppState>, Path(input): Path<String>) -> WebPage {

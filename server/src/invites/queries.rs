@@ -119,7 +119,8 @@ pub async fn revoke_invite(
     now: DateTime<Utc>,
 ) -> sqlx::Result<bool> {
     let result = sqlx::query!(
-        "UPDATE invites SET revoked_at = coalesce(revoked_at, $3) WHERE organization_id = $1 AND id = $2",
+        "UPDATE invites SET revoked_at = coalesce(revoked_at, $3)
+         WHERE organization_id = $1 AND id = $2",
         organization_id,
         invite_id,
         now,
@@ -149,7 +150,8 @@ pub async fn find_usable_invite(
 /// Counts one use. Returns false if a concurrent request took the last one or revoked the invite.
 pub async fn consume_use(connection: &mut PgConnection, invite_id: Uuid) -> sqlx::Result<bool> {
     let result = sqlx::query!(
-        "UPDATE invites SET uses = uses + 1 WHERE id = $1 AND revoked_at IS NULL AND uses < max_uses",
+        "UPDATE invites SET uses = uses + 1
+         WHERE id = $1 AND revoked_at IS NULL AND uses < max_uses",
         invite_id,
     )
     .execute(connection)

@@ -13,7 +13,8 @@ pub async fn insert_member(
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "INSERT INTO members
-             (organization_id, account_id, team_id, alias, alias_key, avatar, role, time_zone, joined_at)
+             (organization_id, account_id, team_id, alias, alias_key, avatar, role,
+              time_zone, joined_at)
          VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)",
         member.organization_id,
         member.account_id,

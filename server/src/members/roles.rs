@@ -34,7 +34,8 @@ pub async fn ensure_not_last_hr_admin(
     if queries::list_hr_account_ids(connection, organization_id).await? == [account_id] {
         return Err(ApiError::conflict(
             "lastHrAdmin",
-            "You’re the only HR admin. Make someone else an HR admin first, or delete the organization.",
+            "You’re the only HR admin. Make someone else an HR admin first, or delete the \
+             organization.",
         ));
     }
     Ok(())

@@ -60,7 +60,9 @@ pub async fn list_reports(
                SELECT target_id, count(*) AS report_count, min(created_at) AS first_reported_at
                FROM content_reports WHERE organization_id = $1 GROUP BY target_id
            ) AS reported,
-           LATERAL (SELECT kind, text FROM reportable_content WHERE id = target_id LIMIT 1) AS content
+           LATERAL (
+               SELECT kind, text FROM reportable_content WHERE id = target_id LIMIT 1
+           ) AS content
            WHERE $2::timestamptz IS NULL OR (first_reported_at, target_id) > ($2, $3)
            ORDER BY first_reported_at, target_id
            LIMIT $4"#,

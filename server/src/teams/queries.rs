@@ -92,7 +92,8 @@ pub async fn lock_teams_by_key(
     organization_id: Uuid,
 ) -> sqlx::Result<HashMap<String, Uuid>> {
     let rows = sqlx::query!(
-        "SELECT name_key, id FROM teams WHERE organization_id = $1 AND deleted_at IS NULL FOR SHARE",
+        "SELECT name_key, id FROM teams
+         WHERE organization_id = $1 AND deleted_at IS NULL FOR SHARE",
         organization_id,
     )
     .fetch_all(executor)
@@ -105,7 +106,8 @@ pub async fn count_teams(
     organization_id: Uuid,
 ) -> sqlx::Result<usize> {
     let team_count = sqlx::query_scalar!(
-        r#"SELECT count(*) AS "count!" FROM teams WHERE organization_id = $1 AND deleted_at IS NULL"#,
+        r#"SELECT count(*) AS "count!" FROM teams
+           WHERE organization_id = $1 AND deleted_at IS NULL"#,
         organization_id,
     )
     .fetch_one(executor)
@@ -120,7 +122,8 @@ pub async fn lock_team(
     team_id: Uuid,
 ) -> sqlx::Result<bool> {
     let row = sqlx::query!(
-        "SELECT id FROM teams WHERE organization_id = $1 AND id = $2 AND deleted_at IS NULL FOR SHARE",
+        "SELECT id FROM teams
+         WHERE organization_id = $1 AND id = $2 AND deleted_at IS NULL FOR SHARE",
         organization_id,
         team_id,
     )
@@ -157,7 +160,8 @@ pub async fn mark_team_deleted(
     now: DateTime<Utc>,
 ) -> sqlx::Result<bool> {
     let result = sqlx::query!(
-        "UPDATE teams SET deleted_at = $3 WHERE organization_id = $1 AND id = $2 AND deleted_at IS NULL",
+        "UPDATE teams SET deleted_at = $3
+         WHERE organization_id = $1 AND id = $2 AND deleted_at IS NULL",
         organization_id,
         team_id,
         now,

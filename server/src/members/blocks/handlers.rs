@@ -76,7 +76,8 @@ pub async fn lift_block_by_email(
     {
         return Err(ApiError::invalid_field(
             "email",
-            "Nobody was removed with that address. Someone removed by alias is unblocked from the list.",
+            "Nobody was removed with that address. Someone removed by alias is unblocked \
+             from the list.",
         ));
     }
     Ok(StatusCode::NO_CONTENT)

@@ -14,7 +14,8 @@ pub async fn block_member(
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "INSERT INTO member_blocks (organization_id, member_id, alias, created_at) VALUES ($1, $2, $3, $4)",
+        "INSERT INTO member_blocks (organization_id, member_id, alias, created_at)
+         VALUES ($1, $2, $3, $4)",
         organization_id,
         member_id,
         alias,

@@ -41,7 +41,10 @@ pub async fn update_profile(
              time_zone = coalesce($5, time_zone),
              is_hidden = coalesce($6, is_hidden),
              consented_at = CASE $7::boolean
-                 WHEN true THEN coalesce(consented_at, $8) WHEN false THEN NULL ELSE consented_at END,
+                 WHEN true THEN coalesce(consented_at, $8)
+                 WHEN false THEN NULL
+                 ELSE consented_at
+             END,
              push_token = CASE WHEN $9 THEN $10 ELSE push_token END,
              start_reminder_enabled = coalesce($11, start_reminder_enabled),
              end_reminder_enabled = coalesce($12, end_reminder_enabled),

@@ -97,7 +97,8 @@ pub async fn list_memberships(
 ) -> sqlx::Result<Vec<Membership>> {
     sqlx::query_as!(
         Membership,
-        "SELECT id, organization_id FROM members WHERE account_id = $1 ORDER BY organization_id, id",
+        "SELECT id, organization_id FROM members
+         WHERE account_id = $1 ORDER BY organization_id, id",
         account_id,
     )
     .fetch_all(connection)

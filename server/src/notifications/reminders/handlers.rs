@@ -55,7 +55,12 @@ pub async fn list_reminders(
     security(()),
     params(("id" = Uuid, Path)),
     responses(
-        (status = 200, description = "A link into the app", content_type = "text/html", body = String),
+        (
+            status = 200,
+            description = "A link into the app",
+            content_type = "text/html",
+            body = String,
+        ),
     ),
 )]
 pub async fn show_challenge_page(Path(challenge_id): Path<Uuid>) -> WebPage {

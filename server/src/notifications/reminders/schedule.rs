@@ -90,7 +90,8 @@ impl Viewer {
             .filter(|_| self.has_push_token)
     }
 
-    /// The reminder by e-mail. It needs no push token, since it is for people who do not open the app.
+    /// The reminder by e-mail. It needs no push token, since it is for people who do not open the
+    /// app.
     pub fn find_email_reminder(
         &self,
         challenge: &ChallengeDates,

@@ -16,8 +16,18 @@ use crate::web_page::{PageForm, PageResult, WebPage};
     security(()),
     params(("token" = String, Path)),
     responses(
-        (status = 200, description = "The confirmation form", content_type = "text/html", body = String),
-        (status = 404, description = "The token is invalid", content_type = "text/html", body = String),
+        (
+            status = 200,
+            description = "The confirmation form",
+            content_type = "text/html",
+            body = String,
+        ),
+        (
+            status = 404,
+            description = "The token is invalid",
+            content_type = "text/html",
+            body = String,
+        ),
     ),
 )]
 pub async fn show_unsubscribe_page(
@@ -49,8 +59,18 @@ pub async fn show_unsubscribe_page(
     security(()),
     params(("token" = String, Path)),
     responses(
-        (status = 200, description = "The recipient is unsubscribed", content_type = "text/html", body = String),
-        (status = 404, description = "The token is invalid", content_type = "text/html", body = String),
+        (
+            status = 200,
+            description = "The recipient is unsubscribed",
+            content_type = "text/html",
+            body = String,
+        ),
+        (
+            status = 404,
+            description = "The token is invalid",
+            content_type = "text/html",
+            body = String,
+        ),
     ),
 )]
 pub async fn unsubscribe(State(state): State<AppState>, Path(token): Path<String>) -> PageResult {
@@ -58,7 +78,8 @@ pub async fn unsubscribe(State(state): State<AppState>, Path(token): Path<String
     queries::unsubscribe(&state.pool, &list).await?;
     let outcome = match list {
         MailingList::StartReminders { .. } => {
-            "We won’t e-mail you about new challenges. You can turn this back on in the app, under Profile."
+            "We won’t e-mail you about new challenges. You can turn this back on in the \
+             app, under Profile."
         }
         MailingList::Invitations { .. } => {
             "We won’t send you any more invitations. You can still join with an invite code."
