@@ -75,6 +75,10 @@ ul {
   margin: 12px 0 0;
 }
 
+ul {
+  padding-left: 20px;
+}
+
 a {
   color: var(--primary);
 }

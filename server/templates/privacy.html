@@ -4,7 +4,7 @@
 
 {% block content %}
 <h1>Privacy notice</h1>
-<p>You take part under an alias. Your colleagues and your HR team never see which e-mail address belongs to it. This is pseudonymity, not anonymity: the server stores both.</p>
+<p>You take part under an alias. Tallywell never shows your colleagues or your HR team which e-mail address belongs to it. This is pseudonymity, not anonymity: the server stores both.</p>
 
 <h2>What we store</h2>
 <ul>

@@ -2,6 +2,7 @@
 
 use axum::{extract::State, http::StatusCode};
 use serde::Deserialize;
+use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
@@ -11,16 +12,24 @@ use super::{
 use crate::{
     error::ApiResult,
     event_stream::{Audience, Event},
-    http::{ClientAddress, Form, Path},
+    http::{ClientAddress, Form, Json, Path},
     leaderboards,
     mail::{self, Link, Mail, Recipient},
     members,
     state::AppState,
+    strava,
     web_page::{PageForm, PageResult, WebPage},
 };
 
 const CONSEQUENCES: &str = "Deleting your account removes your e-mail address, your alias and all of your activity, \
     including its share of team totals. This can't be undone.";
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub(super) struct DeleteAccountRequest {
+    /// Revoked at Strava once the account is deleted.
+    strava_refresh_token: Option<String>,
+}
 
 /// Deletes the account with its members, entries and their share of every total.
 #[utoipa::path(
@@ -28,13 +37,18 @@ const CONSEQUENCES: &str = "Deleting your account removes your e-mail address, y
     path = "/me",
     tag = "me",
     security(("bearer" = [])),
+    request_body = Option<DeleteAccountRequest>,
     responses((status = 204), (status = 409, description = "lastHrAdmin")),
 )]
 pub(super) async fn delete_me(
     State(state): State<AppState>,
     account: Account,
+    request: Option<Json<DeleteAccountRequest>>,
 ) -> ApiResult<StatusCode> {
     delete_account(&state, account.id).await?;
+    if let Some(refresh_token) = request.and_then(|Json(request)| request.strava_refresh_token) {
+        strava::revoke_in_background(state, refresh_token);
+    }
     Ok(StatusCode::NO_CONTENT)
 }
 

@@ -9,7 +9,9 @@ pub enum Provider {
     Strava,
 }
 
-#[derive(Clone, Copy, Debug, Default, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[derive(
+    Clone, Copy, Debug, Default, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type,
+)]
 #[serde(rename_all = "camelCase")]
 #[sqlx(type_name = "connection_status", rename_all = "snake_case")]
 pub enum ConnectionStatus {

@@ -96,6 +96,12 @@ pub async fn sync_activity(
 ) -> ApiResult<Json<SyncResponse>> {
     let now = state.clock.now();
     let today = caller.time_zone.to_date(now);
+    let revocation_guard = match request {
+        SyncRequest::HealthStore { .. } => None,
+        SyncRequest::Strava { .. } => {
+            Some(strava::RevocationGuard::start(&state, caller.member_id).await?)
+        }
+    };
     let (provider, batch) = match request {
         SyncRequest::HealthStore {
             items,
@@ -112,6 +118,9 @@ pub async fn sync_activity(
 
     let mut transaction = state.pool.begin().await?;
     let mut before = totals::lock_caller_activity(&mut transaction, &caller).await?;
+    if let Some(guard) = revocation_guard {
+        guard.ensure_not_revoked(&mut transaction).await?;
+    }
     totals::load_entries(
         &mut transaction,
         &mut before,

@@ -7,12 +7,18 @@ mod failure;
 mod listing;
 mod oauth_handlers;
 mod queries;
+mod revocation;
 mod webhook;
 
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use self::failure::StravaFailure;
-pub use self::{client::StravaClient, listing::fetch_activities, webhook::erase_revoked_athlete};
+pub use self::{
+    client::StravaClient,
+    listing::fetch_activities,
+    revocation::{RevocationGuard, revoke_in_background},
+    webhook::erase_revoked_athlete,
+};
 use crate::{
     auth::Caller,
     connections::{self, ConnectionStatus, Provider},

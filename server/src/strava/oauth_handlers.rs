@@ -158,14 +158,12 @@ pub(super) async fn disconnect_strava(
         })
         .await?;
     }
+    let set_status =
+        |status| connections::set_status(&state.pool, &caller, Provider::Strava, status);
+    // `Error` stops a sync in progress, and keeps Disconnect on offer if the erasure fails.
+    set_status(ConnectionStatus::Error).await?;
     entries::erase_strava_entries(&state, caller.organization_id, caller.member_id).await?;
-    connections::set_status(
-        &state.pool,
-        &caller,
-        Provider::Strava,
-        ConnectionStatus::Disconnected,
-    )
-    .await?;
+    set_status(ConnectionStatus::Disconnected).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

@@ -2,7 +2,10 @@ use chrono::{DateTime, Utc};
 use sqlx::{PgExecutor, PgPool};
 use uuid::Uuid;
 
-use crate::auth::{Caller, SecretToken};
+use crate::{
+    auth::{Caller, SecretToken},
+    connections::ConnectionStatus,
+};
 
 /// Replaces any earlier authorization in progress, so each member has at most one row.
 pub(super) async fn store_oauth_state(
@@ -82,13 +85,17 @@ pub(super) async fn mark_athlete_revoked(
     .await
 }
 
-pub(super) async fn has_connection(pool: &PgPool, member_id: Uuid) -> sqlx::Result<bool> {
+/// Returns the connection's status, which stays fixed for the rest of the executor's transaction.
+pub(super) async fn lock_status(
+    executor: impl PgExecutor<'_>,
+    member_id: Uuid,
+) -> sqlx::Result<ConnectionStatus> {
     sqlx::query_scalar!(
-        r#"SELECT EXISTS (
-            SELECT FROM connections WHERE member_id = $1 AND provider = 'strava'
-        ) AS "exists!""#,
+        r#"SELECT status AS "status: ConnectionStatus" FROM connections
+        WHERE member_id = $1 AND provider = 'strava' FOR NO KEY UPDATE"#,
         member_id,
     )
-    .fetch_one(pool)
+    .fetch_optional(executor)
     .await
+    .map(Option::unwrap_or_default)
 }

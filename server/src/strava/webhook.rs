@@ -8,6 +8,7 @@ use uuid::Uuid;
 
 use super::{activity::StravaId, queries};
 use crate::{
+    connections::ConnectionStatus,
     entries,
     error::{ApiError, ApiResult},
     event_stream::{Audience, Event},
@@ -107,7 +108,7 @@ pub async fn erase_revoked_athlete(
     organization_id: Uuid,
     member_id: Uuid,
 ) -> anyhow::Result<()> {
-    if queries::has_connection(&state.pool, member_id).await? {
+    if queries::lock_status(&state.pool, member_id).await? != ConnectionStatus::Disconnected {
         entries::erase_strava_entries(state, organization_id, member_id).await?;
     }
     state

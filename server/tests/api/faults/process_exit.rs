@@ -167,3 +167,22 @@ async fn sigterm_lets_a_running_job_finish() {
 
     assert_eq!(app.smtp.take_mails().len(), 1);
 }
+
+/// A server can die after a job's commit and before its acknowledgement, so any job can run again.
+#[tokio::test]
+async fn repeating_the_periodic_jobs_changes_no_row_and_sends_no_mail() {
+    let app = TestApp::start().await;
+    app.create_scenario().await;
+    // By then a plan notice and more challenge results are due.
+    app.clock.advance(chrono::TimeDelta::days(8));
+    let rows_before = app.dump_rows().await;
+    app.run_due_jobs().await;
+    let rows_after_one_run = app.dump_rows().await;
+    app.smtp.take_mails();
+
+    app.run_due_jobs().await;
+
+    assert_ne!(rows_after_one_run, rows_before);
+    assert_eq!(app.dump_rows().await, rows_after_one_run);
+    assert!(app.smtp.take_mails().is_empty());
+}

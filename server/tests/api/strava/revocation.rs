@@ -1,9 +1,11 @@
+use reqwest::Method;
 use serde_json::{Value, json};
+use tallywell_server::{auth::Role, strava::RevocationGuard};
 use uuid::Uuid;
 use wiremock::ResponseTemplate;
 
 use super::{ATHLETE_ID, StravaFixture, WEBHOOK_SECRET, build_run};
-use crate::support::TestResponse;
+use crate::support::{TestResponse, wait_until};
 
 /// Connects a member who has 5 km from Strava and 2 km entered by hand.
 async fn start_with_entries() -> (StravaFixture, Uuid) {
@@ -153,4 +155,54 @@ async fn event_without_the_secret_is_refused() {
     .expect_status(404);
 
     assert_eq!(fixture.get_total(challenge_id).await, 7.0);
+}
+
+#[tokio::test]
+async fn listing_fetched_before_a_deauthorization_cannot_be_stored_after_it() {
+    let (fixture, _) = start_with_entries().await;
+    let guard = RevocationGuard::start(&fixture.app.state, fixture.member.id)
+        .await
+        .unwrap();
+
+    send_event(
+        &fixture,
+        WEBHOOK_SECRET,
+        "athlete",
+        json!({ "authorized": "false" }),
+    )
+    .await
+    .expect_status(200);
+
+    let mut connection = fixture.app.pool.acquire().await.unwrap();
+    let error = guard.ensure_not_revoked(&mut connection).await.unwrap_err();
+    assert_eq!(error.get_status_and_code().1, "stravaRefreshTokenRefused");
+}
+
+#[tokio::test]
+async fn deleting_the_account_revokes_the_grant() {
+    let fixture = StravaFixture::start().await;
+    let member = fixture
+        .app
+        .create_member(fixture.member.team_id, Role::Employee)
+        .await;
+    fixture
+        .mock_response("/oauth/revoke", ResponseTemplate::new(200))
+        .await;
+    let request = member
+        .build_request(Method::DELETE, "/me")
+        .json(&json!({ "stravaRefreshToken": "last-token" }));
+
+    TestResponse::receive(request).await.expect_status(204);
+
+    wait_until("Strava receives a request", async || {
+        !fixture.strava.received_requests().await.unwrap().is_empty()
+    })
+    .await;
+    assert!(
+        fixture
+            .get_last_request()
+            .await
+            .body
+            .starts_with(b"token=last-token&")
+    );
 }
