@@ -28,7 +28,9 @@
       #root {
         display: flex;
       }
-      /* A phone draws no focus outline; the app's fields draw their own. */
+      /* On a phone, text in a row can shrink below the width of its longest word. */
+:where([dir]) { min-width: 0; }
+/* A phone draws no focus outline; the app's fields draw their own. */
       input,
       textarea {
         outline: none;

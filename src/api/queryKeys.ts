@@ -24,5 +24,6 @@ export const queryKeys = {
   feed: (id: string) => ['challenges', id, 'feed'],
   results: (id: string) => ['challenges', id, 'results'],
   quiz: (id: string) => ['challenges', id, 'quiz'],
+  analyticsChallenges: ['analytics', 'challenges'],
   analytics: (filter: object) => ['analytics', filter],
 } as const;

@@ -23,6 +23,8 @@ interface SelectProps<Value> {
   options: readonly SelectOption<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+  /** Loads further options. */
+  onEndReached?: () => void;
 }
 
 /** A list of options in a sheet, with search when it is long. */
@@ -31,6 +33,7 @@ export function SelectSheet<Value>({
   options,
   value,
   onChange,
+  onEndReached,
   isOpen,
   onClose,
 }: SelectProps<Value> & SheetControlProps): ReactElement {
@@ -57,6 +60,7 @@ export function SelectSheet<Value>({
           option.label.toLowerCase().includes(searchTerm),
         )}
         keyExtractor={option => String(option.value)}
+        onEndReached={onEndReached}
         initialNumToRender={MAX_OPTIONS_WITHOUT_SEARCH}
         keyboardShouldPersistTaps="handled"
         className="grow-0"
@@ -90,7 +94,8 @@ function findLabel<Value>({
   return options.find(option => option.value === value)?.label;
 }
 
-interface SelectFieldProps<Value> extends SelectProps<Value>, FieldProps {
+interface SelectFieldProps<Value>
+  extends Omit<SelectProps<Value>, 'onEndReached'>, FieldProps {
   placeholder?: string;
   isDisabled?: boolean;
 }

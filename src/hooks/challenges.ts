@@ -7,6 +7,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import {
   fetchChallenge,
   fetchChallenges,
@@ -55,6 +56,31 @@ export function useChallengeQuery(
     queryFn: () => fetchChallenge(api, challengeId),
     subscribed: useIsFocused(),
   });
+}
+
+/** Fetches a challenge that is not cached yet, so that its first entry can be logged offline. */
+export function useChallengePrefetch(challengeId: string): void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    const queryKey = queryKeys.challenge(challengeId);
+    if (queryClient.getQueryData(queryKey) !== undefined) {
+      return;
+    }
+    // It is marked stale, so that opening the challenge still fetches the current figures.
+    void queryClient
+      .prefetchQuery({
+        queryKey,
+        queryFn: () => fetchChallenge(api, challengeId),
+      })
+      .then(() =>
+        queryClient.invalidateQueries({
+          queryKey,
+          exact: true,
+          refetchType: 'none',
+        }),
+      );
+  }, [api, challengeId, queryClient]);
 }
 
 function useParticipationMutation(

@@ -5,8 +5,8 @@ export type ParsedNumber =
   | { value: number; error?: undefined }
   | { value?: undefined; error: NumberError };
 
-/** Code points of zero in Arabic-Indic, Persian and Devanagari, which phone keypads produce. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966];
+/** Zero in the Arabic-Indic, Persian, Devanagari, Bengali and Burmese digits of phone keypads. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040];
 /** Groups of three digits, or the Indian grouping (1,00,000), with one kind of separator. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., ])(?:\d{2,3}\1)*\d{3}$/;
 const SINGLE_GROUP = /^[1-9]\d{0,2}[.,]\d{3}$/;

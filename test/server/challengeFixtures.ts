@@ -1,6 +1,9 @@
 import dayjs from 'dayjs';
 import type { Challenge } from '../../src/api/challenges';
-import type { IndividualStanding, TeamStanding } from '../../src/api/leaderboards';
+import type {
+  IndividualStanding,
+  TeamStanding,
+} from '../../src/api/leaderboards';
 import { KIND_METRICS } from '../../src/lib/challengeKinds';
 import { addDays, getToday, type IsoDate } from '../../src/lib/dates';
 
@@ -45,7 +48,9 @@ export function createChallenge(fields: Partial<Challenge> = {}): Challenge {
   };
 }
 
-export function createParticipation(fields: Partial<Participation> = {}): Participation {
+export function createParticipation(
+  fields: Partial<Participation> = {},
+): Participation {
   return {
     id: 'participation-1',
     total: 0,
@@ -71,6 +76,16 @@ export function createStandings(count: number): IndividualStanding[] {
   }));
 }
 
-export function createTeamStanding(fields: Partial<TeamStanding> = {}): TeamStanding {
-  return { rank: 1, teamId: 'team-1', name: 'Sales', score: 120, total: 120, memberCount: 3, ...fields };
+export function createTeamStanding(
+  fields: Partial<TeamStanding> = {},
+): TeamStanding {
+  return {
+    rank: 1,
+    teamId: 'team-1',
+    name: 'Sales',
+    score: 120,
+    total: 120,
+    memberCount: 3,
+    ...fields,
+  };
 }

@@ -6,7 +6,11 @@ import type { Entries } from './entries';
 import type { Router } from './Router';
 
 /** Returns an object whose fields replace those of the response. */
-export function registerHomeRoute(router: Router, challenges: Challenges, entries: Entries): Partial<Home> {
+export function registerHomeRoute(
+  router: Router,
+  challenges: Challenges,
+  entries: Entries,
+): Partial<Home> {
   const overrides: Partial<Home> = {};
   router.route('get', '/home', () => {
     const today = getToday();
@@ -14,13 +18,19 @@ export function registerHomeRoute(router: Router, challenges: Challenges, entrie
     return {
       today,
       streakDays: 0,
-      week: Array.from({ length: 7 }, (_, index) => ({ date: addDays(monday, index), progress: 0 })),
+      launchChecklist: null,
+      unreadNotificationCount: 0,
+      week: Array.from({ length: 7 }, (_, index) => ({
+        date: addDays(monday, index),
+        progress: 0,
+      })),
       challenges: challenges.items.flatMap(({ participation, ...challenge }) =>
         participation?.isJoined
           ? {
               ...challenge,
               total: participation.total,
-              todayValue: entries.findDay(challenge.id, today)?.countedValue ?? 0,
+              todayValue:
+                entries.findDay(challenge.id, today)?.countedValue ?? 0,
               rank: participation.rank,
               teamName: 'Sales',
               teamRank: 2,

@@ -1,7 +1,7 @@
 import { registerAccountRoutes } from './accounts';
 import { registerAchievementRoutes } from './achievements';
 import { registerAdministrationRoutes } from './administration';
-import { registerAnalyticsRoute } from './analytics';
+import { registerAnalyticsRoutes } from './analytics';
 import { registerChallengeEditingRoutes } from './challengeEditing';
 import { registerChallengeRoutes } from './challenges';
 import { registerEntryRoutes } from './entries';
@@ -18,9 +18,9 @@ import { registerSyncRoutes } from './sync';
 export class ApiServer extends Router {
   readonly accounts = registerAccountRoutes(this);
 readonly administration = registerAdministrationRoutes(this, this.accounts);
-readonly analytics = registerAnalyticsRoute(this);
 readonly challenges = registerChallengeRoutes(this, this.accounts);
-readonly entries = registerEntryRoutes(this, this.challenges);
+readonly analytics = registerAnalyticsRoutes(this, this.challenges);
+  readonly entries = registerEntryRoutes(this, this.challenges);
 readonly home = registerHomeRoute(this, this.challenges, this.entries);
 readonly quiz = registerQuizRoutes(this, this.challenges);
 readonly standings = registerLeaderboardRoutes(this);

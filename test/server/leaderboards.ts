@@ -1,5 +1,9 @@
 import type { Exclusion } from '../../src/api/exclusions';
-import type { IndividualStanding, OwnStanding, TeamStanding } from '../../src/api/leaderboards';
+import type {
+  IndividualStanding,
+  OwnStanding,
+  TeamStanding,
+} from '../../src/api/leaderboards';
 import type { Router } from './Router';
 
 const PAGE_SIZE = 50;
@@ -13,16 +17,33 @@ export interface Standings {
   exclusions: Exclusion[];
 }
 
-function getPage<Item>(items: Item[], cursor?: string): { items: Item[]; nextCursor: string | null } {
+function getPage<Item>(
+  items: Item[],
+  cursor?: string,
+): { items: Item[]; nextCursor: string | null } {
   const start = Number(cursor ?? 0);
   const end = start + PAGE_SIZE;
-  return { items: items.slice(start, end), nextCursor: end < items.length ? String(end) : null };
+  return {
+    items: items.slice(start, end),
+    nextCursor: end < items.length ? String(end) : null,
+  };
 }
 
 export function registerLeaderboardRoutes(router: Router): Standings {
-  const standings: Standings = { individuals: [], teams: [], currentMember: null, currentTeam: null, exclusions: [] };
+  const standings: Standings = {
+    individuals: [],
+    teams: [],
+    currentMember: null,
+    currentTeam: null,
+    exclusions: [],
+  };
   const listRanked = (): IndividualStanding[] =>
-    standings.individuals.filter(({ participationId }) => !standings.exclusions.some(exclusion => exclusion.participationId === participationId));
+    standings.individuals.filter(
+      ({ participationId }) =>
+        !standings.exclusions.some(
+          exclusion => exclusion.participationId === participationId,
+        ),
+    );
 
   router.route('get', '/challenges/{id}/leaderboard', () => ({
     individuals: getPage(listRanked()),
@@ -32,16 +53,26 @@ export function registerLeaderboardRoutes(router: Router): Standings {
     sharedTotal: null,
     generatedAt: new Date().toISOString(),
   }));
-  router.route('get', '/challenges/{id}/leaderboard/individuals', ({ query }) => getPage(listRanked(), query.cursor));
-  router.route('get', '/challenges/{id}/leaderboard/teams', ({ query }) => getPage(standings.teams, query.cursor));
+  router.route('get', '/challenges/{id}/leaderboard/individuals', ({ query }) =>
+    getPage(listRanked(), query.cursor),
+  );
+  router.route('get', '/challenges/{id}/leaderboard/teams', ({ query }) =>
+    getPage(standings.teams, query.cursor),
+  );
 
-  router.route('get', '/challenges/{id}/exclusions', ({ query }) => getPage(standings.exclusions, query.cursor));
+  router.route('get', '/challenges/{id}/exclusions', ({ query }) =>
+    getPage(standings.exclusions, query.cursor),
+  );
   router.route('put', '/participations/{id}/exclusion', ({ path, body }) => {
-    const standing = standings.individuals.find(({ participationId }) => participationId === path.id)!;
+    const standing = standings.individuals.find(
+      ({ participationId }) => participationId === path.id,
+    )!;
     standings.exclusions.push({ ...standing, reason: body.reason });
   });
   router.route('delete', '/participations/{id}/exclusion', ({ path }) => {
-    standings.exclusions = standings.exclusions.filter(({ participationId }) => participationId !== path.id);
+    standings.exclusions = standings.exclusions.filter(
+      ({ participationId }) => participationId !== path.id,
+    );
   });
   return standings;
 }

@@ -8,11 +8,24 @@ export interface QuizState {
   attempt: QuizAttempt | null;
 }
 
-export function registerQuizRoutes(router: Router, challenges: Challenges): QuizState {
+export function registerQuizRoutes(
+  router: Router,
+  challenges: Challenges,
+): QuizState {
   const quiz: QuizState = {
     questions: [
-      { id: 'question-1', text: 'How long do adults sleep?', options: ['5 hours', '8 hours'], correctIndex: 1 },
-      { id: 'question-2', text: 'Which room is best?', options: ['Cool', 'Warm'], correctIndex: 0 },
+      {
+        id: 'question-1',
+        text: 'How long do adults sleep?',
+        options: ['5 hours', '8 hours'],
+        correctIndex: 1,
+      },
+      {
+        id: 'question-2',
+        text: 'Which room is best?',
+        options: ['Cool', 'Warm'],
+        correctIndex: 0,
+      },
     ],
     attempt: null,
   };
@@ -24,16 +37,22 @@ export function registerQuizRoutes(router: Router, challenges: Challenges): Quiz
       challengeId: path.id,
       title,
       isOpen: state === 'active',
-      questions: quiz.questions.map(question => (revealsAnswers ? question : { ...question, correctIndex: undefined })),
+      questions: quiz.questions.map(question =>
+        revealsAnswers ? question : { ...question, correctIndex: undefined },
+      ),
       attempt: quiz.attempt,
     };
   });
 
   router.route('post', '/quiz/{id}/attempt', ({ path, body: { answers } }) => {
     if (quiz.attempt) {
-      throw createProblem(409, 'quizAlreadySubmitted', { detail: 'You have already taken this quiz.' });
+      throw createProblem(409, 'quizAlreadySubmitted', {
+        detail: 'You have already taken this quiz.',
+      });
     }
-    const score = quiz.questions.filter(({ correctIndex }, index) => correctIndex === answers[index]).length;
+    const score = quiz.questions.filter(
+      ({ correctIndex }, index) => correctIndex === answers[index],
+    ).length;
     challenges.find(path.id).quizScore = score;
     quiz.attempt = { answers, score, submittedAt: new Date().toISOString() };
     return quiz.attempt;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Challenge } from '../../api/challenges';
+import type { AnalyticsChallenge } from '../../api/analytics';
 import { ChipRow } from '../../components/Chip';
 import { LargeHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -11,14 +11,12 @@ import { Screen } from '../../components/Screen';
 import { useAnalyticsQuery } from '../../hooks/analytics';
 import { useMembership } from '../../hooks/me';
 import { useIsHr } from '../../hooks/roles';
+import { getToday } from '../../lib/dates';
+import type { Period } from '../../lib/period';
 import { ChallengeFilter, TeamFilter } from './components/Filters';
 import { FunnelCard } from './components/FunnelCard';
 import { ParticipationCard } from './components/ParticipationCard';
-import {
-  getDateRange,
-  PeriodFilter,
-  type Period,
-} from './components/PeriodFilter';
+import { PeriodFilter } from './components/PeriodFilter';
 import { TeamRankingCard } from './components/TeamRankingCard';
 import { TrendCard } from './components/TrendCard';
 
@@ -31,15 +29,15 @@ export function AnalyticsScreen(): ReactElement {
   const [challengeId, setChallengeId] = useState<string>();
   const [teamId, setTeamId] = useState<string>();
   const query = useAnalyticsQuery({
-    ...getDateRange(period),
+    period,
     challengeId,
     teamId,
   });
 
-  const selectChallenge = (challenge: Challenge | undefined): void => {
+  const selectChallenge = (challenge: AnalyticsChallenge | undefined): void => {
     setChallengeId(challenge?.id);
     // Recent days would show nothing of a challenge that has ended.
-    if (challenge?.state === 'ended') {
+    if (challenge && challenge.endDate < getToday()) {
       setPeriod({ from: challenge.startDate, to: challenge.endDate });
     }
   };

@@ -47,6 +47,7 @@ test.each([
   ['sleep', '20', 'Enter between 0 and 16 h.'],
   ['reading', '', 'Enter between 0 and 1,000 min.'],
   ['reading', '7.5', 'Enter a whole number.'],
+  ['running', '5.2345', 'Use at most 3 decimal places.'],
   ['running', '5,250', /thousands or decimals/],
 ] as const)(
   '%s typed as %j is refused in place',

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { renderApp } from '../../../test/renderApp';
 import { createProblem } from '../../../test/server/Router';
@@ -84,14 +84,43 @@ test('Retry loads Home after a server error', async () => {
   expect(await screen.findByText(/No challenges yet/)).toBeVisible();
 });
 
-test('pulling to refresh sends one request', async () => {
-  const { server } = await renderApp({
-    prepare: environment => environment.server.challenges.addJoined(),
+describe('with one challenge loaded', () => {
+  async function loadHome() {
+    const app = await renderApp({
+      prepare: ({ server }) => server.challenges.addJoined(),
+    });
+    await screen.findByText('Ten Pages a Day');
+    await waitFor(() => expect(app.runtime.queryClient.isFetching()).toBe(0));
+    app.server.requests.length = 0;
+    return app;
+  }
+
+  test('returning to Home sends no request for it', async () => {
+    const app = await loadHome();
+
+    await app.press('Browse', 'tab');
+    await app.press('Home', 'tab');
+
+    expect(screen.getByText('0 of 300 min')).toBeVisible();
+    expect(app.server.findRequests('get', '/home')).toEqual([]);
   });
-  await screen.findByText('Ten Pages a Day');
-  server.requests.length = 0;
 
-  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  test('pulling to refresh sends one request', async () => {
+    const { server } = await loadHome();
 
-  expect(server.requests.map(({ url }) => url)).toEqual(['/home']);
+    await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+    expect(server.requests.map(({ url }) => url)).toEqual(['/home']);
+  });
+
+  test('a challenge that was never opened can be logged without a connection', async () => {
+    const app = await loadHome();
+    app.server.isReachable = false;
+
+    await app.press(/^Ten Pages a Day/);
+
+    expect(
+      await screen.findByRole('button', { name: 'Log entry' }),
+    ).toBeVisible();
+  });
 });

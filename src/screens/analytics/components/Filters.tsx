@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Challenge } from '../../../api/challenges';
+import type { AnalyticsChallenge } from '../../../api/analytics';
 import { KindTile } from '../../../components/Illustration';
 import { SelectChip } from '../../../components/Select';
-import { useChallengesQuery } from '../../../hooks/challenges';
+import { useAnalyticsChallengesQuery } from '../../../hooks/analytics';
 import { getPagedItems } from '../../../hooks/pagedQuery';
 import { useTeamOptions } from '../../../hooks/teams';
+import { getToday } from '../../../lib/dates';
 import { formatDateRange } from '../../../lib/format';
 
 interface ChallengeFilterProps {
   value: string | undefined;
-  onChange: (challenge: Challenge | undefined) => void;
+  onChange: (challenge: AnalyticsChallenge | undefined) => void;
 }
 
 export function ChallengeFilter({
@@ -18,12 +19,10 @@ export function ChallengeFilter({
   onChange,
 }: ChallengeFilterProps): ReactElement {
   const { t } = useTranslation('analytics', { keyPrefix: 'filter' });
-  const open = getPagedItems(useChallengesQuery({ status: 'open' }));
-  const ended = getPagedItems(useChallengesQuery({ status: 'ended' }));
-  const challenges = [
-    ...open.filter(({ state }) => state === 'active'),
-    ...ended,
-  ];
+  const query = useAnalyticsChallengesQuery();
+  const challenges = getPagedItems(query).filter(
+    ({ startDate }) => startDate <= getToday(),
+  );
   const options = challenges.map(({ id, title, kind, startDate, endDate }) => ({
     value: id,
     label: title,
@@ -35,6 +34,11 @@ export function ChallengeFilter({
       label={t('challenge')}
       options={[{ value: undefined, label: t('allChallenges') }, ...options]}
       value={value}
+      onEndReached={
+        query.hasNextPage
+          ? () => query.fetchNextPage({ cancelRefetch: false })
+          : undefined
+      }
       onChange={challengeId =>
         onChange(challenges.find(({ id }) => id === challengeId))
       }

@@ -6,26 +6,13 @@ import { SelectChip } from '../../../components/Select';
 import { Sheet } from '../../../components/Sheet';
 import { useAfterSheetCloses } from '../../../components/useSheetMotion';
 import { findDateRangeError } from '../../../i18n/schemas';
-import { addDays, getToday, type IsoDate } from '../../../lib/dates';
+import { getToday } from '../../../lib/dates';
 import { formatDateRange } from '../../../lib/format';
+import { getDateRange, type Period } from '../../../lib/period';
 
 const PRESET_DAY_COUNTS = [7, 14, 30, 90];
 /** The server's limit. */
 const MAX_DAY_COUNT = 366;
-
-interface DateRange {
-  from: IsoDate;
-  to: IsoDate;
-}
-
-/** A number of days that ends today, or fixed dates. */
-export type Period = number | DateRange;
-
-export function getDateRange(period: Period): DateRange {
-  return typeof period === 'number'
-    ? { from: addDays(getToday(), 1 - period), to: getToday() }
-    : period;
-}
 
 export function PeriodFilter({
   value,

@@ -19,7 +19,7 @@ import { formatDate, formatNumber } from '../../../lib/format';
 import { useTheme } from '../../../themes/ThemeProvider';
 
 const HEIGHT = 164;
-const PLOT = { left: 38, right: 8, top: 34, bottom: HEIGHT - 8 };
+const PLOT = { left: 42, right: 8, top: 34, bottom: HEIGHT - 8 };
 const TOOLTIP_OFFSET = 34;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -105,7 +105,7 @@ export function TrendChart({
                 getX(selectedIndex) - tooltipWidth / 2,
                 width - tooltipWidth,
               ),
-              0,
+              PLOT.left,
             ),
           }}
         >

@@ -10,6 +10,9 @@ import {
 import type { IsoDate } from '../../../lib/dates';
 import { parseNumber } from '../../../lib/parseNumber';
 
+/** The server's limit. */
+const MAX_DECIMAL_PLACES = 3;
+
 type EntrySchema = z.ZodType<
   { date: IsoDate; value: number },
   { date: IsoDate; value: string }
@@ -26,24 +29,26 @@ export function createEntrySchema(
     limit: formatQuantity(limit, metric),
   });
 
-  const amountSchema = z.string().transform((text, context) => {
-    const { value, error } = parseNumber(text, {
-      allowsDecimals: isDecimalMetric(metric),
-    });
-    if (value !== undefined && value <= limit) {
-      return value;
-    }
-    const isOutOfRange =
-      error === undefined || error === 'negative' || error === 'empty';
-    context.addIssue({
-      code: 'custom',
-
-      message: isOutOfRange
-        ? rangeMessage
-        : i18n.t(`units:numberError.${error}`),
-    });
-    return z.NEVER;
-  });
+  const amountSchema = z
+    .string()
+    .transform((text, context) => {
+      const { value, error } = parseNumber(text, {
+        allowsDecimals: isDecimalMetric(metric),
+      });
+      if (error === undefined) {
+        return value;
+      }
+      const isRangeError = error === 'negative' || error === 'empty';
+      context.addIssue(
+        isRangeError ? rangeMessage : i18n.t(`units:numberError.${error}`),
+      );
+      return z.NEVER;
+    })
+    .refine(value => value <= limit, rangeMessage)
+    .refine(
+      value => value === Number(value.toFixed(MAX_DECIMAL_PLACES)),
+      i18n.t('logEntry:error.decimals', { count: MAX_DECIMAL_PLACES }),
+    );
 
   return z.object({
     date: z

@@ -10,6 +10,7 @@ import { PressableCard } from '../../../components/Card';
 import { ChallengeHeading } from '../../../components/ChallengeHeading';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
+import { useChallengePrefetch } from '../../../hooks/challenges';
 import { usePendingEntries } from '../../../hooks/entries';
 import {
   describeGoalSuffix,
@@ -59,6 +60,7 @@ export const ProgressCard = memo(function ProgressCardView({
 }): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  useChallengePrefetch(challenge.id);
   const isPending = usePendingEntries(challenge.id).length > 0;
   const total = getGoalTotal(challenge, challenge.total);
   const isGoalMet = total >= challenge.goal;

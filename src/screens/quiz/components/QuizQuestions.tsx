@@ -1,7 +1,7 @@
 import clsx from 'clsx';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { getErrorMessage } from '../../../api/errorMessages';
 import type { Quiz } from '../../../api/quizzes';
 import { Button } from '../../../components/Button';
@@ -29,6 +29,11 @@ export function QuizQuestions({ quiz }: { quiz: Quiz }): ReactElement {
     count: quiz.questions.length,
   });
   useAnnouncement(`${position}. ${question?.text}`);
+
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [questionIndex]);
 
   const chooseOption = (optionIndex: number): void => {
     const nextAnswers = [...answers];
@@ -81,6 +86,7 @@ export function QuizQuestions({ quiz }: { quiz: Quiz }): ReactElement {
         />
       }
       footer={footer}
+      scrollRef={scrollRef}
     >
       <View
         aria-hidden
