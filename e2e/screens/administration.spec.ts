@@ -66,7 +66,24 @@ async function findClaimCode() {
   return prize!.claimCode;
 }
 
-captureScreen('launch-checklist', { login: 'hr', states: ['empty'] });
+captureScreen('launch-checklist', {
+  login: 'newAccount',
+  open: async page => {
+    await page.getByRole('tab', { name: 'I’m setting up' }).click();
+    await page.getByLabel('Organization name').fill('Acme Ops');
+    for (const name of [
+      'Create organization',
+      /^Invite colleagues/,
+      'New invite code',
+      'Create code',
+    ]) {
+      await tapButton(page, name);
+    }
+    await page.getByRole('img', { name: /^QR code/ }).waitFor();
+    await tapButton(page, 'Close');
+    await tapButton(page, 'Back');
+  },
+});
 captureAdminScreen('organization', [], {
   states: ['extreme', 'loading', 'error', 'offline'],
   dataPath: /overview$/,

@@ -7,6 +7,7 @@ import {
   type EditableChallenge,
 } from '../api/challengeEditing';
 import type { Challenge } from '../api/challenges';
+import { queryKeys } from '../api/queryKeys';
 import { useInvalidatingMutation, type Mutation } from './invalidatingMutation';
 import { useApi } from './runtime';
 
@@ -15,10 +16,11 @@ export function useEditableChallengeQuery(
 ): UseQueryResult<EditableChallenge> {
   const api = useApi();
   return useQuery({
-    queryKey: ['editableChallenge', id],
+    queryKey: queryKeys.editableChallenge(id),
     queryFn: () => fetchEditableChallenge(api, id),
     // A form reads its initial values once, so they must not come from an old cache entry.
     gcTime: 0,
+    meta: { isTransient: true },
   });
 }
 

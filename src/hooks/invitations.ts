@@ -8,6 +8,7 @@ import {
   type InvitationBatchPage,
   type InvitationPreview,
 } from '../api/invitations';
+import { queryKeys } from '../api/queryKeys';
 import { useInvalidatingMutation, type Mutation } from './invalidatingMutation';
 import { usePagedQuery, type PagedQuery } from './pagedQuery';
 import { useApi } from './runtime';
@@ -29,7 +30,7 @@ export function useSendInvitationsMutation(): Mutation<
 }
 
 export function useInvitationBatchesQuery(): PagedQuery<InvitationBatchPage> {
-  return usePagedQuery(['invitationBatches'], fetchInvitationBatches);
+  return usePagedQuery(queryKeys.invitationBatches, fetchInvitationBatches);
 }
 
 export function useRevokeInvitationBatchMutation(): Mutation<string> {

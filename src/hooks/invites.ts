@@ -6,11 +6,12 @@ import {
   type InvitePage,
   type NewInvite,
 } from '../api/invites';
+import { queryKeys } from '../api/queryKeys';
 import { useInvalidatingMutation, type Mutation } from './invalidatingMutation';
 import { usePagedQuery, type PagedQuery } from './pagedQuery';
 
 export function useInvitesQuery(): PagedQuery<InvitePage> {
-  return usePagedQuery(['invites'], fetchInvites);
+  return usePagedQuery(queryKeys.invites, fetchInvites);
 }
 
 export function useCreateInviteMutation(): Mutation<NewInvite, Invite> {

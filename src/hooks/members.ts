@@ -12,12 +12,15 @@ import {
   type MemberPage,
   type MemberUpdate,
 } from '../api/members';
+import { queryKeys } from '../api/queryKeys';
 import { useInvalidatingMutation, type Mutation } from './invalidatingMutation';
 import { usePagedQuery, type PagedQuery } from './pagedQuery';
 
 export function useMembersQuery(filter: MemberFilter): PagedQuery<MemberPage> {
-  return usePagedQuery(['members', filter], (api, cursor) =>
-    fetchMembers(api, filter, cursor),
+  return usePagedQuery(
+    queryKeys.members(filter),
+    (api, cursor) => fetchMembers(api, filter, cursor),
+    { isTransient: filter.search !== undefined },
   );
 }
 
@@ -34,7 +37,7 @@ export function useRemoveMemberByEmailMutation(): Mutation<string> {
 }
 
 export function useBlocksQuery(): PagedQuery<BlockPage> {
-  return usePagedQuery(['blocks'], fetchBlocks);
+  return usePagedQuery(queryKeys.blocks, fetchBlocks);
 }
 
 export function useLiftBlockMutation(): Mutation<string> {

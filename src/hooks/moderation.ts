@@ -4,11 +4,12 @@ import {
   type ContentReportPage,
   type ReportResolution,
 } from '../api/moderation';
+import { queryKeys } from '../api/queryKeys';
 import { useInvalidatingMutation, type Mutation } from './invalidatingMutation';
 import { usePagedQuery, type PagedQuery } from './pagedQuery';
 
 export function useContentReportsQuery(): PagedQuery<ContentReportPage> {
-  return usePagedQuery(['contentReports'], fetchContentReports);
+  return usePagedQuery(queryKeys.contentReports, fetchContentReports);
 }
 
 export function useResolveContentReportMutation(): Mutation<ReportResolution> {

@@ -8,13 +8,14 @@ import {
   type OrganizationChanges,
   type OrganizationOverview,
 } from '../api/organizationAdmin';
+import { queryKeys } from '../api/queryKeys';
 import { useInvalidatingMutation, type Mutation } from './invalidatingMutation';
 import { useApi } from './runtime';
 
 export function useOverviewQuery(): UseQueryResult<OrganizationOverview> {
   const api = useApi();
   return useQuery({
-    queryKey: ['organizationOverview'],
+    queryKey: queryKeys.organizationOverview,
     queryFn: () => fetchOverview(api),
   });
 }
@@ -22,7 +23,7 @@ export function useOverviewQuery(): UseQueryResult<OrganizationOverview> {
 export function useTimeZonesQuery(): UseQueryResult<string[]> {
   const api = useApi();
   return useQuery({
-    queryKey: ['timeZones'],
+    queryKey: queryKeys.timeZones,
     queryFn: () => fetchTimeZones(api),
   });
 }

@@ -7,14 +7,13 @@ import {
   type ReportPage,
   type ReportRequest,
 } from '../api/reports';
+import { queryKeys } from '../api/queryKeys';
 import type { Mutation } from './invalidatingMutation';
 import { usePagedQuery, type PagedQuery } from './pagedQuery';
 import { useApi, useServices } from './runtime';
 
-const REPORTS_QUERY_KEY = ['reports'];
-
 export function useReportsQuery(): PagedQuery<ReportPage> {
-  return usePagedQuery(REPORTS_QUERY_KEY, fetchReports);
+  return usePagedQuery(queryKeys.reports, fetchReports);
 }
 
 export function useCreateReportMutation(): Mutation<ReportRequest, Report> {
@@ -23,7 +22,7 @@ export function useCreateReportMutation(): Mutation<ReportRequest, Report> {
   return useMutation({
     mutationFn: request => createReport(api, request),
     onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: REPORTS_QUERY_KEY }),
+      queryClient.invalidateQueries({ queryKey: queryKeys.reports }),
   });
 }
 

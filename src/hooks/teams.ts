@@ -8,12 +8,16 @@ import {
   type TeamDeletion,
   type TeamRenaming,
 } from '../api/teams';
+import { queryKeys } from '../api/queryKeys';
 import { useInvalidatingMutation, type Mutation } from './invalidatingMutation';
 import { useApi } from './runtime';
 
 export function useTeamsQuery(): UseQueryResult<Team[]> {
   const api = useApi();
-  return useQuery({ queryKey: ['teams'], queryFn: () => fetchTeams(api) });
+  return useQuery({
+    queryKey: queryKeys.teams,
+    queryFn: () => fetchTeams(api),
+  });
 }
 
 /** The teams as options of a select. Empty until they have loaded. */

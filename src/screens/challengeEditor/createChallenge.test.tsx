@@ -246,6 +246,22 @@ describe('the quiz editor', () => {
     ).toBeOnTheScreen();
   });
 
+  it('shows the server’s refusal of an answer', async () => {
+    const app = await openEditor(/Sleep Myths Quiz/);
+    app.server.route('post', '/challenges', () => {
+      throw createFieldProblem(
+        'questions.1.options.2',
+        'Answer must have something visible.',
+      );
+    });
+
+    await app.press('Publish');
+
+    expect(
+      await screen.findByHintText('Answer must have something visible.'),
+    ).toHaveDisplayValue('Insulin');
+  });
+
   it('allows two to four answers', async () => {
     await openEditor(/Sleep Myths Quiz/);
 

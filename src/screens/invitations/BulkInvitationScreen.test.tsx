@@ -56,8 +56,9 @@ describe('pasted addresses', () => {
   it('are still there after going back from the preview', async () => {
     const app = await openScreen();
     await reviewText(app, 'not an address');
+    await screen.findByRole('heading', { name: 'Nobody to invite yet' });
 
-    await app.press('Change the list');
+    await app.press('Back');
 
     expect(screen.getByLabelText('E-mail addresses')).toHaveDisplayValue(
       'not an address',
@@ -150,7 +151,7 @@ it('revokes sent invitations on confirmation', async () => {
 
   await app.press('Sent invitations');
   await app.press(/^Revoke 50 invitations/);
-  await app.press('Revoke');
+  await app.press('Revoke invitations');
 
   expect(await screen.findByText('Revoked')).toBeOnTheScreen();
 });

@@ -21,24 +21,23 @@ export function BulkInvitationScreen(): ReactElement {
     sendMutation.reset();
   };
 
+  if (previewedList) {
+    return (
+      <PreviewStep
+        list={previewedList}
+        sendMutation={sendMutation}
+        onBack={closePreview}
+      />
+    );
+  }
   return (
     <>
-      {previewedList ? (
-        <PreviewStep
-          list={previewedList}
-          sendMutation={sendMutation}
-          onBack={closePreview}
-        />
-      ) : (
-        <AddressListStep
-          text={pastedText}
-          onChangeText={setPastedText}
-          onPreviewed={setPreviewedList}
-        />
-      )}
-      <DiscardGuard
-        isDirty={pastedText.trim() !== '' || previewedList !== null}
+      <AddressListStep
+        text={pastedText}
+        onChangeText={setPastedText}
+        onPreviewed={setPreviewedList}
       />
+      <DiscardGuard isDirty={pastedText.trim() !== ''} />
     </>
   );
 }

@@ -78,7 +78,7 @@ function RevokeBatchSheet({
         name: t('history.count', toCountOptions(batch.invitationCount)),
       })}
       message={t('history.revokeMessage')}
-      confirmLabel={t('history.revoke')}
+      confirmLabel={t('history.revokeConfirm')}
       isDestructive
       mutation={mutation}
       variables={batch.id}

@@ -1,5 +1,5 @@
 import admissionTickets from '@iconify-icons/fluent-emoji-flat/admission-tickets';
-import incomingEnvelope from '@iconify-icons/fluent-emoji-flat/incoming-envelope';
+import mailbox from '@iconify-icons/fluent-emoji-flat/open-mailbox-with-raised-flag';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -71,7 +71,7 @@ export function InvitesScreen(): ReactElement {
               <Row
                 title={t('byEmail')}
                 subtitle={t('byEmailHint')}
-                leading={<IllustrationTile source={incomingEnvelope} />}
+                leading={<IllustrationTile source={mailbox} />}
                 onPress={() => navigation.navigate('BulkInvitation')}
               />
             </RowGroup>

@@ -29,7 +29,7 @@ function RemoveContentSheet({
       {...sheetProps}
       title={t(`kinds.${kind}.title`)}
       message={t(`kinds.${kind}.message`)}
-      confirmLabel={t(`kinds.${kind}.action`)}
+      confirmLabel={t(`kinds.${kind}.confirm`)}
       isDestructive
       mutation={mutation}
       variables={{ id, action: 'remove' }}

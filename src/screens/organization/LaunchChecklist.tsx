@@ -40,7 +40,7 @@ export function LaunchChecklist({
   const dismissChecklist = (): void =>
     mutation.mutate(
       { isChecklistDismissed: true },
-      { onError: error => showToast(getErrorMessage(error), 'danger') },
+      { onError: error => showToast(getErrorMessage(error), 'error') },
     );
 
   return (

@@ -31,7 +31,7 @@ it('lifts a block from the list', async () => {
   );
 
   await app.press('Allow back: RedOtter');
-  await app.press('Allow back');
+  await app.press('Let them rejoin');
 
   expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
 });
@@ -41,7 +41,7 @@ it('lifts a block by address', async () => {
 
   await app.press(/^Allow an address back/);
   await app.fill('E-mail address', 'leaver@example.com');
-  await app.press('Allow back');
+  await app.press('Let them rejoin');
 
   await screen.findByText('That address can join again');
   expect(app.server.findRequests('post', '/blocks/lift')).toMatchObject([

@@ -70,7 +70,7 @@ function LiftBlockSheet({
       {...sheetProps}
       title={t('removals.liftTitle')}
       message={t('removals.liftMessage')}
-      confirmLabel={t('removals.lift')}
+      confirmLabel={t('removals.liftConfirm')}
       mutation={mutation}
       variables={block.id}
       successMessage={t('removals.lifted')}

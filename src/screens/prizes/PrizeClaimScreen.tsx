@@ -1,4 +1,5 @@
 import wrappedGift from '@iconify-icons/fluent-emoji-flat/wrapped-gift';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { Button } from '../../components/Button';
 import { FormError } from '../../components/FormError';
 import { Header } from '../../components/Header';
 import { IntroCard } from '../../components/IntroCard';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { FormTextField } from '../../components/TextField';
 import { useVerifyClaimCodeMutation } from '../../hooks/prizes';
@@ -70,6 +72,7 @@ export function PrizeClaimScreen(): ReactElement {
         />
         <FormError control={control} />
       </IntroCard>
+      <Notice tone="surface" icon={ShieldCheck} message={t('claim.privacy')} />
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ function ReportCard({ report }: { report: Report }): ReactElement {
   const shareReport = (): void => {
     if (!mutation.isPending) {
       mutation.mutate(report, {
-        onError: error => showToast(getShareErrorMessage(error), 'danger'),
+        onError: error => showToast(getShareErrorMessage(error), 'error'),
       });
     }
   };

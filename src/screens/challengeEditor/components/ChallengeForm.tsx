@@ -4,7 +4,6 @@ import { useEffect, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Challenge } from '../../../api/challenges';
-import { applyServerErrors } from '../../../api/errorMessages';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { Header } from '../../../components/Header';
 import { Notice } from '../../../components/Notice';
@@ -15,6 +14,7 @@ import {
   useDeleteDraftMutation,
   useSaveChallengeMutation,
 } from '../../../hooks/challengeEditing';
+import { applyChallengeErrors } from '../form/applyChallengeErrors';
 import {
   activeChallengeSchema,
   challengeSchema,
@@ -74,7 +74,7 @@ export function ChallengeForm({
             showToast(
               t(`saved.${shouldPublish ? 'published' : unpublishedResult}`),
             ),
-          onError: error => applyServerErrors(error, form),
+          onError: error => applyChallengeErrors(error, form),
         },
       );
     })();

@@ -93,7 +93,7 @@ function getGoalHint(values: ChallengeFormValues): string | undefined {
   const metric = KIND_METRICS[values.kind];
   const precision = isDecimalMetric(metric) ? 10 : 1;
   const dailyPace = Math.ceil((goal / dayCount) * precision) / precision;
-  return i18n.t('editor:goal.paceHint', {
+  return i18n.t(`editor:goal.paceHints.${values.goalType}`, {
     quantity: formatQuantity(dailyPace, metric),
   });
 }

@@ -1,13 +1,56 @@
+import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
-import { CHALLENGE_KINDS, KIND_METRICS } from '../../../lib/challengeKinds';
-import { KIND_STYLES } from '../../../themes/challengeKinds';
+import { KindTile } from '../../../components/Illustration';
+import { Text } from '../../../components/Text';
+import {
+  CHALLENGE_KINDS,
+  KIND_METRICS,
+  type ChallengeKind,
+} from '../../../lib/challengeKinds';
 import { useChallengeForm } from '../form/useChallengeForm';
+
+interface KindRadioProps {
+  kind: ChallengeKind;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function KindRadio({
+  kind,
+  isSelected,
+  onPress,
+}: KindRadioProps): ReactElement {
+  const { t } = useTranslation('units');
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      className="min-w-[25%] items-center gap-1 px-1 py-1 active:opacity-70"
+    >
+      <View
+        className={clsx(
+          'rounded-card border-2 p-0.5',
+          isSelected ? 'border-primary' : 'border-transparent',
+        )}
+      >
+        <KindTile kind={kind} size={52} />
+      </View>
+      <Text
+        variant="footnote"
+        weight="medium"
+        color={isSelected ? 'primary' : 'text'}
+      >
+        {t(`kind.${kind}`)}
+      </Text>
+    </Pressable>
+  );
+}
 
 export function KindSection(): ReactElement {
   const { t } = useTranslation(['editor', 'units']);
@@ -27,14 +70,12 @@ export function KindSection(): ReactElement {
         <View
           role="radiogroup"
           aria-label={label}
-          className="flex-row flex-wrap gap-2 pb-1"
+          className="-mx-2 -mt-1 flex-row flex-wrap"
         >
           {CHALLENGE_KINDS.map(kind => (
-            <Chip
+            <KindRadio
               key={kind}
-              label={t(`units:kind.${kind}`)}
-              illustration={KIND_STYLES[kind].illustration}
-              variant="field"
+              kind={kind}
               isSelected={kind === field.value}
               onPress={() => field.onChange(kind)}
             />

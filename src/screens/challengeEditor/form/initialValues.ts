@@ -1,7 +1,8 @@
 import type { EditableChallenge } from '../../../api/challengeEditing';
 import { i18n } from '../../../i18n';
+import { isDecimalMetric, KIND_METRICS } from '../../../lib/challengeKinds';
 import { addDays, countDates, getToday } from '../../../lib/dates';
-import { formatNumberInput } from '../../../lib/format';
+import { formatNumber, formatNumberInput } from '../../../lib/format';
 import type {
   ChallengeFormValues,
   QuestionFormValues,
@@ -17,6 +18,10 @@ import {
 const DEFAULT_DAY_COUNT = 14;
 
 type Scope = ChallengeFormValues['scope'];
+type GoalValues = Pick<
+  ChallengeFormValues,
+  'kind' | 'goalType' | 'goal' | 'dailyTarget' | 'dailyCap'
+>;
 type Dates = Pick<ChallengeFormValues, 'startDate' | 'endDate'>;
 
 function getDatesFromTomorrow(dayCount: number): Dates {
@@ -24,8 +29,24 @@ function getDatesFromTomorrow(dayCount: number): Dates {
   return { startDate: addDays(today, 1), endDate: addDays(today, dayCount) };
 }
 
-function formatOptionalNumber(value: number | null | undefined): string {
-  return typeof value === 'number' ? formatNumberInput(value) : '';
+function getGoalValues({
+  kind,
+  goalType,
+  goal,
+  dailyTarget,
+  dailyCap,
+}: Omit<ChallengeTemplate, 'dayCount'>): GoalValues {
+  // A grouped number such as "3,300" is ambiguous in a field that takes decimals.
+  const format = isDecimalMetric(KIND_METRICS[kind])
+    ? formatNumberInput
+    : formatNumber;
+  return {
+    kind,
+    goalType,
+    goal: format(goal),
+    dailyTarget: dailyTarget ? format(dailyTarget) : '',
+    dailyCap: dailyCap ? format(dailyCap) : '',
+  };
 }
 
 function createQuestion(
@@ -82,11 +103,7 @@ export function getTemplateValues(
     ...getDatesFromTomorrow(template.dayCount),
     title: i18n.t(`templates:challenges.${id}.title`),
     description: i18n.t(`templates:challenges.${id}.description`),
-    kind: template.kind,
-    goalType: template.goalType,
-    goal: formatNumberInput(template.goal),
-    dailyTarget: formatOptionalNumber(template.dailyTarget),
-    dailyCap: formatOptionalNumber(template.dailyCap),
+    ...getGoalValues(template),
     questions: getTemplateQuestions(id),
   };
 }
@@ -99,11 +116,7 @@ export function getStoredValues({
     title: challenge.title,
     description: challenge.description ?? '',
     prize: challenge.prize ?? '',
-    kind: challenge.kind,
-    goalType: challenge.goalType,
-    goal: formatNumberInput(challenge.goal),
-    dailyTarget: formatOptionalNumber(challenge.dailyTarget),
-    dailyCap: formatOptionalNumber(challenge.dailyCap),
+    ...getGoalValues(challenge),
     scope: challenge.scope,
     scoring: challenge.scoring,
     startDate: challenge.startDate,

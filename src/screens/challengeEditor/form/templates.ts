@@ -8,8 +8,8 @@ export interface ChallengeTemplate {
   goalType: GoalType;
   dayCount: number;
   goal: number;
-  dailyTarget?: number;
-  dailyCap?: number;
+  dailyTarget?: number | null;
+  dailyCap?: number | null;
 }
 
 /** Titles, descriptions and questions are in the `templates` namespace, under the same keys. */

@@ -1,4 +1,4 @@
-import incomingEnvelope from '@iconify-icons/fluent-emoji-flat/incoming-envelope';
+import mailbox from '@iconify-icons/fluent-emoji-flat/open-mailbox-with-raised-flag';
 import { useNavigation } from '@react-navigation/native';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import History from 'lucide-react-native/icons/history';
@@ -74,7 +74,7 @@ export function AddressListStep({
     >
       <PlanExpiredNotice />
       <SummaryCard
-        illustration={incomingEnvelope}
+        illustration={mailbox}
         title={t('intro.title')}
         message={t('intro.message')}
       >

@@ -1,7 +1,8 @@
 import clipboard from '@iconify-icons/fluent-emoji-flat/clipboard';
-import incomingEnvelope from '@iconify-icons/fluent-emoji-flat/incoming-envelope';
+import mailbox from '@iconify-icons/fluent-emoji-flat/open-mailbox-with-raised-flag';
 import triangularFlag from '@iconify-icons/fluent-emoji-flat/triangular-flag';
 import warning from '@iconify-icons/fluent-emoji-flat/warning';
+import { usePreventRemove } from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,9 +48,11 @@ export function PreviewStep({
     dailyLimit,
   } = preview;
   const isOverLimit = invitationCount > dailyLimit;
+  // Every way back, including Android's button and the iOS swipe, returns to the list.
+  usePreventRemove(true, onBack);
   return (
     <Screen
-      header={<Header title={t('preview.title')} onBack={onBack} />}
+      header={<Header title={t('preview.title')} />}
       footer={
         <>
           {sendMutation.error && (
@@ -80,7 +83,7 @@ export function PreviewStep({
       }
     >
       <SummaryCard
-        illustration={incomingEnvelope}
+        illustration={mailbox}
         title={t('preview.ready', toCountOptions(invitationCount))}
         message={t(
           invitationCount === 0 ? 'preview.emptyMessage' : 'preview.message',

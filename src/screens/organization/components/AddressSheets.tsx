@@ -49,7 +49,7 @@ export function LiftByEmailSheet(sheetProps: SheetControlProps): ReactElement {
       label={t('removals.email')}
       schema={emailSchema}
       inputProps={EMAIL_INPUT_PROPS}
-      submitLabel={t('removals.lift')}
+      submitLabel={t('removals.liftConfirm')}
       onSubmit={async email => {
         await mutation.mutateAsync(email);
         showToast(t('removals.liftByEmailDone'));

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { Chip, ChipRow } from '../../../components/Chip';
+import { Chip } from '../../../components/Chip';
 import { DateRangeFields } from '../../../components/DateRangeFields';
+import { formatQuantity } from '../../../i18n/formatters';
 import { addDays, getToday } from '../../../lib/dates';
 import type { ReportFormValues } from '../reportSchema';
 
@@ -33,13 +35,18 @@ export function PeriodCard({
   const maximumDate = getToday();
   return (
     <Card title={t('period.title')}>
-      <ChipRow>
+      <View
+        role="radiogroup"
+        aria-label={t('period.title')}
+        className="flex-row flex-wrap gap-2"
+      >
         {PRESET_DAY_COUNTS.map(count => {
           const period = getRecentPeriod(count);
           return (
             <Chip
               key={count}
-              label={t('period.preset', { count })}
+              label={formatQuantity(count, 'days')}
+              accessibilityLabel={t('period.preset', { count })}
               variant="field"
               isSelected={
                 period.from === from.field.value && period.to === to.field.value
@@ -51,7 +58,7 @@ export function PeriodCard({
             />
           );
         })}
-      </ChipRow>
+      </View>
       <DateRangeFields
         from={{
           label: t('period.from'),
