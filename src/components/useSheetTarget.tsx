@@ -22,6 +22,8 @@ export function useSheetTarget<Target>(): SheetTarget<Target> {
     key: number;
   } | null>(null);
   const [isOpen, setIsOpen] = useState(false);
+  // Sibling sheets must not share a key.
+  const keyPrefix = useId();
   // Stable, so that memoized rows can take it as a prop.
   const open = useCallback((target: Target) => {
     setCurrent(previous => ({ target, key: (previous?.key ?? 0) + 1 }));
@@ -31,7 +33,7 @@ export function useSheetTarget<Target>(): SheetTarget<Target> {
     open,
     render: renderSheet =>
       current && (
-        <Fragment key={current.key}>
+        <Fragment key={keyPrefix + current.key}>
           {renderSheet(current.target, {
             isOpen,
             onClose: () => setIsOpen(false),

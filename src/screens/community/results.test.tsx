@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openJoinedChallenge } from '../../../test/openChallenge';
+import { createResults } from '../../../test/server/resultFixtures';
 import type { ChallengeResults } from '../../api/results';
 
 const ownPrize = { claimCode: 'K7QM-4XPA', rank: 1, redeemedAt: null };
@@ -17,22 +18,9 @@ async function openResults(fields: Partial<ChallengeResults>) {
     metric: 'steps',
     isFinal: true,
   });
-  app.server.route('get', '/challenges/{id}/results', () => ({
-    activeCount: 12,
-    goalMetCount: 3,
-    combinedTotal: 1_200_000,
-    winners: [],
-    winnerCount: 0,
-    drawnWinners: [],
-    drawnWinnerCount: 0,
-    drawCandidateCount: 0,
-    topTeams: [],
-    teamCount: 0,
-    ownTeam: null,
-    recap: null,
-    ownPrize: null,
-    ...fields,
-  }));
+  app.server.route('get', '/challenges/{id}/results', () =>
+    createResults(fields),
+  );
   await app.press('Results');
   return app;
 }
