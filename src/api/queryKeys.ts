@@ -26,4 +26,15 @@ export const queryKeys = {
   quiz: (id: string) => ['challenges', id, 'quiz'],
   analyticsChallenges: ['analytics', 'challenges'],
   analytics: (filter: object) => ['analytics', filter],
+  teams: ['teams'],
+  invites: ['invites'],
+  blocks: ['blocks'],
+  organizationOverview: ['organizationOverview'],
+  timeZones: ['timeZones'],
+  invitationBatches: ['invitationBatches'],
+  contentReports: ['contentReports'],
+  reports: ['reports'],
+  members: (filter: object) => ['members', filter],
+  /** Outside `challenge(id)`, so that live updates do not refetch an open form's source. */
+  editableChallenge: (id: string) => ['editableChallenge', id],
 } as const;
