@@ -54,7 +54,9 @@ function scrollToHeading(name: string) {
   return (page: Page) =>
     page
       .getByRole('heading', { name, exact: true })
-      .evaluate(element => element.scrollIntoView());
+      .evaluate(element =>
+        (element as unknown as { scrollIntoView(): void }).scrollIntoView(),
+      );
 }
 
 async function findClaimCode() {

@@ -8,7 +8,7 @@ interface MutationConfirmSheetProps<Variables, Data> extends Omit<
   'error' | 'isLoading' | 'onConfirm'
 > {
   mutation: Mutation<Variables, Data>;
-  variables: Variables;
+  variables: NoInfer<Variables>;
   successMessage: string;
 }
 

@@ -1,6 +1,7 @@
 import {
   Fragment,
   useCallback,
+  useId,
   useState,
   type ReactElement,
   type ReactNode,
