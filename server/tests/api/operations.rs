@@ -1,6 +1,7 @@
 //! What an operator works with: settings, subcommands, the scheduler and metrics.
 
 use chrono::TimeDelta;
+use serde_json::json;
 use tallywell_server::{auth::Role, jobs};
 use tokio::process::Command;
 
@@ -92,6 +93,42 @@ async fn grant_hr_role_promotes_the_member_with_that_address() {
     assert_eq!(
         member.get("/me").await.expect_status(200)["member"]["role"],
         "hr"
+    );
+}
+
+#[tokio::test]
+async fn extend_subscription_activates_the_plan() {
+    let app = TestApp::start().await;
+    let organization = app.create_organization().await;
+
+    expect_success(&mut app.build_command(&[
+        "extend-subscription",
+        &organization.id.to_string(),
+        "2099-12-31",
+    ]))
+    .await;
+
+    let me = organization.hr.get("/me").await.expect_status(200);
+    assert_eq!(me["organization"]["planStatus"], "active");
+}
+
+#[tokio::test]
+async fn recompute_totals_restores_a_damaged_total() {
+    let app = TestApp::start().await;
+    let member = app.create_organization().await.hr;
+    let challenge_id = app.publish_challenge(&member, json!({})).await;
+    member.join_challenge(challenge_id).await;
+    app.log_entry(&member, challenge_id, 20).await;
+    sqlx::query("UPDATE participations SET total = 0")
+        .execute(&app.pool)
+        .await
+        .unwrap();
+
+    expect_success(&mut app.build_command(&["recompute-totals"])).await;
+
+    assert_eq!(
+        member.get_challenge(challenge_id).await["participation"]["total"],
+        20.0
     );
 }
 
