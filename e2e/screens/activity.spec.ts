@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
+import { getRelativeTime } from '../../dev/demo/dates';
 import type { TestAccount } from '../support/accounts';
 import { openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { logAmount } from '../support/challenges';
 import {
   connectStrava,
   openConnections,
@@ -12,20 +14,28 @@ import { tapButton } from '../support/steps';
 
 const DATA_STATES = ['loading', 'error', 'offline'] as const;
 
+interface OpenContext {
+  account?: TestAccount;
+}
+
+async function findChallengeId(
+  { account }: OpenContext,
+  title: string,
+  status = 'open',
+): Promise<string> {
+  const { items } = await account!.call('GET', `/challenges?status=${status}`);
+  return items.find((item: { title: string }) => item.title.startsWith(title))
+    .id;
+}
+
 /** Returns an `open` function that follows a link of the challenge named `title`. */
 function openFromChallenge(
   title: string,
   link: string | RegExp,
-  status = 'open',
+  status?: string,
 ) {
-  return async (page: Page, { account }: { account?: TestAccount }) => {
-    const { items } = await account!.call(
-      'GET',
-      `/challenges?status=${status}`,
-    );
-    const { id } = items.find((item: { title: string }) =>
-      item.title.startsWith(title),
-    );
+  return async (page: Page, context: OpenContext) => {
+    const id = await findChallengeId(context, title, status);
     await openApp(page, undefined, `/challenge/${id}`);
     await page.getByRole('button', { name: link }).first().click();
   };
@@ -33,7 +43,7 @@ function openFromChallenge(
 
 async function connectHealthStore(
   page: Page,
-  { account }: { account?: TestAccount },
+  { account }: OpenContext,
   fields: object = {},
 ) {
   await account!.call('PATCH', '/me', { hasConsented: true });
@@ -111,6 +121,36 @@ captureScreen('feed', {
   open: openFromChallenge('Coast to Coast', 'Feed'),
 });
 
+captureScreen('feed-announcements', {
+  login: 'hr',
+  open: async (page, context) => {
+    const path = `/challenges/${await findChallengeId(context, 'Lights Out')}/announcements`;
+    await context.account!.call('POST', path, {
+      text: 'One week in. Screens off at ten tonight?',
+    });
+    await context.account!.call('POST', path, {
+      text: 'Final weekend: every hour counts.',
+      publishAt: getRelativeTime(20),
+    });
+    await openFromChallenge('Lights Out', 'Feed')(page, context);
+    await page
+      .getByRole('radio', { name: /On fire/ })
+      .first()
+      .click();
+  },
+});
+
+captureScreen('home-pending', {
+  login: 'employee',
+  open: async page => {
+    await tapButton(page, /^Ten Pages a Day/);
+    await page.getByRole('button', { name: 'Log entry' }).waitFor();
+    await page.context().setOffline(true);
+    await logAmount(page, '25');
+    await tapButton(page, 'Back');
+  },
+});
+
 captureScreen('feed-empty', {
   login: 'employee',
   open: openFromChallenge('Page Turners', 'Feed'),
@@ -136,6 +176,15 @@ captureScreen('results', {
   states: [...DATA_STATES, 'extreme'],
   dataPath: /\/results$/,
   open: openFromChallenge('Walk This Way', 'Results', 'ended'),
+});
+
+captureScreen('results-claim-code', {
+  login: 'employee',
+  open: async (page, context) => {
+    await openFromChallenge('Walk This Way', 'Results', 'ended')(page, context);
+    await tapButton(page, 'Show my claim code');
+    await page.getByRole('heading', { name: 'Teams' }).scrollIntoViewIfNeeded();
+  },
 });
 
 captureScreen('inbox', {

@@ -30,6 +30,10 @@ export function fetchAccountExport(
   return api.get('/me/export');
 }
 
-export function deleteAccount(api: ApiClient): Promise<void> {
-  return api.delete('/me');
+/** The server holds no Strava token, and needs one to revoke the grant. */
+export function deleteAccount(
+  api: ApiClient,
+  stravaRefreshToken?: string,
+): Promise<void> {
+  return api.delete('/me', { body: { stravaRefreshToken } });
 }

@@ -22,11 +22,17 @@ type Parameters<Definition> = Definition extends { parameters: infer All }
   ? Pick<All, keyof All & ('path' | 'query')>
   : never;
 
+type OptionalBody<Definition> = Definition extends {
+  requestBody?: infer Content;
+}
+  ? Exclude<JsonContent<Content>, void>
+  : never;
+
 type Body<Definition> = Definition extends {
   requestBody: { content: { 'application/json': infer Json } };
 }
   ? { body: Json }
-  : { body?: never };
+  : { body?: OptionalBody<Definition> };
 
 /** The `path`, `query` and `body` of an operation's request. */
 export type RequestData<

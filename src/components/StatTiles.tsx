@@ -18,7 +18,7 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactElement {
         <View
           key={label}
           accessible
-          className="min-w-20 grow basis-0 items-center rounded-field bg-field px-1 py-2.5"
+          className="min-w-[5rem] grow basis-0 items-center rounded-field bg-field px-1 py-2.5"
         >
           <Illustration source={illustration} size={24} />
           <Text variant="subheading" weight="semibold" className="pt-1">

@@ -53,8 +53,8 @@ export function useDeleteAccountMutation(onSuccess: () => void): Mutation {
   const { api, session, sync } = useRuntime();
   return useMutation({
     async mutationFn() {
-      await sync.account?.activity.revokeStravaGrant();
-      await deleteAccount(api);
+      const stravaToken = await sync.account?.activity.readStravaRefreshToken();
+      await deleteAccount(api, stravaToken);
       await session.signOut();
     },
     onSuccess,

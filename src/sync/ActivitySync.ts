@@ -100,14 +100,9 @@ export class ActivitySync {
     });
   }
 
-  /**
-   * Ends Strava's grant before the account is deleted, because the server holds
-   * no token to do it with. An outage at Strava must not prevent the deletion.
-   */
-  async revokeStravaGrant(): Promise<void> {
-    if (this.connections.strava.status !== 'disconnected') {
-      await this.disconnectStrava().catch(() => undefined);
-    }
+  /** Waits for a sync in progress, which can replace the token. */
+  readStravaRefreshToken(): Promise<string | undefined> {
+    return this.tasks.run(() => this.strava.readRefreshToken());
   }
 
   private get connections(): Connections {

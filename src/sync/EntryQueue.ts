@@ -67,7 +67,9 @@ export class EntryQueue {
     this.scope.dispatch(entryQueued(entry));
     const [result] = await Promise.all([
       this.waitForResult(entry),
-      this.save().finally(() => void this.flush()),
+      this.save().finally(() => {
+        void this.flush();
+      }),
     ]);
     if (result instanceof ApiError) {
       throw result;
@@ -155,7 +157,7 @@ export class EntryQueue {
     if (!this.scope.isClosed) {
       this.failureCount += 1;
       this.retryTimer = setTimeout(
-        () => void this.flush(),
+        () => this.flush(),
         getRetryDelayMs(this.failureCount),
       );
     }

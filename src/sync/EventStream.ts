@@ -66,7 +66,7 @@ export class EventStream {
 
   private scheduleReconnection(): void {
     this.retryTimer = setTimeout(
-      () => void this.connect(),
+      () => this.connect(),
       getRetryDelayMs(this.failureCount),
     );
     this.failureCount += 1;

@@ -56,7 +56,7 @@ export class QueryCacheStorage {
     }
     const unsubscribe = scope.queryClient.getQueryCache().subscribe(event => {
       if (event.type === 'updated' || event.type === 'removed') {
-        this.saveTimer ??= setTimeout(() => void this.save(), SAVE_DELAY_MS);
+        this.saveTimer ??= setTimeout(() => this.save(), SAVE_DELAY_MS);
       }
     });
     scope.onClose(() => {

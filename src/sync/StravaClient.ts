@@ -44,9 +44,13 @@ export class StravaClient {
   /** Revokes the grant and erases the member's Strava entries. */
   async disconnect(): Promise<void> {
     const { api, signal } = this.scope;
-    const tokens = await this.storedTokens.read();
-    await disconnectStrava(api, tokens?.refreshToken ?? null, signal);
+    const refreshToken = await this.readRefreshToken();
+    await disconnectStrava(api, refreshToken ?? null, signal);
     await this.storedTokens.remove();
+  }
+
+  async readRefreshToken(): Promise<string | undefined> {
+    return (await this.storedTokens.read())?.refreshToken;
   }
 
   /** Rejects with `StravaGrantLostError` if the member has to reconnect. */

@@ -2,7 +2,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header } from '../../components/Header';
-import { QueryState } from '../../components/QueryState';
+import { QueryFallback, StaleDataNotice } from '../../components/QueryState';
 import { Row, RowGroup } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SkeletonCards } from '../../components/Skeleton';
@@ -21,12 +21,14 @@ export function ConnectionsScreen(): ReactElement {
       header={<Header title={t('connections.title')} />}
       onRefresh={() => Promise.all([query.refetch(), syncActivity()])}
     >
+      <StaleDataNotice query={query} />
       <HealthStoreCard />
-      <QueryState query={query} skeleton={<SkeletonCards count={1} />}>
-        {({ isStravaAvailable, strava }) =>
-          isStravaAvailable && <StravaCard serverStatus={strava.status} />
-        }
-      </QueryState>
+      {!query.data && (
+        <QueryFallback query={query} skeleton={<SkeletonCards count={1} />} />
+      )}
+      {query.data?.isStravaAvailable && (
+        <StravaCard serverStatus={query.data.strava.status} />
+      )}
       <RowGroup>
         <Row
           icon={ShieldCheck}

@@ -205,6 +205,25 @@ describe('Strava', () => {
     ).toBeOnTheScreen();
   });
 
+  test('is revoked with the deletion of the account', async () => {
+    const app = await openConnections();
+    await authorizeStrava(app);
+    await screen.findByText('just now');
+    await app.press('Back');
+
+    await app.press('Profile', 'tab');
+    await app.press('Privacy and account');
+    await app.press('Delete account');
+    await app.press('Delete my account');
+    await app.press('Delete for good');
+
+    await waitFor(() =>
+      expect(app.server.findRequests('delete', '/me')).toMatchObject([
+        { body: { stravaRefreshToken: 'strava-refresh-1' } },
+      ]),
+    );
+  });
+
   test('says when only another phone is connected', async () => {
     await openConnections(({ server }) => {
       server.sync.connections.strava.status = 'connected';

@@ -98,9 +98,11 @@ export function NotificationRow({
             ? t('kind.cheer.bodyInChallenge', values)
             : t(`kind.${kind}.body`, values)}
         </Text>
-        <Text variant="footnote">{ageText}</Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          {!isRead && <Badge label={t('inbox.unread')} />}
+          <Text variant="footnote">{ageText}</Text>
+        </View>
       </View>
-      {!isRead && <Badge label={t('inbox.unread')} />}
     </>
   );
   return openSubject ? (
