@@ -73,7 +73,9 @@ function registerMemberRoutes(router: Router, { teams, members, blocks }: Direct
     blocks.add({ alias: members.find(path.id).alias });
     members.remove(path.id);
   });
-  router.route('post', '/members/removals', () => void blocks.add());
+  router.route('post', '/members/removals', () => {
+    blocks.add();
+  });
   router.route('get', '/blocks', () => blocks.toPage());
   router.route('delete', '/blocks/{id}', ({ path }) => blocks.remove(path.id));
   router.route('post', '/blocks/lift', () => undefined);
