@@ -9,6 +9,8 @@ import { useTheme } from '../themes/ThemeProvider';
 /** The default export of a module of `@iconify-icons/fluent-emoji-flat`. */
 export interface IllustrationSource {
   body: string;
+  /** Replaces the 32 × 32 frame, for a picture that is not centered in it. */
+  viewBox?: string;
 }
 
 interface IllustrationProps {
@@ -24,7 +26,7 @@ export const Illustration = memo(function IllustrationView({
   return (
     <View aria-hidden>
       <SvgXml
-        xml={`<svg viewBox="0 0 32 32">${source.body}</svg>`}
+        xml={`<svg viewBox="${source.viewBox ?? '0 0 32 32'}">${source.body}</svg>`}
         width={size}
         height={size}
       />

@@ -59,7 +59,7 @@ export function ScreenFrame({
         <View
           className="w-full max-w-[640px] flex-1 self-center"
           style={{
-            paddingTop: insets.top,
+            paddingTop: Math.max(insets.top, SCREEN_MARGIN / 2),
             paddingLeft: insets.left,
             paddingRight: insets.right,
           }}

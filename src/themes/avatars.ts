@@ -30,7 +30,10 @@ export const AVATAR_STYLES = {
   cat: { illustration: cat, color: '#5C6BE8' },
   dog: { illustration: dog, color: '#C77700' },
   hedgehog: { illustration: hedgehog, color: '#DB3A84' },
-  turtle: { illustration: turtle, color: '#5C6BE8' },
+  turtle: {
+    illustration: { ...turtle, viewBox: '2 7 28 28' },
+    color: '#5C6BE8',
+  },
   dolphin: { illustration: dolphin, color: '#9254DE' },
 };
 

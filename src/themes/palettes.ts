@@ -120,7 +120,7 @@ export function createTheme(scheme: ColorScheme, accent: Accent): Theme {
 }
 
 /** Gold, silver and bronze. */
-export const MEDAL_COLORS = ['#EFB100', '#8C9BA8', '#DD7F35'] as const;
+export const MEDAL_COLORS = ['#EFB100', '#7F92A3', '#DD7F35'] as const;
 export const SCRIM_COLOR = '#08101899';
 export const FLOATING_SHADOW = '0 8px 24px rgba(8, 24, 40, 0.16)';
 

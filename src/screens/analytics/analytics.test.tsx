@@ -37,6 +37,18 @@ test('the change from the previous period is shown', async () => {
   expect(screen.getByText('+10 pts')).toBeVisible();
 });
 
+test('no change is shown from a period without activity', async () => {
+  await openAnalytics({
+    prepare: ({ server }) =>
+      Object.assign(server.analytics, {
+        previousParticipationRate: 0,
+        participationRateChange: 40,
+      }),
+  });
+
+  expect(screen.queryByText(/pts/)).toBeNull();
+});
+
 test('an empty team has a row without a rate', async () => {
   await openAnalytics();
 

@@ -119,7 +119,7 @@ export function BrowseScreen(): ReactElement {
             </ChipRow>
             {featured && <FeaturedChallenge {...getCardProps(featured)} />}
             <SectionTitle
-              title={t(`section.${status}`)}
+              title={t('section')}
               action={
                 <SelectChip
                   label={t('statusFilter')}

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openJoinedChallenge } from '../../../test/openChallenge';
 import {
   createStandings,
@@ -78,6 +78,21 @@ test('a list of 10,000 rows mounts only the first few', async () => {
 
   await screen.findByText('Member 10');
   expect(screen.getAllByText(/^Member \d+$/).length).toBeLessThan(50);
+});
+
+test('the end of the list loads the next page', async () => {
+  const app = await openWithStandings({ individuals: createStandings(60) });
+  await app.press('See everyone');
+
+  fireEvent(await screen.findByText('Member 10'), 'endReached');
+
+  await waitFor(() =>
+    expect(
+      app.server
+        .findRequests('get', '/challenges/challenge-1/leaderboard/individuals')
+        .at(-1)?.query,
+    ).toEqual({ cursor: '50' }),
+  );
 });
 
 test('a live update renders only the row that changed', async () => {

@@ -22,6 +22,8 @@ export function ParticipationCard({
     activeMemberCount,
     memberCount,
   } = analytics;
+  // A change from nothing, as before a challenge's start, only repeats the rate.
+  const hasPreviousActivity = Boolean(analytics.previousParticipationRate);
   return (
     <Card className="flex-row items-center">
       <View className="flex-1">
@@ -40,7 +42,7 @@ export function ParticipationCard({
             total: formatNumber(memberCount),
           })}
         </Text>
-        {participationRateChange !== null && (
+        {hasPreviousActivity && participationRateChange !== null && (
           <RateChange change={participationRateChange} />
         )}
       </View>

@@ -2,10 +2,11 @@ import clsx from 'clsx';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { DateDialog } from '../../../components/DateDialog';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useIsNarrowWindow } from '../../../components/useIsNarrowWindow';
 import {
   addDays,
   getToday,
@@ -17,7 +18,6 @@ import { formatDate, formatNumber } from '../../../lib/format';
 
 const TILE_CLASSES =
   'min-h-14 flex-1 items-center justify-center rounded-field active:opacity-70';
-const NARROW_WINDOW_WIDTH = 360;
 
 interface DateStripProps {
   /** The dates that can be chosen, in ascending order. */
@@ -34,7 +34,7 @@ export function DateStrip({
 }: DateStripProps): ReactElement {
   const { t } = useTranslation('logEntry');
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const tileCount = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 4 : 5;
+  const tileCount = useIsNarrowWindow() ? 4 : 5;
   const latestDate = dates.at(-1) ?? value;
   const lastTileDate =
     value > addDays(latestDate, -tileCount) ? latestDate : value;

@@ -94,7 +94,7 @@ function PodiumColumn({
         className="mt-1 items-center justify-center self-stretch overflow-hidden rounded-t-tile"
         style={{ height: pedestalHeight }}
       >
-        <VerticalGradient color={color} opacities={[0.4, 0.03]} />
+        <VerticalGradient color={color} opacities={[0.5, 0.1]} />
         <Text variant="label" weight="semibold">
           {formatNumber(rank)}
         </Text>

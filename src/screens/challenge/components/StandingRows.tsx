@@ -42,15 +42,17 @@ function StandingContent({
       </Text>
       {leading}
       <View className="flex-1">
-        <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text weight="medium" className="shrink">
-            {name}
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <View className="shrink">
+            <Text weight="medium">{name}</Text>
+            <Text variant="footnote" numberOfLines={2}>
+              {detail}
+            </Text>
+          </View>
+          <Text weight="medium" className="grow text-right">
+            {formatNumber(score)}
           </Text>
-          <Text weight="medium">{formatNumber(score)}</Text>
         </View>
-        <Text variant="footnote" numberOfLines={2}>
-          {detail}
-        </Text>
         {children}
       </View>
     </>

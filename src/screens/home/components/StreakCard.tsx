@@ -1,16 +1,15 @@
 import fire from '@iconify-icons/fluent-emoji-flat/fire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Home } from '../../../api/home';
 import { Card } from '../../../components/Card';
 import { Illustration } from '../../../components/Illustration';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { Text } from '../../../components/Text';
+import { useIsNarrowWindow } from '../../../components/useIsNarrowWindow';
 import { toLocalDate } from '../../../lib/dates';
 import { formatDate, formatNumber } from '../../../lib/format';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 export function StreakCard({
   streakDays,
@@ -18,7 +17,7 @@ export function StreakCard({
   today,
 }: Pick<Home, 'streakDays' | 'week' | 'today'>): ReactElement {
   const { t } = useTranslation('home');
-  const ringSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 34 : 40;
+  const ringSize = useIsNarrowWindow() ? 34 : 40;
   return (
     <Card>
       <View className="flex-row items-center gap-2">

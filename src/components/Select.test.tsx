@@ -1,0 +1,38 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+import '../i18n';
+import { SelectField } from './Select';
+
+const TEAMS = Array.from({ length: 40 }, (_, index) => ({
+  value: index,
+  label: `Team ${index}`,
+}));
+
+async function searchTeams(text: string) {
+  const user = userEvent.setup();
+  const onChange = jest.fn();
+  render(
+    <SelectField
+      label="Team"
+      options={TEAMS}
+      value={undefined}
+      onChange={onChange}
+    />,
+  );
+  await user.press(screen.getByRole('button', { name: 'Team: Choose' }));
+  await user.paste(screen.getByLabelText('Search'), text);
+  return { user, onChange };
+}
+
+test('search ignores case and surrounding spaces', async () => {
+  const { user, onChange } = await searchTeams(' TEAM 37 ');
+
+  await user.press(screen.getByRole('radio'));
+
+  expect(onChange).toHaveBeenCalledWith(37);
+});
+
+test('a search without matches says so', async () => {
+  await searchTeams('Finance');
+
+  expect(screen.getByText('Nothing matches that search.')).toBeVisible();
+});
