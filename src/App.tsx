@@ -1,11 +1,13 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ToastHost } from './components/Toast';
 import { RuntimeContext } from './hooks/runtime';
 import { useAppSelector } from './hooks/store';
+import { i18n } from './i18n';
 import { AppNavigator } from './navigation/AppNavigator';
 import { restoreRuntime, type Runtime } from './runtime';
 import { ErrorBoundary } from './screens/system/ErrorBoundary';
@@ -42,7 +44,9 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement | null {
         <QueryClientProvider client={runtime.queryClient}>
           <GestureHandlerRootView>
             <SafeAreaProvider>
-              <ThemedApp />
+              <I18nextProvider i18n={i18n}>
+                <ThemedApp />
+              </I18nextProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </QueryClientProvider>
