@@ -106,6 +106,7 @@ CREATE INDEX invites_batch ON invites (batch_id) WHERE batch_id IS NOT NULL;
 -- A block stops a removed person from rejoining. A removal by alias stores `member_id` and
 -- `alias`. A removal by e-mail address stores `address_hash`, and `account_id` if a member had the
 -- address. That row outlives the account, or HR would learn that the address was a member's.
+-- Deleting the account replaces a block by alias with one that has only `address_hash`.
 CREATE TABLE member_blocks (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     organization_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,

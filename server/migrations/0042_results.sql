@@ -8,6 +8,15 @@ CREATE TABLE challenge_results (
         REFERENCES challenges (organization_id, id) ON DELETE CASCADE
 );
 
+-- The rank that the leaderboard showed each counted participant when the standings became final.
+CREATE TABLE final_ranks (
+    participation_id uuid PRIMARY KEY,
+    organization_id uuid NOT NULL,
+    rank integer NOT NULL,
+    FOREIGN KEY (organization_id, participation_id)
+        REFERENCES participations (organization_id, id) ON DELETE CASCADE
+);
+
 CREATE TABLE prizes (
     participation_id uuid PRIMARY KEY,
     organization_id uuid NOT NULL,
@@ -27,7 +36,8 @@ CREATE TABLE prizes (
 CREATE INDEX prizes_challenge ON prizes (challenge_id, rank, awarded_at DESC, participation_id);
 
 -- How each participation in a challenge with results turned out. Everyone who added to a shared
--- goal that was met has met it.
+-- goal that was met has met it. The planner omits both left joins from a query that does not read
+-- is_draw_candidate.
 CREATE VIEW participation_outcomes AS
 SELECT challenge_id, member_id, is_active, is_goal_met,
     is_goal_met AND is_current_member AND NOT has_prize AS is_draw_candidate
@@ -40,6 +50,6 @@ FROM (
         prizes.participation_id IS NOT NULL AS has_prize
     FROM participations
     JOIN challenge_results USING (challenge_id)
-    JOIN members ON members.id = member_id
+    LEFT JOIN members ON members.id = member_id
     LEFT JOIN prizes ON prizes.participation_id = participations.id
 ) AS outcomes;

@@ -2,14 +2,11 @@
 
 use std::{ops::Deref, sync::Arc};
 
-use anyhow::{Context, anyhow};
-use object_store::{
-    ObjectStore, aws::AmazonS3Builder, local::LocalFileSystem, path::Path, prefix::PrefixStore,
-};
+use anyhow::Context;
+use object_store::ObjectStore;
 use sqlx::PgPool;
 use tokio::sync::Semaphore;
 use tokio_util::sync::CancellationToken;
-use url::Url;
 
 use crate::{
     auth::{PasswordHasher, TokenKeys},
@@ -19,6 +16,7 @@ use crate::{
     feed::CollectiveEventCache,
     leaderboards::StandingsCache,
     mail::Mailer,
+    reports,
     strava::StravaClient,
 };
 
@@ -56,7 +54,7 @@ impl AppState {
             collective_events: CollectiveEventCache::default(),
             stream_permits: Arc::new(Semaphore::new(config.max_event_streams)),
             shutdown: CancellationToken::new(),
-            report_store: open_object_store(&config.report_store_url)
+            report_store: reports::open_store(&config.report_store_url)
                 .context("cannot open REPORT_STORE_URL")?,
             config,
             pool,
@@ -71,21 +69,4 @@ impl Deref for AppState {
     fn deref(&self) -> &Resources {
         &self.0
     }
-}
-
-/// Opens a directory, or an S3 prefix whose credentials are in the `AWS_*` variables.
-fn open_object_store(url: &Url) -> anyhow::Result<Arc<dyn ObjectStore>> {
-    if url.scheme() == "s3" {
-        let bucket = AmazonS3Builder::from_env().with_url(url.as_str()).build()?;
-        return Ok(Arc::new(PrefixStore::new(
-            bucket,
-            Path::from_url_path(url.path())?,
-        )));
-    }
-    let directory = url
-        .to_file_path()
-        .map_err(|()| anyhow!("the path is not absolute"))?;
-    std::fs::create_dir_all(&directory)?;
-    let store = LocalFileSystem::new_with_prefix(directory)?.with_automatic_cleanup(true);
-    Ok(Arc::new(store))
 }

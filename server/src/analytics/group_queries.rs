@@ -115,13 +115,18 @@ pub async fn list_challenge_figures(
                WHERE organization_id = $1 AND removed_at IS NULL
                GROUP BY team_id
            ), active_counts AS (
-               SELECT c.id, count(*) AS active_count
-               FROM selected c
-               JOIN participations p ON p.challenge_id = c.id
+               SELECT p.challenge_id, m.team_id, count(*) AS active_count
+               FROM participations p
                JOIN members m ON m.id = p.member_id
-               WHERE p.organization_id = $1 AND p.active_dates && daterange($2, $3, '[]')
+               WHERE p.challenge_id = ANY(ARRAY(SELECT id FROM selected))
+                 AND p.active_dates && daterange($2, $3, '[]')
                  AND m.organization_id = $1 AND m.removed_at IS NULL
-                 AND (c.team_id IS NULL OR m.team_id = c.team_id)
+               GROUP BY p.challenge_id, m.team_id
+           ), audience_active_counts AS (
+               SELECT c.id, sum(active_count)::bigint AS active_count
+               FROM selected c
+               JOIN active_counts a ON a.challenge_id = c.id
+               WHERE c.team_id IS NULL OR a.team_id = c.team_id
                GROUP BY c.id
            )
            SELECT c.id AS "id!", c.title AS "title!", c.kind AS "kind!: _",
@@ -131,7 +136,7 @@ pub async fn list_challenge_figures(
                   (SELECT coalesce(sum(sum_value), 0) FROM daily_aggregates
                    WHERE challenge_id = c.id AND date BETWEEN $2 AND $3) AS "sum_value!"
            FROM selected c
-           LEFT JOIN active_counts USING (id)
+           LEFT JOIN audience_active_counts USING (id)
            ORDER BY c.start_date, c.title, c.id"#,
         organization_id,
         range.from,

@@ -9,6 +9,7 @@ use uuid::Uuid;
 use super::access::{get_current_state, get_owning_team, get_visible_challenge, is_editor};
 use super::definition::{ChallengeDefinition, CreateChallengeRequest, UpdateChallengeRequest};
 use super::response::{ChallengeResponse, build_response};
+use super::shared_goal::ensure_shared_goal_is_reachable;
 use super::validation::{ensure_fields_are_editable, validate_definition};
 use super::{Challenge, ChallengeState, queries};
 use crate::auth::{Caller, Leader};
@@ -58,6 +59,7 @@ pub async fn create_challenge(
     let id = Uuid::new_v4();
     let mut challenge =
         queries::upsert_challenge(&mut transaction, &caller, id, team_id, &definition, now).await?;
+    ensure_shared_goal_is_reachable(&mut transaction, &challenge).await?;
     quizzes::replace_questions(&mut transaction, &challenge, &definition.questions).await?;
     if should_publish {
         challenge = queries::publish_challenge(&mut transaction, id, team_id, now).await?;
@@ -118,6 +120,13 @@ pub async fn update_challenge(
     };
     let challenge =
         queries::upsert_challenge(&mut transaction, &caller, id, team_id, &definition, now).await?;
+    // The audience can have shrunk since the goal was set, which must not block an edit of text.
+    if changed_fields
+        .iter()
+        .any(|&field| !matches!(field, "title" | "description" | "prize"))
+    {
+        ensure_shared_goal_is_reachable(&mut transaction, &challenge).await?;
+    }
     if changed_fields.contains(&"goal") {
         totals::refresh_goal_met(&mut transaction, &challenge, now).await?;
     }
@@ -157,6 +166,7 @@ pub async fn publish_challenge(
         let definition = load_definition(&mut transaction, &challenge).await?;
         validate_definition(&definition, caller.organization_time_zone.to_date(now))?;
         challenge = queries::publish_challenge(&mut transaction, id, team_id, now).await?;
+        ensure_shared_goal_is_reachable(&mut transaction, &challenge).await?;
     }
     transaction.commit().await?;
 

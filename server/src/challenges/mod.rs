@@ -8,6 +8,7 @@ mod kind;
 mod model;
 mod queries;
 mod response;
+mod shared_goal;
 mod validation;
 
 use utoipa_axum::{router::OpenApiRouter, routes};

@@ -7,6 +7,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::ChallengeKind;
+use crate::dates::DateRange;
 use crate::time_zone::TimeZone;
 
 /// How long after a challenge's end entries are still accepted.
@@ -92,9 +93,11 @@ impl Challenge {
         }
     }
 
-    /// Whether `date` is one of the challenge's dates.
-    pub fn contains_date(&self, date: NaiveDate) -> bool {
-        (self.start_date..=self.end_date).contains(&date)
+    pub fn get_dates(&self) -> DateRange {
+        DateRange {
+            from: self.start_date,
+            to: self.end_date,
+        }
     }
 
     /// The unit of `goal` and of a member's score.

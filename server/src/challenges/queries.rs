@@ -183,6 +183,37 @@ pub async fn get_usage(
     .await
 }
 
+pub struct AudienceSize {
+    /// The organization's current members.
+    pub member_count: i64,
+    /// The members who can join the challenge or have taken part in it.
+    pub audience_count: i64,
+    pub headcount: Option<i32>,
+}
+
+pub async fn get_audience_size(
+    connection: &mut PgConnection,
+    challenge: &Challenge,
+) -> sqlx::Result<AudienceSize> {
+    sqlx::query_as!(
+        AudienceSize,
+        r#"SELECT count(*) FILTER (WHERE removed_at IS NULL) AS "member_count!",
+               count(*) FILTER (
+                   WHERE participations.id IS NOT NULL
+                       OR (removed_at IS NULL AND ($3::uuid IS NULL OR members.team_id = $3))
+               ) AS "audience_count!",
+               (SELECT headcount FROM organizations WHERE id = $1) AS headcount
+           FROM members
+           LEFT JOIN participations ON member_id = members.id AND challenge_id = $2
+           WHERE members.organization_id = $1"#,
+        challenge.organization_id,
+        challenge.id,
+        challenge.team_id,
+    )
+    .fetch_one(connection)
+    .await
+}
+
 pub struct ChallengeDetails {
     pub id: Uuid,
     pub team_name: Option<String>,

@@ -147,7 +147,7 @@ fn validate_daily_amounts(
     }
 }
 
-/// A shared goal has no bound from the cap, since any number of members can still join.
+/// The cap's bound on a shared goal depends on the audience, and is in [`super::shared_goal`].
 fn validate_activity_goal(
     definition: &ChallengeDefinition,
     day_count: Option<i64>,

@@ -51,7 +51,8 @@ pub async fn cheer_feed_item(
         .await?
         .ok_or(ApiError::NotFound)?;
     let recipient_id = match event.content {
-        FeedContent::GoalMet { member_id, .. } => Some(member_id),
+        FeedContent::GoalMet { member_id, .. }
+        | FeedContent::MemberLeadChange { member_id, .. } => Some(member_id),
         _ => None,
     };
     let cheer = NewCheer {

@@ -87,7 +87,8 @@ pub async fn summarize_cheers(
     Ok(summaries)
 }
 
-/// Omits the cheers for a goal that a correction or an exclusion has since taken back.
+/// Counts the cheers from teammates and those for goals that are still met. Cheers for a lead are
+/// omitted, since only its challenge's feed knows whether a correction has taken it back.
 pub async fn count_received(executor: impl PgExecutor<'_>, member_id: Uuid) -> sqlx::Result<i64> {
     sqlx::query_scalar!(
         r#"SELECT count(*) AS "count!" FROM cheers

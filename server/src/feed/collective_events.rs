@@ -1,4 +1,4 @@
-//! The events about everyone or about a team: milestones and lead changes.
+//! The events that compare or add up everyone's scores: milestones and lead changes.
 
 use std::sync::Arc;
 use std::time::Duration;
@@ -8,11 +8,12 @@ use moka::future::Cache;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::derivation::{find_lead_changes, find_milestones};
+use super::derivation::find_milestones;
+use super::lead_changes::list_lead_changes;
 use super::model::{FeedContent, FeedEvent};
 use super::queries;
 use crate::auth::Caller;
-use crate::challenges::{Challenge, GoalType, Scoring};
+use crate::challenges::{Challenge, GoalType};
 use crate::error::ApiResult;
 use crate::leaderboards::{self, Standings};
 use crate::state::AppState;
@@ -43,23 +44,7 @@ pub async fn list_collective_events(
     caller: &Caller,
     challenge: &Challenge,
 ) -> ApiResult<Vec<FeedEvent>> {
-    let snapshot = leaderboards::get_snapshot(state, challenge).await?;
-    let derive = derive_events(&state.pool, challenge, &snapshot.standings);
-    let events = if snapshot
-        .standings
-        .teams()
-        .nth(MAX_UNCACHED_TEAM_COUNT)
-        .is_none()
-    {
-        derive.await?
-    } else {
-        state
-            .collective_events
-            .0
-            .try_get_with(challenge.id, derive)
-            .await?
-    };
-
+    let events = load_events(state, challenge).await?;
     let zone = &caller.organization_time_zone;
     let today = zone.to_date(state.clock.now());
     let feed_events = events.iter().map(|event| FeedEvent {
@@ -72,12 +57,34 @@ pub async fn list_collective_events(
     Ok(feed_events.collect())
 }
 
+async fn load_events(state: &AppState, challenge: &Challenge) -> ApiResult<Arc<[CollectiveEvent]>> {
+    let cache = &state.collective_events.0;
+    if let Some(events) = cache.get(&challenge.id).await {
+        return Ok(events);
+    }
+    let snapshot = leaderboards::get_snapshot(state, challenge).await?;
+    let derivation = derive_events(&state.pool, challenge, &snapshot.standings);
+    if snapshot.standings.teams().count() > MAX_UNCACHED_TEAM_COUNT {
+        Ok(cache.try_get_with(challenge.id, derivation).await?)
+    } else {
+        Ok(derivation.await?)
+    }
+}
+
 async fn derive_events(
     pool: &PgPool,
     challenge: &Challenge,
     standings: &Standings,
 ) -> sqlx::Result<Arc<[CollectiveEvent]>> {
-    let mut events = derive_lead_changes(pool, challenge, standings).await?;
+    let mut events = Vec::new();
+    for change in list_lead_changes(pool, challenge, standings).await? {
+        let name = format!("leadChange:{}:{}", change.date, change.leader_id);
+        events.push(CollectiveEvent {
+            id: build_event_id(challenge, 0, &name),
+            date: change.date,
+            content: change.content,
+        });
+    }
     if challenge.goal_type == GoalType::Shared {
         let scores = queries::list_daily_scores(pool, challenge.id).await?;
         events.extend(find_milestones(&scores, challenge.goal).into_iter().map(
@@ -92,39 +99,6 @@ async fn derive_events(
         ));
     }
     Ok(events.into())
-}
-
-async fn derive_lead_changes(
-    pool: &PgPool,
-    challenge: &Challenge,
-    standings: &Standings,
-) -> sqlx::Result<Vec<CollectiveEvent>> {
-    let get_divisor = |team_id| match (challenge.scoring, standings.get_team(team_id)) {
-        (Scoring::TeamAverage, Some(tally)) => tally.member_count,
-        _ => 1,
-    };
-    let (team_ids, divisors): (Vec<_>, Vec<_>) = standings
-        .teams()
-        .map(|team| (team.id, get_divisor(team.id)))
-        .unzip();
-    if team_ids.len() < 2 {
-        return Ok(Vec::new());
-    }
-
-    let days = queries::list_daily_leaders(pool, challenge.id, &team_ids, &divisors).await?;
-    let changes = find_lead_changes(&days);
-    let leader_ids: Vec<_> = changes.iter().map(|&(_, team_id)| team_id).collect();
-    let team_names = leaderboards::load_team_names(pool, &leader_ids).await?;
-    let events = changes.into_iter().filter_map(|(date, team_id)| {
-        let team_name = team_names.get(&team_id)?.clone();
-        let id = build_event_id(challenge, 0, &format!("leadChange:{date}:{team_id}"));
-        Some(CollectiveEvent {
-            id,
-            date,
-            content: FeedContent::LeadChange { team_id, team_name },
-        })
-    });
-    Ok(events.collect())
 }
 
 /// An id that is the same on every request, so that cheers can refer to it. Among events of one

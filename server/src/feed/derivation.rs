@@ -12,11 +12,11 @@ pub struct DailyScore {
     pub score: Decimal,
 }
 
-/// The highest running score among the teams that scored on one date, and the teams that have it.
+/// The highest running score among the teams or members who scored on one date, and who has it.
 pub struct DailyLeaders {
     pub date: NaiveDate,
     pub score: Decimal,
-    pub team_ids: Vec<Uuid>,
+    pub leader_ids: Vec<Uuid>,
 }
 
 /// The date on which the running total reached each milestone. `scores` are in date order.
@@ -35,9 +35,9 @@ pub fn find_milestones(scores: &[DailyScore], goal: Decimal) -> Vec<(NaiveDate, 
     milestones
 }
 
-/// Each date that ended with a new team alone in the lead. `days` are in date order.
+/// Each date that ended with a new sole leader. `days` are in date order.
 ///
-/// A running score never falls, so a team leads exactly when it beats the best score so far.
+/// A running score never falls, so only a score above the best one so far changes the lead.
 pub fn find_lead_changes(days: &[DailyLeaders]) -> Vec<(NaiveDate, Uuid)> {
     let mut best_score = Decimal::ZERO;
     let mut leader_id = None;
@@ -47,15 +47,15 @@ pub fn find_lead_changes(days: &[DailyLeaders]) -> Vec<(NaiveDate, Uuid)> {
             continue;
         }
         best_score = day.score;
-        if leader_id.is_some_and(|id| day.team_ids.contains(&id)) {
+        if leader_id.is_some_and(|id| day.leader_ids.contains(&id)) {
             continue;
         }
-        leader_id = if let [team_id] = day.team_ids[..] {
-            Some(team_id)
+        leader_id = if let [id] = day.leader_ids[..] {
+            Some(id)
         } else {
             None
         };
-        changes.extend(leader_id.map(|team_id| (day.date, team_id)));
+        changes.extend(leader_id.map(|id| (day.date, id)));
     }
     changes
 }
@@ -71,11 +71,11 @@ mod tests {
         NaiveDate::from_ymd_opt(2027, 1, day).unwrap()
     }
 
-    fn build_leaders(day: u32, score: i64, team_ids: &[Uuid]) -> DailyLeaders {
+    fn build_leaders(day: u32, score: i64, leader_ids: &[Uuid]) -> DailyLeaders {
         DailyLeaders {
             date: get_date(day),
             score: score.into(),
-            team_ids: team_ids.to_vec(),
+            leader_ids: leader_ids.to_vec(),
         }
     }
 

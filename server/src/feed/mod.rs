@@ -5,6 +5,7 @@ mod collective_events;
 mod derivation;
 mod events;
 mod handlers;
+mod lead_changes;
 mod model;
 mod queries;
 

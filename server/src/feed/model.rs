@@ -27,6 +27,13 @@ pub enum FeedContent {
     /// A team took the lead.
     #[serde(rename_all = "camelCase")]
     LeadChange { team_id: Uuid, team_name: String },
+    /// A member took the lead, in a challenge with one team.
+    #[serde(rename_all = "camelCase")]
+    MemberLeadChange {
+        member_id: Uuid,
+        alias: String,
+        avatar: Avatar,
+    },
     /// It names the author's role and not the alias, which a signature in `text` would identify.
     #[serde(rename_all = "camelCase")]
     Announcement {
@@ -61,7 +68,7 @@ impl FeedEvent {
 pub struct FeedItem {
     /// For an announcement, the announcement's id.
     pub id: Uuid,
-    /// The date in the organization's time zone. The time stays private.
+    /// The date in the organization's time zone.
     pub date: NaiveDate,
     pub content: FeedContent,
     pub cheers: CheerSummary,

@@ -1,3 +1,5 @@
+use std::collections::HashMap;
+
 use chrono::{DateTime, Utc};
 use sqlx::PgPool;
 use uuid::Uuid;
@@ -78,7 +80,7 @@ pub async fn list_daily_scores(pool: &PgPool, challenge_id: Uuid) -> sqlx::Resul
 }
 
 /// The score of the team at an index of `team_ids` is its total over that index of `divisors`.
-pub async fn list_daily_leaders(
+pub async fn list_daily_team_leaders(
     pool: &PgPool,
     challenge_id: Uuid,
     team_ids: &[Uuid],
@@ -87,13 +89,14 @@ pub async fn list_daily_leaders(
     sqlx::query_as!(
         DailyLeaders,
         r#"WITH running_scores AS (
-               SELECT date, team_id,
-                   round(sum(sum_score) OVER (PARTITION BY team_id ORDER BY date) / divisor, 2) AS score
-               FROM daily_aggregates
-               JOIN unnest($2::uuid[], $3::bigint[]) AS divisors (team_id, divisor) USING (team_id)
-               WHERE challenge_id = $1 AND divisor > 0
+               SELECT date, team.id, round(running_total / divisor, 2) AS score
+               FROM unnest($2::uuid[], $3::bigint[]) AS team (id, divisor), LATERAL (
+                   SELECT date, sum(sum_score) OVER (ORDER BY date) AS running_total
+                   FROM daily_aggregates
+                   WHERE challenge_id = $1 AND team_id = team.id
+               ) AS dates
            )
-           SELECT date AS "date!", score AS "score!", array_agg(team_id) AS "team_ids!"
+           SELECT date AS "date!", score AS "score!", array_agg(id) AS "leader_ids!"
            FROM running_scores
            WHERE (date, score) IN (SELECT date, max(score) FROM running_scores GROUP BY date)
            GROUP BY date, score
@@ -104,4 +107,55 @@ pub async fn list_daily_leaders(
     )
     .fetch_all(pool)
     .await
+}
+
+pub async fn list_daily_member_leaders(
+    pool: &PgPool,
+    challenge_id: Uuid,
+    member_ids: &[Uuid],
+) -> sqlx::Result<Vec<DailyLeaders>> {
+    sqlx::query_as!(
+        DailyLeaders,
+        r#"WITH running_scores AS (
+               SELECT date, member_id,
+                   sum(get_date_score(challenges, value)) OVER (PARTITION BY member_id ORDER BY date)
+                       AS score
+               FROM challenges
+               JOIN participations ON challenge_id = challenges.id
+               JOIN participation_daily_totals ON participation_id = participations.id
+               WHERE challenges.id = $1 AND member_id = ANY ($2)
+           )
+           SELECT date AS "date!", score AS "score!", array_agg(member_id) AS "leader_ids!"
+           FROM running_scores
+           WHERE (date, score) IN (SELECT date, max(score) FROM running_scores GROUP BY date)
+           GROUP BY date, score
+           ORDER BY date"#,
+        challenge_id,
+        member_ids,
+    )
+    .fetch_all(pool)
+    .await
+}
+
+/// The lead-change event of each of `member_ids` that a feed may name, by member id.
+pub async fn load_member_lead_contents(
+    pool: &PgPool,
+    member_ids: &[Uuid],
+) -> sqlx::Result<HashMap<Uuid, FeedContent>> {
+    let rows = sqlx::query!(
+        r#"SELECT id, alias, avatar AS "avatar: Avatar" FROM members
+           WHERE id = ANY ($1) AND removed_at IS NULL AND NOT is_hidden"#,
+        member_ids,
+    )
+    .fetch_all(pool)
+    .await?;
+    let contents = rows.into_iter().map(|row| {
+        let content = FeedContent::MemberLeadChange {
+            member_id: row.id,
+            alias: row.alias,
+            avatar: row.avatar,
+        };
+        (row.id, content)
+    });
+    Ok(contents.collect())
 }

@@ -3,7 +3,6 @@
 use rust_decimal::{Decimal, RoundingStrategy};
 
 use crate::challenges::{Challenge, ChallengeKind, GoalType};
-use crate::dates::DateRange;
 
 /// How much of one day's share of the goal `value` covers, from 0.01 for any activity to 1.
 pub fn get_day_progress(
@@ -14,11 +13,7 @@ pub fn get_day_progress(
     if challenge.kind == ChallengeKind::Quiz {
         return Decimal::ONE;
     }
-    let dates = DateRange {
-        from: challenge.start_date,
-        to: challenge.end_date,
-    };
-    let goal_per_day = challenge.goal / Decimal::from(dates.count_days());
+    let goal_per_day = challenge.goal / Decimal::from(challenge.get_dates().count_days());
     let share = match challenge.goal_type {
         GoalType::Shared => goal_per_day / Decimal::from(participant_count.max(1)),
         GoalType::Total | GoalType::Daily => challenge.daily_target.unwrap_or(goal_per_day),

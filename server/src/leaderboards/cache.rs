@@ -16,6 +16,7 @@ use crate::challenges::Challenge;
 use crate::error::ApiResult;
 use crate::event_stream::{Audience, Event};
 use crate::state::AppState;
+use crate::totals;
 
 /// Up to this many participations, ranking is cheap enough to do on every request.
 const MAX_UNCACHED_PARTICIPATIONS: usize = 200;
@@ -103,6 +104,19 @@ pub fn publish_standings_change(state: &AppState, organization_id: Uuid, challen
     state
         .events
         .publish_after(MAX_LIFETIME, audience, Event::Standings { challenge_id });
+}
+
+/// Publishes a change to the standings of each of the member's challenges. Call it after committing
+/// a change to how the member is listed.
+pub async fn publish_member_change(
+    state: &AppState,
+    organization_id: Uuid,
+    member_id: Uuid,
+) -> sqlx::Result<()> {
+    for participation in totals::list_participations(&state.pool, member_id).await? {
+        publish_standings_change(state, organization_id, participation.challenge_id);
+    }
+    Ok(())
 }
 
 /// The lifetime grows with the cost of ranking, which bounds the share of time spent on it.

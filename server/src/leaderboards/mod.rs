@@ -12,7 +12,9 @@ mod ranking;
 mod standings;
 
 pub use board::Board;
-pub use cache::{StandingsCache, get_snapshot, publish_standings_change};
+pub use cache::{
+    StandingsCache, get_snapshot, load_standings, publish_member_change, publish_standings_change,
+};
 pub use overview::{ChallengeOverview, ParticipationResponse, get_overviews};
 pub use queries::load_team_names;
 pub use ranking::Ranked;

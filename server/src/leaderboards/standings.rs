@@ -124,9 +124,17 @@ impl Standings {
         Ranking::new(&self.teams).iter_after(None)
     }
 
-    /// The rank that `total` has among the listed members. A hidden member sees this rank.
-    pub fn get_rank(&self, total: Decimal) -> usize {
-        Ranking::new(&self.individuals).get_rank(total)
+    /// Each counted member with the rank that they see for themselves, in no particular order. A
+    /// hidden member has the rank of their total among the listed members.
+    pub fn iter_own_ranks(&self) -> impl Iterator<Item = Ranked> {
+        let view = self.view_as(None);
+        self.participants.iter().filter_map(move |&participant| {
+            Some(Ranked {
+                rank: view.rank_participant(participant)?,
+                id: participant.member_id,
+                score: participant.total,
+            })
+        })
     }
 
     pub fn get_team(&self, team_id: Uuid) -> Option<TeamTally> {

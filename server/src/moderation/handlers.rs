@@ -4,7 +4,7 @@ use chrono::TimeDelta;
 use uuid::Uuid;
 
 use super::model::{
-    ContentReport, ModerationAction, ReportContentRequest, ResolveContentReportRequest,
+    ContentKind, ContentReport, ModerationAction, ReportContentRequest, ResolveContentReportRequest,
 };
 use super::queries;
 use super::removal::remove_content;
@@ -12,6 +12,7 @@ use crate::auth::{Caller, HrAdmin};
 use crate::challenges::get_visible_challenge;
 use crate::error::{ApiError, ApiResult};
 use crate::http::{Json, Path};
+use crate::leaderboards;
 use crate::pagination::{Page, PageRequest};
 use crate::rate_limit::RateLimit;
 use crate::state::AppState;
@@ -99,22 +100,24 @@ pub async fn resolve_content_report(
         return Err(ApiError::NotFound);
     }
     let content = queries::find_content(&mut *transaction, organization_id, content_id).await?;
-    let events = match (content, request.action) {
-        (Some(content), ModerationAction::Remove) => {
-            remove_content(
-                &mut transaction,
-                organization_id,
-                &content,
-                state.clock.now(),
-            )
-            .await?
-        }
-        _ => Vec::new(),
+    let Some(content) = content.filter(|_| request.action == ModerationAction::Remove) else {
+        transaction.commit().await?;
+        return Ok(StatusCode::NO_CONTENT);
     };
+    let events = remove_content(
+        &mut transaction,
+        organization_id,
+        &content,
+        state.clock.now(),
+    )
+    .await?;
     transaction.commit().await?;
 
     for (audience, event) in events {
         state.events.publish(audience, event);
+    }
+    if content.kind == ContentKind::Alias {
+        leaderboards::publish_member_change(&state, organization_id, content.id).await?;
     }
     Ok(StatusCode::NO_CONTENT)
 }

@@ -1,12 +1,13 @@
 use axum::extract::State;
-use chrono::{DateTime, NaiveDate, Utc};
+use chrono::{DateTime, Days, NaiveDate, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::queries;
 use crate::auth::Caller;
-use crate::challenges::{self, Challenge, ChallengeResponse, ChallengeState};
+use crate::challenges::{self, Challenge, ChallengeKind, ChallengeResponse, ChallengeState};
 use crate::error::{ApiError, ApiResult};
+use crate::event_stream::{Audience, Event};
 use crate::http::{Json, Path};
 use crate::state::AppState;
 use crate::totals::{self, MemberActivity};
@@ -36,18 +37,19 @@ pub async fn join_challenge(
     let challenge = get_open_challenge(&mut transaction, &caller, challenge_id, now).await?;
     billing::ensure_plan_is_current(&caller, now)?;
 
+    let join_date = get_join_date(&challenge, today);
     let mut after = before.clone();
     match after.find_participation_mut(challenge_id) {
-        Some(participation) => queries::rejoin(&mut transaction, participation, today).await?,
+        Some(participation) => queries::rejoin(&mut transaction, participation, join_date).await?,
         None => {
-            queries::insert_participation(&mut transaction, &before, challenge_id, today, now)
+            queries::insert_participation(&mut transaction, &before, challenge_id, join_date, now)
                 .await?;
         }
     }
     totals::save_activity(&mut transaction, &before, &after, now).await?;
     transaction.commit().await?;
 
-    leaderboards::publish_standings_change(&state, caller.organization_id, challenge_id);
+    publish_participation_change(&state, &caller, challenge_id);
     Ok(Json(
         challenges::build_response(&state, &caller, challenge).await?,
     ))
@@ -82,20 +84,38 @@ pub async fn leave_challenge(
     totals::save_activity(&mut transaction, &before, &after, now).await?;
     transaction.commit().await?;
 
-    leaderboards::publish_standings_change(&state, caller.organization_id, challenge_id);
+    publish_participation_change(&state, &caller, challenge_id);
     Ok(Json(
         challenges::build_response(&state, &caller, challenge).await?,
     ))
 }
 
+/// A quiz is open by the organization's date, so a member whose `today` is already past its end
+/// joins on its last date.
+fn get_join_date(challenge: &Challenge, today: NaiveDate) -> NaiveDate {
+    if challenge.kind == ChallengeKind::Quiz {
+        today.min(challenge.end_date)
+    } else {
+        today
+    }
+}
+
+fn publish_participation_change(state: &AppState, caller: &Caller, challenge_id: Uuid) {
+    leaderboards::publish_standings_change(state, caller.organization_id, challenge_id);
+    state
+        .events
+        .publish(Audience::Member(caller.member_id), Event::Reminders);
+}
+
 /// Locks the caller's activity, with the entries that joining or leaving on `today` can affect.
-/// An entry can be dated up to two days after `today` if the member has since travelled west.
+/// Time zones differ by up to two dates: an entry can follow `today` if the member has since
+/// travelled west, and [`get_join_date`] can precede it.
 async fn lock_activity_around(
     connection: &mut PgConnection,
     caller: &Caller,
     today: NaiveDate,
 ) -> ApiResult<MemberActivity> {
-    let dates: Vec<_> = today.iter_days().take(3).collect();
+    let dates: Vec<_> = (today - Days::new(2)).iter_days().take(5).collect();
     let mut activity = totals::lock_caller_activity(connection, caller).await?;
     totals::load_entries(connection, &mut activity, &dates, &[]).await?;
     Ok(activity)

@@ -124,11 +124,10 @@ pub async fn download_report(
             header::CONTENT_TYPE,
             record.format.content_type().to_owned(),
         ),
-        (header::CONTENT_LENGTH, record.byte_count.to_string()),
         (
             header::CONTENT_DISPOSITION,
             format!("attachment; filename=\"{}\"", record.get_file_name()),
         ),
     ];
-    Ok((headers, store::open_report_file(&state, report_id).await?).into_response())
+    Ok((headers, store::read_report_file(&state, report_id).await?).into_response())
 }

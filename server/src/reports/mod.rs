@@ -13,7 +13,7 @@ mod store;
 
 use utoipa_axum::{router::OpenApiRouter, routes};
 
-pub use self::store::delete_obsolete_reports;
+pub use self::store::{delete_obsolete_reports, open_store};
 use crate::state::AppState;
 
 pub fn routes() -> OpenApiRouter<AppState> {

@@ -56,9 +56,7 @@ pub async fn draw_winners(
     let challenge = get_recorded_challenge(&state, &caller, challenge_id).await?;
     let mut transaction = state.pool.begin().await?;
     queries::lock_results(&mut transaction, challenge_id).await?;
-    let candidate_count = queries::count_outcomes(&mut *transaction, challenge_id)
-        .await?
-        .draw_candidates;
+    let candidate_count = queries::count_draw_candidates(&mut *transaction, challenge_id).await?;
     validate_winner_count(winner_count, candidate_count)?;
     let awards = queries::draw_candidates(&mut transaction, challenge_id, winner_count).await?;
     prizes::award_prizes(&mut transaction, &challenge, &awards, state.clock.now()).await?;

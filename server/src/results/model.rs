@@ -23,7 +23,7 @@ pub struct ChallengeResults {
     /// The members who won a draw, latest first, at most 100.
     pub drawn_winners: Vec<Winner>,
     pub drawn_winner_count: i64,
-    /// The members who met the goal and have no prize yet.
+    /// The members who met the goal and have no prize yet. Always 0 unless the caller is an HR admin.
     pub draw_candidate_count: i64,
     /// The teams in the first three ranks, at most 10.
     pub top_teams: Vec<TeamResult>,
@@ -72,9 +72,10 @@ pub struct TeamResult {
 #[serde(rename_all = "camelCase")]
 pub struct Recap {
     pub total: Decimal,
-    /// Among all participants, hidden ones included. Null for a participation that is not ranked.
+    /// The rank that the leaderboard showed the caller when the standings became final. Null for a
+    /// participation that is not ranked.
     #[schema(required)]
-    pub rank: Option<i64>,
+    pub rank: Option<i32>,
     pub is_goal_met: bool,
     pub active_day_count: i64,
     #[schema(required)]

@@ -45,10 +45,7 @@ pub async fn insert_results(
 ) -> sqlx::Result<bool> {
     let result = sqlx::query!(
         "INSERT INTO challenge_results (challenge_id, organization_id, recorded_at, is_shared_goal_met)
-         SELECT id, organization_id, $2, goal_type = 'shared' AND goal <= (
-             SELECT coalesce(sum(total), 0) FROM participations
-             WHERE challenge_id = $1 AND is_counted(participations)
-         )
+         SELECT id, organization_id, $2, is_shared_goal_met(challenges)
          FROM challenges
          WHERE id = $1
          ON CONFLICT DO NOTHING",
@@ -71,25 +68,26 @@ pub async fn lock_results(connection: &mut PgConnection, challenge_id: Uuid) -> 
     Ok(())
 }
 
-/// The members with a score above 0 and a rank up to `last_rank`, hidden ones included.
-pub async fn list_top_ranks(
+/// Stores the rank at each index of `ranks` for the member at that index of `member_ids`.
+pub async fn insert_final_ranks(
     connection: &mut PgConnection,
     challenge_id: Uuid,
-    last_rank: i32,
-) -> sqlx::Result<Vec<Award>> {
-    sqlx::query_as!(
-        Award,
-        "SELECT member_id, rank FROM (
-             SELECT member_id, rank() OVER (ORDER BY total DESC)::integer AS rank
-             FROM participations
-             WHERE challenge_id = $1 AND is_counted(participations) AND total > 0
-         ) AS ranks
-         WHERE rank <= $2",
+    member_ids: &[Uuid],
+    ranks: &[i32],
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO final_ranks (participation_id, organization_id, rank)
+         SELECT id, organization_id, rank
+         FROM unnest($2::uuid[], $3::integer[]) AS ranks (member_id, rank)
+         JOIN participations USING (member_id)
+         WHERE challenge_id = $1",
         challenge_id,
-        last_rank,
+        member_ids,
+        ranks,
     )
-    .fetch_all(connection)
-    .await
+    .execute(connection)
+    .await?;
+    Ok(())
 }
 
 /// The participants who have not left.
@@ -124,31 +122,39 @@ pub async fn draw_candidates(
     .await
 }
 
+pub async fn count_draw_candidates(
+    executor: impl PgExecutor<'_>,
+    challenge_id: Uuid,
+) -> sqlx::Result<i64> {
+    sqlx::query_scalar!(
+        r#"SELECT count(*) AS "count!" FROM participation_outcomes
+           WHERE challenge_id = $1 AND is_draw_candidate"#,
+        challenge_id,
+    )
+    .fetch_one(executor)
+    .await
+}
+
 pub struct ResultCounts {
     pub active: i64,
     pub goal_met: i64,
     pub winners: i64,
     pub drawn_winners: i64,
-    pub draw_candidates: i64,
 }
 
-pub async fn count_outcomes(
-    executor: impl PgExecutor<'_>,
-    challenge_id: Uuid,
-) -> sqlx::Result<ResultCounts> {
+pub async fn count_outcomes(pool: &PgPool, challenge_id: Uuid) -> sqlx::Result<ResultCounts> {
     sqlx::query_as!(
         ResultCounts,
         r#"SELECT count(*) FILTER (WHERE is_active) AS "active!",
                count(*) FILTER (WHERE is_goal_met) AS "goal_met!",
                (SELECT count(rank) FROM prizes WHERE challenge_id = $1) AS "winners!",
                (SELECT count(*) FROM prizes WHERE challenge_id = $1 AND rank IS NULL)
-                   AS "drawn_winners!",
-               count(*) FILTER (WHERE is_draw_candidate) AS "draw_candidates!"
+                   AS "drawn_winners!"
            FROM participation_outcomes
            WHERE challenge_id = $1"#,
         challenge_id,
     )
-    .fetch_one(executor)
+    .fetch_one(pool)
     .await
 }
 
@@ -204,10 +210,7 @@ pub async fn find_recap(
 ) -> sqlx::Result<Option<(Recap, Uuid)>> {
     sqlx::query!(
         r#"SELECT own.total, own.team_id, outcome.is_goal_met AS "is_goal_met!",
-               CASE WHEN is_counted(own) THEN (
-                   SELECT count(*) + 1 FROM participations AS other
-                   WHERE other.challenge_id = $1 AND is_counted(other) AND other.total > own.total
-               ) END AS rank,
+               (SELECT rank FROM final_ranks WHERE participation_id = own.id) AS rank,
                (SELECT count(*) FROM participation_daily_totals WHERE participation_id = own.id)
                    AS "active_day_count!",
                best.date AS "best_date?", best.value AS "best_value?: Decimal"

@@ -2,17 +2,19 @@
 
 use std::collections::HashSet;
 
-use sqlx::PgPool;
+use sqlx::{PgConnection, PgPool};
 
 use super::queries;
 use crate::challenges::{Challenge, LATE_ENTRY_PERIOD};
 use crate::event_stream::{Audience, Event};
+use crate::leaderboards::{self, Ranked};
 use crate::notifications::{NewNotification, NotificationContent, create_notification};
+use crate::prizes::{self, Award};
 use crate::state::AppState;
-use crate::{prizes, totals};
+use crate::totals;
 
 /// Everyone up to this rank is a winner, so ties can make more than three.
-pub const LAST_WINNING_RANK: u8 = 3;
+const LAST_WINNING_RANK: usize = 3;
 
 /// Records the results of every challenge that has become final.
 pub async fn record_due_results(state: &AppState) -> anyhow::Result<()> {
@@ -36,8 +38,7 @@ pub async fn record_results(state: &AppState, challenge: &Challenge) -> sqlx::Re
     if !queries::insert_results(&mut transaction, challenge.id, now).await? {
         return Ok(());
     }
-    let awards =
-        queries::list_top_ranks(&mut transaction, challenge.id, LAST_WINNING_RANK.into()).await?;
+    let awards = record_final_ranks(&mut transaction, challenge).await?;
     prizes::award_prizes(&mut transaction, challenge, &awards, now).await?;
 
     let winner_ids: HashSet<_> = awards.iter().map(|award| award.member_id).collect();
@@ -54,6 +55,33 @@ pub async fn record_results(state: &AppState, challenge: &Challenge) -> sqlx::Re
 
     publish_results_change(state, challenge);
     Ok(())
+}
+
+/// Stores the rank that each participant sees on the leaderboard, and returns those that win.
+async fn record_final_ranks(
+    connection: &mut PgConnection,
+    challenge: &Challenge,
+) -> sqlx::Result<Vec<Award>> {
+    let standings = leaderboards::load_standings(&mut *connection, challenge).await?;
+    let (mut member_ids, mut ranks, mut awards) = (Vec::new(), Vec::new(), Vec::new());
+    for row in standings.iter_own_ranks() {
+        let rank = i32::try_from(row.rank).unwrap_or(i32::MAX);
+        member_ids.push(row.id);
+        ranks.push(rank);
+        if is_winning(row) {
+            awards.push(Award {
+                member_id: row.id,
+                rank: Some(rank),
+            });
+        }
+    }
+    queries::insert_final_ranks(connection, challenge.id, &member_ids, &ranks).await?;
+    Ok(awards)
+}
+
+/// Whether a member's or a team's row is in a winning rank with a score above 0.
+pub fn is_winning(row: Ranked) -> bool {
+    row.rank <= LAST_WINNING_RANK && !row.score.is_zero()
 }
 
 /// Waits for the entries that were accepted in the last moment and are not yet committed.

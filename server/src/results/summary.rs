@@ -5,8 +5,8 @@ use uuid::Uuid;
 
 use super::model::{ChallengeResults, TeamResult};
 use super::queries;
-use super::recording::LAST_WINNING_RANK;
-use crate::auth::Caller;
+use super::recording::is_winning;
+use crate::auth::{Caller, Role};
 use crate::challenges::Challenge;
 use crate::error::ApiResult;
 use crate::leaderboards::{self, Ranked, Standings};
@@ -25,6 +25,10 @@ pub async fn load_results(
     let snapshot = leaderboards::get_snapshot(state, challenge).await?;
     let standings = &snapshot.standings;
     let counts = queries::count_outcomes(pool, id).await?;
+    let draw_candidate_count = match caller.role {
+        Role::Hr => queries::count_draw_candidates(pool, id).await?,
+        Role::Leader | Role::Employee => 0,
+    };
     let (recap, team_id) = queries::find_recap(pool, id, member_id).await?.unzip();
     let (top_teams, own_team) =
         load_team_results(pool, standings, team_id.unwrap_or(caller.team_id)).await?;
@@ -39,7 +43,7 @@ pub async fn load_results(
         winner_count: counts.winners,
         drawn_winners: list_winners(true).await?,
         drawn_winner_count: counts.drawn_winners,
-        draw_candidate_count: counts.draw_candidates,
+        draw_candidate_count,
         top_teams,
         team_count: standings.teams().count(),
         own_team,
@@ -56,7 +60,7 @@ async fn load_team_results(
 ) -> sqlx::Result<(Vec<TeamResult>, Option<TeamResult>)> {
     let top_teams: Vec<_> = standings
         .teams()
-        .take_while(|team| team.rank <= LAST_WINNING_RANK.into() && !team.score.is_zero())
+        .take_while(|&team| is_winning(team))
         .take(MAX_LISTED_TEAM_COUNT)
         .collect();
     let own_team = standings.teams().find(|team| team.id == own_team_id);

@@ -51,6 +51,8 @@ pub struct Participation {
     pub daily_cap: Option<Decimal>,
     pub start_date: NaiveDate,
     pub end_date: NaiveDate,
+    /// Whether the challenge's winners are recorded.
+    pub has_results: bool,
 }
 
 impl Participation {
@@ -66,9 +68,10 @@ impl Participation {
         self.get_counted_ranges().any(|range| range.contains(date))
     }
 
-    /// Whether the standings are final at `now`, so that entries no longer change.
+    /// Whether the standings are final at `now`, so that entries no longer change. Recorded results
+    /// keep them final even if a new `organization_zone` moves the end later.
     pub fn is_final(&self, organization_zone: &TimeZone, now: DateTime<Utc>) -> bool {
-        now >= challenges::get_final_at(self.end_date, organization_zone)
+        self.has_results || now >= challenges::get_final_at(self.end_date, organization_zone)
     }
 
     pub fn ensure_not_final(

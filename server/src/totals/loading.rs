@@ -86,7 +86,8 @@ pub async fn list_participations(
         Participation,
         r#"SELECT p.id, p.challenge_id, p.team_id, p.joined_spans,
                   p.exclusion_reason IS NOT NULL AS "is_excluded!", p.total, c.kind AS "kind: _",
-                  c.daily_target, c.daily_cap, c.start_date, c.end_date
+                  c.daily_target, c.daily_cap, c.start_date, c.end_date,
+                  EXISTS (SELECT FROM challenge_results WHERE challenge_id = c.id) AS "has_results!"
            FROM participations p
            JOIN challenges c ON c.id = p.challenge_id
            WHERE p.member_id = $1"#,

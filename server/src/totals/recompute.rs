@@ -61,7 +61,8 @@ async fn rebuild_daily_totals(
             Participation,
             r#"SELECT p.id, p.challenge_id, p.team_id, p.joined_spans,
                       p.exclusion_reason IS NOT NULL AS "is_excluded!", p.total,
-                      c.kind AS "kind: _", c.daily_target, c.daily_cap, c.start_date, c.end_date
+                      c.kind AS "kind: _", c.daily_target, c.daily_cap, c.start_date, c.end_date,
+                      EXISTS (SELECT FROM challenge_results WHERE challenge_id = c.id) AS "has_results!"
                FROM participations p
                JOIN challenges c ON c.id = p.challenge_id
                WHERE p.organization_id = $1 AND ($2::uuid IS NULL OR p.id > $2)

@@ -2,7 +2,9 @@ use serde_json::{Value, json};
 use tallywell_server::auth::Role;
 use uuid::Uuid;
 
-use crate::support::{TestApp, TestMember, TestOrganization, TestResponse, get_id, pluck_values};
+use crate::support::{
+    Client, TestApp, TestMember, TestOrganization, TestResponse, get_id, pluck_values,
+};
 
 /// An organization with a member who has logged 20 minutes in an active challenge.
 struct Scenario {
@@ -336,4 +338,59 @@ async fn member_who_left_can_rejoin() {
         .expect_status(204);
 
     scenario.rejoin().await.expect_status(201);
+}
+
+/// Removes the member by alias, deletes their account, and signs up again with their address.
+async fn recreate_removed_account(scenario: &Scenario) -> Client {
+    let (app, email) = (&scenario.app, &scenario.member.account.email);
+    scenario.remove_by_alias().await;
+    scenario.member.delete("/me").await.expect_status(204);
+    app.take_mails().await;
+    app.anonymous()
+        .post("/auth/magic", json!({ "email": email }))
+        .await
+        .expect_status(202);
+    let body = json!({ "email": email, "code": app.take_only_mail().await.get_code() });
+    let tokens = app
+        .anonymous()
+        .post("/auth/magic/verify", body)
+        .await
+        .expect_status(200);
+    app.anonymous()
+        .with_access_token(tokens["accessToken"].as_str().unwrap())
+}
+
+#[tokio::test]
+async fn block_by_alias_outlasts_the_deletion_of_the_account() {
+    let scenario = Scenario::start().await;
+    let invite = scenario.app.create_invite(&scenario.organization, 1).await;
+
+    let new_account = recreate_removed_account(&scenario).await;
+
+    new_account
+        .look_up_invite(&invite["code"])
+        .await
+        .expect_problem(403, "memberBlocked");
+}
+
+#[tokio::test]
+async fn block_of_a_deleted_account_is_listed_without_its_alias() {
+    let scenario = Scenario::start().await;
+
+    recreate_removed_account(&scenario).await;
+
+    let blocks = scenario.organization.hr.get_json("/blocks").await;
+    assert_eq!(pluck_values(&blocks["items"], "/alias"), json!([null]));
+}
+
+#[tokio::test]
+async fn address_does_not_lift_the_block_of_a_deleted_account() {
+    let scenario = Scenario::start().await;
+    recreate_removed_account(&scenario).await;
+
+    let response = scenario
+        .post_address("/blocks/lift", &scenario.member.account.email)
+        .await;
+
+    response.expect_field_error("email");
 }

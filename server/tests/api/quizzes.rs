@@ -214,3 +214,26 @@ async fn an_edit_before_the_start_replaces_the_questions_in_order() {
     let questions = &quiz.get_quiz(&quiz.editor).await["questions"];
     assert_eq!(pluck_values(questions, "/text"), json!(["Second", "First"]));
 }
+
+#[tokio::test]
+async fn a_member_whose_date_is_past_the_end_can_join_and_take_an_open_quiz() {
+    let quiz = QuizFixture::start(0).await;
+    let member = quiz
+        .app
+        .create_member(quiz.taker.team_id, Role::Employee)
+        .await;
+    member
+        .update_profile(json!({ "timeZone": "Asia/Tokyo" }))
+        .await;
+    quiz.app.clock.set("2027-03-16T22:00:00Z");
+    member.join_challenge(quiz.id).await;
+
+    quiz.submit_answers(&member, &CORRECT_ANSWERS)
+        .await
+        .expect_status(201);
+
+    assert_eq!(
+        member.get_challenge(quiz.id).await["participation"]["total"],
+        5.0
+    );
+}

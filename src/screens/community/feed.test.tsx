@@ -35,12 +35,19 @@ test('words each kind of event', async () => {
     feed.add(goalMet);
     feed.add({ type: 'milestone', percent: 50 });
     feed.add({ type: 'leadChange', teamId: 'team-2', teamName: 'Support' });
+    feed.add({
+      type: 'memberLeadChange',
+      memberId: 'member-9',
+      alias: 'BoldOtter',
+      avatar: 'otter',
+    });
   });
 
   for (const name of [
     'CalmOwl reached the goal',
     '50% of the way there, together',
     'Support took the lead',
+    'BoldOtter took the lead',
   ]) {
     expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
   }

@@ -8,7 +8,7 @@ it('lists a removal by e-mail without its address', async () => {
   await app.fill('E-mail address', 'leaver@example.com');
   await app.press('Remove access');
 
-  expect(await screen.findByText('Removed by e-mail')).toBeOnTheScreen();
+  expect(await screen.findByText('Unnamed person')).toBeOnTheScreen();
   expect(app.server.findRequests('post', '/members/removals')).toMatchObject([
     { body: { email: 'leaver@example.com' } },
   ]);

@@ -12,7 +12,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 pub use self::model::AddressRequest;
-pub use self::queries::{block_address, block_member};
+pub use self::queries::{block_address, block_member, copy_block_to_address};
 use crate::auth;
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;

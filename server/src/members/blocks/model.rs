@@ -4,13 +4,13 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::auth::EmailAddress;
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Block {
     pub id: Uuid,
-    /// Null for a removal by e-mail address, which is stored only as a hash.
+    /// Null for a removal by e-mail address, and once the removed member has deleted their account.
     #[schema(required)]
     pub alias: Option<String>,
     pub created_at: DateTime<Utc>,
@@ -24,7 +24,6 @@ pub struct AddressRequest {
 
 impl AddressRequest {
     pub fn validate(&self) -> ApiResult<EmailAddress> {
-        EmailAddress::parse(&self.email)
-            .map_err(|message| ApiError::invalid_field("email", message))
+        EmailAddress::parse_field(&self.email)
     }
 }

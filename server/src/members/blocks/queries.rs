@@ -49,6 +49,28 @@ pub async fn block_address(
     Ok(())
 }
 
+/// Copies the block by alias of `member_id`, if there is one, to a block that holds only a hash of
+/// `address`. The original is deleted with the member.
+pub async fn copy_block_to_address(
+    connection: &mut PgConnection,
+    organization_id: Uuid,
+    member_id: Uuid,
+    address: &EmailAddress,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO member_blocks (organization_id, address_hash, created_at)
+         SELECT organization_id, $3, created_at FROM member_blocks
+         WHERE organization_id = $1 AND member_id = $2
+         ON CONFLICT DO NOTHING",
+        organization_id,
+        member_id,
+        hash_deleted_address(organization_id, address),
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
 pub async fn is_blocked(
     executor: impl PgExecutor<'_>,
     organization_id: Uuid,
@@ -59,7 +81,7 @@ pub async fn is_blocked(
         r#"SELECT EXISTS (
                SELECT FROM member_blocks
                WHERE organization_id = $1 AND (
-                   address_hash = $3
+                   address_hash IN ($3, $4)
                    OR account_id = $2
                    OR member_id = ANY(ARRAY(SELECT id FROM members WHERE members.account_id = $2))
                )
@@ -67,6 +89,7 @@ pub async fn is_blocked(
         organization_id,
         account_id,
         hash_address(organization_id, address),
+        hash_deleted_address(organization_id, address),
     )
     .fetch_one(executor)
     .await
@@ -134,4 +157,10 @@ fn hash_address(organization_id: Uuid, address: &EmailAddress) -> Vec<u8> {
         .chain_update(address.as_str())
         .finalize()
         .to_vec()
+}
+
+/// Differs from [`hash_address`], so that HR cannot lift the block by address and so learn whose
+/// alias it had removed.
+fn hash_deleted_address(organization_id: Uuid, address: &EmailAddress) -> Vec<u8> {
+    Sha256::digest(hash_address(organization_id, address)).to_vec()
 }

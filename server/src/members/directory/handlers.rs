@@ -12,7 +12,7 @@ use crate::members::queries::set_role;
 use crate::members::roles::ensure_not_last_hr_admin;
 use crate::pagination::PageRequest;
 use crate::state::AppState;
-use crate::{teams, totals};
+use crate::{leaderboards, teams, totals};
 
 /// Lists the organization's members by alias.
 #[utoipa::path(
@@ -97,5 +97,8 @@ pub async fn update_member(
     state
         .events
         .publish(Audience::Member(member_id), Event::Membership);
+    if updated_member.team_id != member.team_id {
+        leaderboards::publish_member_change(&state, organization_id, member_id).await?;
+    }
     Ok(Json(updated_member))
 }

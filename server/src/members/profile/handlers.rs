@@ -5,7 +5,9 @@ use super::model::{Me, UpdateProfileRequest};
 use super::queries;
 use crate::auth::{self, Account, Caller};
 use crate::error::{ApiResult, OnConstraint};
+use crate::event_stream::{Audience, Event};
 use crate::http::Json;
+use crate::leaderboards;
 use crate::members::enrollment::{ALIAS_CONSTRAINT, build_alias_taken_error};
 use crate::organizations;
 use crate::state::AppState;
@@ -35,14 +37,19 @@ pub async fn update_me(
     caller: Caller,
     Json(request): Json<UpdateProfileRequest>,
 ) -> ApiResult<Json<Me>> {
-    queries::update_profile(
-        &state.pool,
-        caller.member_id,
-        &request.validate()?,
-        state.clock.now(),
-    )
-    .await
-    .on_constraint(ALIAS_CONSTRAINT, build_alias_taken_error)?;
+    let changes = request.validate()?;
+    queries::update_profile(&state.pool, caller.member_id, &changes, state.clock.now())
+        .await
+        .on_constraint(ALIAS_CONSTRAINT, build_alias_taken_error)?;
+    if changes.affects_leaderboards() {
+        leaderboards::publish_member_change(&state, caller.organization_id, caller.member_id)
+            .await?;
+    }
+    if changes.affects_reminders() {
+        state
+            .events
+            .publish(Audience::Member(caller.member_id), Event::Reminders);
+    }
     Ok(Json(load_me(&state, caller.account_id).await?))
 }
 

@@ -90,6 +90,18 @@ pub struct ProfileChanges {
     pub start_email_enabled: Option<bool>,
 }
 
+impl ProfileChanges {
+    pub fn affects_leaderboards(&self) -> bool {
+        self.alias.is_some() || self.avatar.is_some() || self.is_hidden.is_some()
+    }
+
+    pub fn affects_reminders(&self) -> bool {
+        self.time_zone.is_some()
+            || self.start_reminder_enabled.is_some()
+            || self.end_reminder_enabled.is_some()
+    }
+}
+
 impl UpdateProfileRequest {
     pub fn validate(self) -> ApiResult<ProfileChanges> {
         let mut errors = FieldErrors::default();

@@ -10,6 +10,7 @@ use crate::auth::{self, Caller, HrAdmin};
 use crate::error::{ApiError, ApiResult};
 use crate::event_stream::{Audience, Event};
 use crate::http::{Json, Path};
+use crate::leaderboards::publish_member_change;
 use crate::mail::{self, Mail, Recipient};
 use crate::members::begin_hr_transaction;
 use crate::members::blocks::{self, AddressRequest};
@@ -74,6 +75,7 @@ pub async fn remove_member(
     state
         .events
         .publish(Audience::Member(member_id), Event::Membership);
+    publish_member_change(&state, caller.organization_id, member_id).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -175,6 +177,7 @@ pub async fn leave_organization(
     state
         .events
         .publish(Audience::Member(caller.member_id), Event::Membership);
+    publish_member_change(&state, caller.organization_id, caller.member_id).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

@@ -13,7 +13,9 @@ use sqlx::PgConnection;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
+use super::blocks::copy_block_to_address;
 use super::roles::ensure_not_last_hr_admin;
+use crate::auth;
 use crate::error::ApiResult;
 use crate::event_stream::{Audience, Event};
 use crate::state::AppState;
@@ -49,10 +51,20 @@ pub async fn delete_account_members(
     connection: &mut PgConnection,
     account_id: Uuid,
 ) -> ApiResult<()> {
+    let Some(address) = auth::find_email(&mut *connection, account_id).await? else {
+        return Ok(());
+    };
     for membership in queries::list_memberships(connection, account_id).await? {
         lock_organization(connection, membership.organization_id).await?;
         ensure_not_last_hr_admin(connection, membership.organization_id, account_id).await?;
         totals::erase_member(connection, membership.organization_id, membership.id).await?;
+        copy_block_to_address(
+            connection,
+            membership.organization_id,
+            membership.id,
+            &address,
+        )
+        .await?;
         queries::delete_member(connection, membership.id).await?;
     }
     Ok(())

@@ -1,4 +1,5 @@
 mod browsing;
 mod editing;
 mod lifecycle;
+mod shared_goal;
 mod validation;

@@ -1,6 +1,7 @@
 mod announcements;
 mod cheers;
 mod events;
+mod member_leads;
 
 use serde_json::Value;
 use tallywell_server::auth::Role;

@@ -1,6 +1,7 @@
 mod csv_content;
 mod files;
 mod pdf_content;
+mod s3;
 
 use serde_json::{Value, json};
 

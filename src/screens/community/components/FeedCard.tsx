@@ -60,6 +60,13 @@ function getHeadline(content: FeedItem['content'], isOwn: boolean): Headline {
         picture: renderTile(crown),
         title: t('leadChange', { teamName: content.teamName }),
       };
+    case 'memberLeadChange':
+      return {
+        picture: <Avatar name={content.avatar} size={PICTURE_SIZE} />,
+        title: isOwn
+          ? t('ownLeadChange')
+          : t('memberLeadChange', { alias: content.alias }),
+      };
     case 'announcement':
       return {
         picture: renderTile(megaphone),
@@ -88,7 +95,7 @@ export function FeedCard({
   const { member } = useMembership();
   const { content } = item;
   const announcement = content.type === 'announcement' ? content : null;
-  const isOwn = content.type === 'goalMet' && content.memberId === member.id;
+  const isOwn = 'memberId' in content && content.memberId === member.id;
   const { picture, title, detail } = getHeadline(content, isOwn);
   const date =
     item.date === getToday()
