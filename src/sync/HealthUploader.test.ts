@@ -120,6 +120,24 @@ test('counts the whole night that ends on the first date', async () => {
   ]);
 });
 
+test('moves sleep synced before midnight to the date of waking', async () => {
+  const account = await connectHealthStore('sleep');
+  account.source.sleepSamples = [
+    { ...createSpan('2027-01-13T21:00', '2027-01-13T23:30'), stage: 'asleep' },
+  ];
+  const [partialNight] = (await syncOnce(account)).items;
+
+  account.source.sleepSamples.push({
+    ...createSpan('2027-01-14T00:00', '2027-01-14T06:00'),
+    stage: 'asleep',
+  });
+
+  expect(await syncOnce(account)).toMatchObject({
+    items: [{ date: '2027-01-14', value: 8.5 }],
+    deletedIds: [partialNight?.externalId],
+  });
+});
+
 test('dates a run at 19:30 in Denver by its local date', async () => {
   const account = await connectHealthStore('running');
   account.source.workouts = [run];

@@ -2,7 +2,7 @@ import { syncHealthStore, type HealthItem, type SyncWindow } from '../api/sync';
 import type { StoredDocument } from '../lib/StoredDocument';
 import { getInstallationId } from '../services/installationId';
 import type { AccountScope } from './AccountScope';
-import { findChallengeIds, readHealthItems } from './healthItems';
+import { findChallengeIds, isVoidTotal, readHealthItems } from './healthItems';
 import {
   countChanges,
   isWorkoutWindow,
@@ -13,12 +13,24 @@ const BATCH_SIZE = 500;
 
 /** What the server has acknowledged, so that only changes are uploaded. */
 interface UploadLog {
-  itemsByExternalId: Record<string, { date: string; fingerprint: string }>;
+  itemsByExternalId: Record<
+    string,
+    { date: string; fingerprint: string | null }
+  >;
   deletionCursor: string | null;
 }
 
 interface HealthUploadResult extends ProviderSyncResult {
   hasData: boolean;
+}
+
+interface StoreContents {
+  /** The items that have a value. */
+  items: HealthItem[];
+  deletedIds: string[];
+  deletionCursor: string | null;
+  /** False if any read failed. */
+  isComplete: boolean;
 }
 
 /** Includes the challenges, because a newly joined one needs the item too. */
@@ -42,41 +54,18 @@ export class HealthUploader {
 
   /** A kind that cannot be read is a `failure`; the others are still uploaded. */
   async upload(windows: SyncWindow[]): Promise<HealthUploadResult> {
-    const { api, services, signal } = this.scope;
-    const log = await this.readLog(windows);
-    let isUnreadable = false;
-    const recordFailure = (error: unknown): null => {
-      console.warn('Reading the health store failed', error);
-      isUnreadable = true;
-      return null;
-    };
-
-    // Deletions are read first, so that none is missed between the two reads.
-    const deletions = windows.some(isWorkoutWindow)
-      ? await services.healthSource
-          .readWorkoutDeletions(log.deletionCursor)
-          .catch(recordFailure)
-      : null;
-    const installationId = await getInstallationId(services.storage);
-    const items: HealthItem[] = [];
-    for (const kind of new Set(windows.map(item => item.kind))) {
-      const itemsOfKind = await readHealthItems(
-        services.healthSource,
-        kind,
-        windows,
-        installationId,
-      ).catch(recordFailure);
-      items.push(...(itemsOfKind ?? []));
-    }
-
-    const changedItems = items.filter(
+    const { api, signal } = this.scope;
+    const { deletionCursor, itemsByExternalId } = await this.readLog(windows);
+    const contents = await this.readStore(windows, deletionCursor);
+    const changedItems = contents.items.filter(
       item =>
-        log.itemsByExternalId[item.externalId]?.fingerprint !==
+        itemsByExternalId[item.externalId]?.fingerprint !==
         getFingerprint(item, windows),
     );
-    const deletedIds = (deletions?.workoutIds ?? []).filter(
-      id => id in log.itemsByExternalId,
+    const deletedIds = contents.deletedIds.filter(
+      id => id in itemsByExternalId,
     );
+
     const skipMessages: string[] = [];
     let changeCount = 0;
     while (changedItems.length > 0 || deletedIds.length > 0) {
@@ -86,29 +75,73 @@ export class HealthUploader {
       };
       const summary = await syncHealthStore(api, batch, signal);
       for (const item of batch.items) {
-        log.itemsByExternalId[item.externalId] = {
+        itemsByExternalId[item.externalId] = {
           date: item.date,
           fingerprint: getFingerprint(item, windows),
         };
       }
-      // A skipped item stays out of the log, so the next sync retries it.
-      const skippedIds = summary.skipped.map(item => item.externalId);
-      for (const externalId of [...batch.deletedExternalIds, ...skippedIds]) {
-        delete log.itemsByExternalId[externalId];
+      // A skipped item keeps its id but not its fingerprint, so the next sync retries it.
+      for (const { externalId, message } of summary.skipped) {
+        const loggedItem = itemsByExternalId[externalId];
+        if (loggedItem) {
+          loggedItem.fingerprint = null;
+        }
+        skipMessages.push(message);
       }
-      skipMessages.push(...summary.skipped.map(item => item.message));
+      for (const externalId of batch.deletedExternalIds) {
+        delete itemsByExternalId[externalId];
+      }
       changeCount += countChanges(summary);
     }
     await this.storedLog.write({
-      ...log,
-      deletionCursor: deletions?.cursor ?? log.deletionCursor,
+      deletionCursor: contents.deletionCursor,
+      itemsByExternalId,
     });
 
     return {
       changeCount,
       skipMessages,
-      hasData: items.length > 0,
-      failure: isUnreadable ? 'healthStoreUnreadable' : null,
+      hasData: contents.items.length > 0,
+      failure: contents.isComplete ? null : 'healthStoreUnreadable',
+    };
+  }
+
+  private async readStore(
+    windows: SyncWindow[],
+    cursor: string | null,
+  ): Promise<StoreContents> {
+    const { healthSource, storage } = this.scope.services;
+    const installationId = await getInstallationId(storage);
+    let isComplete = true;
+    const recordFailure = (error: unknown): null => {
+      console.warn('Reading the health store failed', error);
+      isComplete = false;
+      return null;
+    };
+
+    // Deletions are read first, so that none is missed between the two reads.
+    const deletions = windows.some(isWorkoutWindow)
+      ? await healthSource.readWorkoutDeletions(cursor).catch(recordFailure)
+      : null;
+    const items: HealthItem[] = [];
+    for (const kind of new Set(windows.map(item => item.kind))) {
+      const itemsOfKind = await readHealthItems(
+        healthSource,
+        kind,
+        windows,
+        installationId,
+      ).catch(recordFailure);
+      items.push(...(itemsOfKind ?? []));
+    }
+
+    return {
+      items: items.filter(item => item.value > 0),
+      deletedIds: [
+        ...(deletions?.workoutIds ?? []),
+        ...items.filter(isVoidTotal).map(item => item.externalId),
+      ],
+      deletionCursor: deletions?.cursor ?? cursor,
+      isComplete,
     };
   }
 

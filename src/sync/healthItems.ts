@@ -96,7 +96,7 @@ export function findChallengeIds(
     .sort();
 }
 
-/** Reads the non-zero items of `kind` that fall inside one of `windows`. */
+/** Reads the items of `kind` that fall inside one of `windows`. */
 export async function readHealthItems(
   source: HealthSource,
   kind: Kind,
@@ -105,7 +105,14 @@ export async function readHealthItems(
 ): Promise<HealthItem[]> {
   const span = getReadSpan(windows.filter(item => item.kind === kind));
   const items = span ? await readItems(source, kind, span, installationId) : [];
-  return items.filter(
-    item => item.value > 0 && findChallengeIds(item, windows).length > 0,
-  );
+  return items.filter(item => findChallengeIds(item, windows).length > 0);
+}
+
+/**
+ * Whether `item` shows that an earlier total of its date is void: sleep synced
+ * before midnight has become part of a longer night. Any other zero can mean
+ * that the store is withholding data, and erases nothing.
+ */
+export function isVoidTotal(item: HealthItem): boolean {
+  return item.kind === 'sleep' && item.value === 0;
 }

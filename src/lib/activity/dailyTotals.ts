@@ -47,27 +47,31 @@ export function sumStepsByDate(buckets: readonly StepBucket[]): DailyTotals {
   return totals;
 }
 
-/** Returns hours asleep per date of waking. Overlapping samples count once. */
+/**
+ * Returns hours asleep per date of waking. Overlapping samples count once. A
+ * date is 0 if its only sleep turned out to be the start of the next night.
+ */
 export function sumSleepHoursByDate(
   samples: readonly SleepSample[],
 ): DailyTotals {
   const asleepSpans = mergeTimeSpans(
     samples.filter(sample => sample.stage === 'asleep'),
   );
-  return sumByDate(
-    mergeTimeSpans(asleepSpans, MAX_SLEEP_GAP_MS).flatMap(session =>
-      asleepSpans
-        .filter(
-          span =>
-            span.startedAt >= session.startedAt &&
-            span.endedAt <= session.endedAt,
-        )
-        .map((span): [Date, number] => [
-          session.endedAt,
-          getDurationMs(span) / HOUR_MS,
-        ]),
-    ),
-  );
+  const hours: [Date, number][] = [];
+  for (const session of mergeTimeSpans(asleepSpans, MAX_SLEEP_GAP_MS)) {
+    for (const span of asleepSpans) {
+      if (
+        span.startedAt >= session.startedAt &&
+        span.endedAt <= session.endedAt
+      ) {
+        hours.push(
+          [session.endedAt, getDurationMs(span) / HOUR_MS],
+          [span.endedAt, 0],
+        );
+      }
+    }
+  }
+  return sumByDate(hours);
 }
 
 /** Returns mindful minutes per start date. Overlapping sessions count once. */
