@@ -7,6 +7,7 @@ import { TextInput, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
+import { useIsNarrowWindow } from '../../../components/useIsNarrowWindow';
 import { formatQuantity } from '../../../i18n/formatters';
 import {
   DAILY_LIMITS,
@@ -56,6 +57,7 @@ export function AmountInput({
   const metric = KIND_METRICS[kind];
   const allowsDecimals = isDecimalMetric(metric);
   const { increment, presets } = SHORTCUTS[kind];
+  const presetCount = useIsNarrowWindow() ? 3 : 4;
   const amount = parseNumber(value, { allowsDecimals }).value ?? 0;
   const unitName = t(`units:name.${metric}`);
   const incrementText = formatQuantity(increment, metric);
@@ -103,7 +105,7 @@ export function AmountInput({
         />
       </View>
       <View className="flex-row flex-wrap justify-center gap-1.5">
-        {presets.map(preset => (
+        {presets.slice(0, presetCount).map(preset => (
           <Chip
             key={preset}
             variant="field"
