@@ -29,5 +29,7 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
   ],
+  // The default leaves one core idle, which on two cores halves the speed.
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };
