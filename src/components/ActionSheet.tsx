@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row } from './Row';
 import { Sheet, type SheetControlProps } from './Sheet';
-import { useAfterSheetCloses } from './useSheetMotion';
+import { runAfterSheetCloses } from './sheetDismissal';
 
 export interface SheetAction {
   label: string;
@@ -24,7 +24,6 @@ export function ActionSheet({
   actions,
   ...sheetProps
 }: ActionSheetProps): ReactElement {
-  const runAfterClose = useAfterSheetCloses();
   return (
     <Sheet {...sheetProps}>
       <View>
@@ -37,7 +36,7 @@ export function ActionSheet({
             trailing={null}
             onPress={() => {
               sheetProps.onClose();
-              runAfterClose(onPress);
+              runAfterSheetCloses(onPress);
             }}
           />
         ))}

@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -19,6 +20,7 @@ import { ThemeScope } from '../themes/ThemeProvider';
 import { IconButton } from './IconButton';
 import { KeyboardScrollView } from './KeyboardScrollView';
 import { SCREEN_MARGIN } from './Screen';
+import { useSheetDismissal } from './sheetDismissal';
 import { Text } from './Text';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -56,6 +58,14 @@ export function Sheet({
     isOpen,
     onClose,
   );
+  useSheetDismissal(isVisible);
+  // `KeyboardAvoidingView` does not avoid a keyboard that opened before it mounted.
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
+
   if (!isVisible) {
     return null;
   }

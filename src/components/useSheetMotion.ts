@@ -11,7 +11,6 @@ import {
 } from 'react-native-reanimated';
 
 const EXIT_DURATION_MS = 180;
-const MODAL_DISMISSAL_MS = 60;
 const SPRING_CONFIG = { duration: 320, dampingRatio: 1 };
 const DISMISS_DISTANCE = 100;
 const DISMISS_VELOCITY = 800;
@@ -75,12 +74,4 @@ export function useSheetMotion(
   }));
 
   return { isVisible: isOpen || wasOpen, panGesture, panelStyle, scrimStyle };
-}
-
-/** Delays a callback until a closing sheet is gone: iOS cannot present a modal over its sibling. */
-export function useAfterSheetCloses(): (callback: () => void) => void {
-  const exitDurationMs = useReducedMotion() ? 0 : EXIT_DURATION_MS;
-  return callback => {
-    setTimeout(callback, exitDurationMs + MODAL_DISMISSAL_MS);
-  };
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ConsentSheet } from '../components/ConsentSheet';
-import { useAfterSheetCloses } from '../components/useSheetMotion';
+import { runAfterSheetCloses } from '../components/sheetDismissal';
 import { useMembership, useUpdateMeMutation } from './me';
 
 interface ConsentGate {
@@ -12,7 +12,6 @@ interface ConsentGate {
 export function useConsentGate(): ConsentGate {
   const { member } = useMembership();
   const updateMe = useUpdateMeMutation();
-  const runAfterClose = useAfterSheetCloses();
   const [pending, setPending] = useState<{ action: () => void } | null>(null);
 
   const closeSheet = (): void => {
@@ -26,7 +25,7 @@ export function useConsentGate(): ConsentGate {
       {
         onSuccess: () => {
           setPending(null);
-          runAfterClose(() => pending?.action());
+          runAfterSheetCloses(() => pending?.action());
         },
       },
     );

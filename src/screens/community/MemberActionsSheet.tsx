@@ -6,7 +6,7 @@ import type { Schema } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
 import { Row } from '../../components/Row';
 import { Sheet, type SheetControlProps } from '../../components/Sheet';
-import { useAfterSheetCloses } from '../../components/useSheetMotion';
+import { runAfterSheetCloses } from '../../components/sheetDismissal';
 import { useMembership } from '../../hooks/me';
 import { TeammateCheers } from './components/TeammateCheers';
 import { ReportSheet } from './ReportSheet';
@@ -30,12 +30,11 @@ export function MemberActionsSheet({
 }: MemberActionsSheetProps): ReactElement {
   const { t } = useTranslation('community');
   const { member: currentMember } = useMembership();
-  const runAfterClose = useAfterSheetCloses();
   const [isReporting, setIsReporting] = useState(false);
 
   function openReport(): void {
     sheet.onClose();
-    runAfterClose(() => setIsReporting(true));
+    runAfterSheetCloses(() => setIsReporting(true));
   }
 
   return (

@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { DateRangeFields } from '../../../components/DateRangeFields';
 import { SelectChip } from '../../../components/Select';
 import { Sheet } from '../../../components/Sheet';
-import { useAfterSheetCloses } from '../../../components/useSheetMotion';
+import { runAfterSheetCloses } from '../../../components/sheetDismissal';
 import { findDateRangeError } from '../../../i18n/schemas';
 import { getToday } from '../../../lib/dates';
 import { formatDateRange } from '../../../lib/format';
@@ -22,7 +22,6 @@ export function PeriodFilter({
   onChange: (period: Period) => void;
 }): ReactElement {
   const { t } = useTranslation('analytics', { keyPrefix: 'filter' });
-  const runAfterClose = useAfterSheetCloses();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [draft, setDraft] = useState(getDateRange(value));
   const rangeError = findDateRangeError(draft.from, draft.to, MAX_DAY_COUNT);
@@ -51,7 +50,9 @@ export function PeriodFilter({
         value={isPreset ? value : 'custom'}
         valueText={isPreset ? undefined : formatDateRange(value.from, value.to)}
         onChange={option =>
-          option === 'custom' ? runAfterClose(openSheet) : onChange(option)
+          option === 'custom'
+            ? runAfterSheetCloses(openSheet)
+            : onChange(option)
         }
       />
       <Sheet

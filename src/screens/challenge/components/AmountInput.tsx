@@ -77,8 +77,7 @@ export function AmountInput({
         />
         <View className="flex-1 items-center">
           <TextInput
-            accessibilityLabel="Text input field"
-            aria-label={t('value', { unit: unitName })}
+            accessibilityLabel={t('value', { unit: unitName })}
             value={value}
             onChangeText={onChange}
             onSubmitEditing={onSubmit}

@@ -5,7 +5,7 @@ import type { IndividualStanding } from '../../../api/leaderboards';
 import { Row } from '../../../components/Row';
 import { TextPromptSheet } from '../../../components/TextPromptSheet';
 import { showToast } from '../../../components/Toast';
-import { useAfterSheetCloses } from '../../../components/useSheetMotion';
+import { runAfterSheetCloses } from '../../../components/sheetDismissal';
 import { useExcludeMutation } from '../../../hooks/exclusions';
 import { createTextSchema } from '../../../i18n/schemas';
 
@@ -24,12 +24,11 @@ export function ExcludeAction({
   const { alias, participationId } = standing;
   const { t } = useTranslation('leaderboard', { keyPrefix: 'exclude' });
   const [isOpen, setIsOpen] = useState(false);
-  const runAfterClose = useAfterSheetCloses();
   const exclude = useExcludeMutation();
 
   const submitReason = async (reason: string): Promise<void> => {
     await exclude.mutateAsync({ participationId, reason });
-    runAfterClose(onExcluded);
+    runAfterSheetCloses(onExcluded);
     showToast(t('done', { alias }));
   };
 

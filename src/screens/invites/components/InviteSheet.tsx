@@ -12,7 +12,7 @@ import { Notice } from '../../../components/Notice';
 import { Sheet, type SheetControlProps } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
-import { useAfterSheetCloses } from '../../../components/useSheetMotion';
+import { runAfterSheetCloses } from '../../../components/sheetDismissal';
 import { useMembership } from '../../../hooks/me';
 import { useServices } from '../../../hooks/runtime';
 import { formatDate } from '../../../lib/format';
@@ -31,7 +31,6 @@ export function InviteSheet({
   const { t } = useTranslation('invites');
   const { textSharing } = useServices();
   const { organization } = useMembership();
-  const runAfterClose = useAfterSheetCloses();
   const { code, url, expiresAt } = invite;
   const copyMutation = useMutation({
     mutationFn: () => textSharing.copyText(url),
@@ -47,7 +46,7 @@ export function InviteSheet({
 
   const requestRevocation = (): void => {
     sheetProps.onClose();
-    runAfterClose(onRevoke);
+    runAfterSheetCloses(onRevoke);
   };
 
   return (

@@ -15,7 +15,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SelectField } from '../../../components/Select';
 import { Sheet, type SheetControlProps } from '../../../components/Sheet';
 import { FormTextField } from '../../../components/TextField';
-import { useAfterSheetCloses } from '../../../components/useSheetMotion';
+import { runAfterSheetCloses } from '../../../components/sheetDismissal';
 import { useCreateInviteMutation } from '../../../hooks/invites';
 import { useTeamOptions } from '../../../hooks/teams';
 import { formatQuantity } from '../../../i18n/formatters';
@@ -48,7 +48,6 @@ export function NewInviteSheet({
   const { t } = useTranslation('invites');
   const teamOptions = useTeamOptions();
   const mutation = useCreateInviteMutation();
-  const runAfterClose = useAfterSheetCloses();
   const form = useForm({
     defaultValues: DEFAULT_VALUES,
     resolver: zodResolver(inviteSchema),
@@ -73,7 +72,7 @@ export function NewInviteSheet({
         onSuccess: invite => {
           sheetProps.onClose();
           form.reset();
-          runAfterClose(() => onCreated(invite));
+          runAfterSheetCloses(() => onCreated(invite));
         },
         onError: error => applyServerErrors(error, form),
       },

@@ -13,7 +13,7 @@ import { Notice } from '../../../components/Notice';
 import { SelectField } from '../../../components/Select';
 import { Sheet, type SheetControlProps } from '../../../components/Sheet';
 import { showToast } from '../../../components/Toast';
-import { useAfterSheetCloses } from '../../../components/useSheetMotion';
+import { runAfterSheetCloses } from '../../../components/sheetDismissal';
 import { useMembership } from '../../../hooks/me';
 import { useUpdateMemberMutation } from '../../../hooks/members';
 import { useTeamOptions } from '../../../hooks/teams';
@@ -36,7 +36,6 @@ export function MemberSheet({
   const isCaller = useMembership().member.id === member.id;
   const teamOptions = useTeamOptions();
   const mutation = useUpdateMemberMutation();
-  const runAfterClose = useAfterSheetCloses();
   const [role, setRole] = useState(member.role);
   const [teamId, setTeamId] = useState(member.teamId);
 
@@ -53,7 +52,7 @@ export function MemberSheet({
 
   const requestRemoval = (): void => {
     sheetProps.onClose();
-    runAfterClose(onRemove);
+    runAfterSheetCloses(onRemove);
   };
 
   return (
