@@ -3,6 +3,7 @@ import {
   createTestRuntime,
 } from '../../test/createTestRuntime';
 import { createProblem } from '../../test/server/Router';
+import { queryKeys } from './queryKeys';
 
 async function startSession(lifetimeSeconds?: number) {
   const environment = createTestEnvironment();
@@ -100,6 +101,17 @@ test('a request is not repeated for a different account', async () => {
   });
 
   expect(server.findRequests('post', '/organizations/leave')).toHaveLength(1);
+});
+
+test('a response that arrives after sign-out is not cached for the next account', async () => {
+  const { queryClient, server, session } = await startSession();
+  await session.signOut();
+  queryClient.setQueryData(queryKeys.me, { accountId: 'account-1' });
+  server.accounts.me.accountId = 'account-2';
+
+  await session.start(server.accounts.issueTokens());
+
+  expect(queryClient.getQueryData(queryKeys.me)).toBeUndefined();
 });
 
 test('sign-out revokes the session on the server', async () => {

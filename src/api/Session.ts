@@ -64,6 +64,10 @@ export class Session {
       await this.end(sessionExpired());
     }
     await this.storedTokens.write(tokens);
+    if (!this.tokens) {
+      // A response of the previous session can have arrived after its end.
+      this.dependencies.queryClient.clear();
+    }
     this.activateTokens(tokens);
   }
 

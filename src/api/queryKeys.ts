@@ -24,6 +24,7 @@ export const queryKeys = {
   feed: (id: string) => ['challenges', id, 'feed'],
   results: (id: string) => ['challenges', id, 'results'],
   quiz: (id: string) => ['challenges', id, 'quiz'],
+  allAnalytics: ['analytics'],
   analyticsChallenges: ['analytics', 'challenges'],
   analytics: (filter: object) => ['analytics', filter],
   teams: ['teams'],

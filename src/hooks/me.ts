@@ -17,6 +17,9 @@ export interface Membership {
   organization: NonNullable<Me['organization']>;
 }
 
+/** Fields that also change leaderboards, feeds and member lists. */
+const PUBLIC_FIELDS: (keyof ProfileChanges)[] = ['alias', 'avatar', 'isHidden'];
+
 /** The signed-in account, or null when nobody is signed in. */
 export const MeContext = createContext<Me | null>(null);
 
@@ -34,7 +37,12 @@ export function useUpdateMeMutation(): UseMutationResult<
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: changes => updateMe(api, changes),
-    onSuccess: me => queryClient.setQueryData(queryKeys.me, me),
+    onSuccess: (me, changes) => {
+      queryClient.setQueryData(queryKeys.me, me);
+      if (PUBLIC_FIELDS.some(field => field in changes)) {
+        void queryClient.invalidateQueries();
+      }
+    },
   });
 }
 

@@ -12,7 +12,7 @@ import {
   type Quiz,
   type QuizAttempt,
 } from '../api/quizzes';
-import { invalidateChallenge } from './challenges';
+import { invalidateActivityQueries } from '../sync/queryInvalidation';
 import { useApi } from './runtime';
 
 export function useQuizQuery(challengeId: string): UseQueryResult<Quiz> {
@@ -36,6 +36,6 @@ export function useSubmitQuizMutation(
         quiz => quiz && { ...quiz, attempt },
       ),
     // Also after a failure: the attempt may have been stored although its response was lost.
-    onSettled: () => void invalidateChallenge(queryClient, challengeId),
+    onSettled: () => invalidateActivityQueries(queryClient),
   });
 }

@@ -15,6 +15,8 @@ describe('whole numbers', () => {
     ['1,000.00', 1000],
     ['２５', 25],
     ['٢٥', 25],
+    ['২৫', 25],
+    ['၂၅', 25],
   ])('%j is %d', (input, value) => {
     expect(parseNumber(input, { allowsDecimals: false })).toEqual({ value });
   });

@@ -1,4 +1,7 @@
-import { createTestRuntime } from '../../test/createTestRuntime';
+import {
+  createTestEnvironment,
+  createTestRuntime,
+} from '../../test/createTestRuntime';
 import { startAccount, type TestAccount } from '../../test/startAccount';
 import { ApiError } from '../api/ApiError';
 import { getToday } from '../lib/dates';
@@ -90,6 +93,33 @@ describe('the stored cache', () => {
       pages: ['first'],
       pageParams: [null],
     });
+  });
+
+  test('drops the oldest data above its size limit', async () => {
+    const account = await startAccount();
+    const data = 'x'.repeat(400_000);
+    account.queryClient.setQueryData(['older'], data);
+    await jest.advanceTimersByTimeAsync(1);
+    account.queryClient.setQueryData(['newer'], data);
+
+    const { queryClient } = await restartAfterSave(account);
+
+    const queries = queryClient.getQueryCache().getAll();
+    expect(queries.map(query => query.queryKey)).toEqual([['newer']]);
+  });
+
+  test('is replaced when it cannot be read', async () => {
+    const environment = createTestEnvironment();
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    jest
+      .spyOn(environment.services.storage, 'getItem')
+      .mockRejectedValueOnce(new Error('Row too big to fit into CursorWindow'));
+    const account = await startAccount(environment);
+    account.queryClient.setQueryData(['home'], 'data');
+
+    const { queryClient } = await restartAfterSave(account);
+
+    expect(queryClient.getQueryData(['home'])).toBe('data');
   });
 
   test('is not shown to another account', async () => {

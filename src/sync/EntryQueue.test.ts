@@ -253,3 +253,15 @@ describe('when the session expires with an entry queued', () => {
     expect(server.entries.listDays(draft.challengeId)).toEqual([]);
   });
 });
+
+test.each([
+  ['the streak and badges', queryKeys.achievements],
+  ['analytics', queryKeys.analytics({ teamId: 'team-1' })],
+])('a saved entry invalidates %s', async (_, queryKey) => {
+  const { queryClient, sync } = await startMember();
+  queryClient.setQueryData(queryKey, 'data');
+
+  await sync.entryQueue.submit(draft);
+
+  expect(queryClient.getQueryState(queryKey)?.isInvalidated).toBe(true);
+});

@@ -1,11 +1,13 @@
 import {
   dehydrate,
+  hashKey,
   hydrate,
   type DehydratedState,
   type InfiniteData,
   type Query,
 } from '@tanstack/react-query';
 import { ApiError } from '../api/ApiError';
+import { queryKeys } from '../api/queryKeys';
 import type { StoredDocument } from '../lib/StoredDocument';
 import type { AccountScope } from './AccountScope';
 
@@ -13,6 +15,10 @@ import type { AccountScope } from './AccountScope';
 const FORMAT_VERSION = 1;
 const MAX_AGE_MS = 30 * 24 * 3_600_000;
 const SAVE_DELAY_MS = 1_000;
+/** Android cannot read a stored value above 2 MB, and a character takes up to three bytes. */
+const MAX_CHARACTER_COUNT = 600_000;
+
+type StoredQuery = DehydratedState['queries'][number];
 
 function isStorable({ meta, state }: Query): boolean {
   const isRefused = state.error instanceof ApiError && !state.error.isRetryable;
@@ -35,6 +41,28 @@ function keepFirstPage(data: unknown): unknown {
     : data;
 }
 
+/** No screen draws without the account, so it precedes the newest data. */
+function getPriority({ queryHash, state }: StoredQuery): number {
+  return queryHash === hashKey(queryKeys.me) ? Infinity : state.dataUpdatedAt;
+}
+
+/** Returns the `queries` of the highest priority that fit in `MAX_CHARACTER_COUNT`. */
+function limitSize(queries: StoredQuery[]): StoredQuery[] {
+  const sortedQueries = [...queries].sort(
+    (a, b) => getPriority(b) - getPriority(a),
+  );
+  const keptQueries: StoredQuery[] = [];
+  let remainingCount = MAX_CHARACTER_COUNT;
+  for (const query of sortedQueries) {
+    const { length } = JSON.stringify(query);
+    if (length <= remainingCount) {
+      keptQueries.push(query);
+      remainingCount -= length;
+    }
+  }
+  return keptQueries;
+}
+
 /** Keeps the account's query cache on the phone, for a start without network. */
 export class QueryCacheStorage {
   private readonly storedCache: StoredDocument<DehydratedState>;
@@ -47,7 +75,11 @@ export class QueryCacheStorage {
   /** Loads the stored cache, then saves each change to it. */
   async restore(): Promise<void> {
     const { scope } = this;
-    const state = await this.storedCache.read();
+    // Unlike the entry queue, an unreadable cache may be overwritten.
+    const state = await this.storedCache.read().catch(error => {
+      console.warn('Reading the query cache failed', error);
+      return null;
+    });
     if (scope.isClosed) {
       return;
     }
@@ -81,7 +113,7 @@ export class QueryCacheStorage {
         mutations: [],
         // Data whose last refetch failed is still the best available, and all
         // of it is out of date by the time that it is restored.
-        queries: queries.map(query => ({
+        queries: limitSize(queries).map(query => ({
           ...query,
           state: {
             ...query.state,

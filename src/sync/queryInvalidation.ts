@@ -1,8 +1,16 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { queryKeys } from '../api/queryKeys';
 
-/** Refetches everything that a change of the member's own entries affects. */
+const ACTIVITY_QUERY_KEYS = [
+  queryKeys.home,
+  queryKeys.challenges,
+  queryKeys.achievements,
+  queryKeys.allAnalytics,
+];
+
+/** Refetches everything that a change of the member's own activity affects. */
 export function invalidateActivityQueries(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: queryKeys.home });
-  void queryClient.invalidateQueries({ queryKey: queryKeys.challenges });
+  for (const queryKey of ACTIVITY_QUERY_KEYS) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
 }

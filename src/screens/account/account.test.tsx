@@ -3,6 +3,7 @@ import { enterEmailCode } from '../../../test/emailCode';
 import { renderApp } from '../../../test/renderApp';
 import { EMAIL_CODE, TEST_PASSWORD } from '../../../test/server/accounts';
 import { createProblem } from '../../../test/server/Router';
+import { queryKeys } from '../../api/queryKeys';
 
 const HIDE_ME = 'Hide me from individual leaderboards';
 
@@ -31,6 +32,19 @@ test('the member can hide from leaderboards', async () => {
 
   await waitFor(() =>
     expect(app.server.accounts.me.member?.isHidden).toBe(true),
+  );
+});
+
+test('hiding invalidates the cached leaderboards', async () => {
+  const app = await openAccount();
+  const { queryClient } = app.runtime;
+  const queryKey = queryKeys.leaderboard('challenge-1');
+  queryClient.setQueryData(queryKey, 'data');
+
+  await app.press(HIDE_ME, 'switch');
+
+  await waitFor(() =>
+    expect(queryClient.getQueryState(queryKey)?.isInvalidated).toBe(true),
   );
 });
 

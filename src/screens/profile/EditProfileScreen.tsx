@@ -10,14 +10,12 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { useMembership, useUpdateMeMutation } from '../../hooks/me';
-import { useRuntime } from '../../hooks/runtime';
 import { useServerForm } from '../../hooks/useServerForm';
 import { IdentityFields, identitySchema } from './components/IdentityFields';
 
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation('profile');
   const navigation = useNavigation();
-  const { queryClient } = useRuntime();
   const { alias, avatar, teamName } = useMembership().member;
   const updateMe = useUpdateMeMutation();
   const { form, control, isSubmitting, submit } = useServerForm({
@@ -25,8 +23,6 @@ export function EditProfileScreen(): ReactElement {
     defaultValues: { alias, avatar },
     async onSubmit(identity) {
       await updateMe.mutateAsync(identity);
-      // Leaderboards and feeds show the alias and avatar too.
-      void queryClient.invalidateQueries();
       showToast(t('identity.saved'));
       navigation.goBack();
     },
