@@ -32,6 +32,7 @@ export function createRuntime(services: Services): Runtime {
     { api, queryClient, services, store },
     session,
   );
+  session.onSignOut(() => services.fileSharing.deleteSharedFiles());
   return { api, queryClient, services, session, store, sync };
 }
 

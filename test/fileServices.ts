@@ -13,6 +13,7 @@ export function createMockFilePicker(): MockFilePicker {
 
 export function createMockFileSharing(): MockFileSharing {
   return {
+    deleteSharedFiles: jest.fn().mockResolvedValue(undefined),
     shareRemoteFile: jest.fn().mockResolvedValue(undefined),
     shareTextFile: jest.fn().mockResolvedValue(undefined),
   };

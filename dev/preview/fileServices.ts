@@ -47,6 +47,9 @@ export const previewFileSharing: FileSharing = {
   async shareTextFile({ text, fileName }) {
     saveBlob(new Blob([text]), fileName);
   },
+
+  // Downloads belong to the browser.
+  deleteSharedFiles: async () => undefined,
 };
 
 /** The clipboard stands in for the share sheet. */

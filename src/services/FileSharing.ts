@@ -17,6 +17,8 @@ export interface FileSharing {
   /** Downloads `file.url` first. Rejects with `DownloadError` unless the status is 200. */
   shareRemoteFile(file: RemoteFile): Promise<void>;
   shareTextFile(file: TextFile): Promise<void>;
+  /** Deletes the shared files, which must outlive the sheet for the receiving app to read them. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export class DownloadError extends Error {

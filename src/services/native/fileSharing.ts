@@ -1,5 +1,7 @@
 import {
   CachesDirectoryPath,
+  exists,
+  mkdir,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -13,8 +15,12 @@ import {
 } from '../FileSharing';
 
 /** The cache directory is excluded from backups, and react-native-share's FileProvider serves it. */
-function getCachePath(fileName: string): string {
-  return `${CachesDirectoryPath}/${fileName}`;
+const SHARE_DIRECTORY = `${CachesDirectoryPath}/shared`;
+
+/** Creates the directory if it is missing, since the system can purge it at any time. */
+async function prepareFilePath(fileName: string): Promise<string> {
+  await mkdir(SHARE_DIRECTORY);
+  return `${SHARE_DIRECTORY}/${fileName}`;
 }
 
 async function openShareSheet(path: string, mimeType: string): Promise<void> {
@@ -32,7 +38,7 @@ export const nativeFileSharing: FileSharing = {
     fileName,
     mimeType,
   }: RemoteFile): Promise<void> {
-    const path = getCachePath(fileName);
+    const path = await prepareFilePath(fileName);
     const response = await ReactNativeBlobUtil.config({ path }).fetch(
       'GET',
       url,
@@ -50,8 +56,14 @@ export const nativeFileSharing: FileSharing = {
   },
 
   async shareTextFile({ text, fileName, mimeType }: TextFile): Promise<void> {
-    const path = getCachePath(fileName);
+    const path = await prepareFilePath(fileName);
     await writeFile(path, text, 'utf8');
     await openShareSheet(path, mimeType);
+  },
+
+  async deleteSharedFiles(): Promise<void> {
+    if (await exists(SHARE_DIRECTORY)) {
+      await unlink(SHARE_DIRECTORY);
+    }
   },
 };

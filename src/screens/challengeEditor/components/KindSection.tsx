@@ -31,7 +31,7 @@ function KindRadio({
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      className="min-w-[25%] items-center gap-1 px-1 py-1 active:opacity-70"
+      className="min-w-[25%] items-center gap-1 py-1 active:opacity-70"
     >
       <View
         className={clsx(
@@ -42,7 +42,7 @@ function KindRadio({
         <KindTile kind={kind} size={52} />
       </View>
       <Text
-        variant="footnote"
+        variant="micro"
         weight="medium"
         color={isSelected ? 'primary' : 'text'}
       >

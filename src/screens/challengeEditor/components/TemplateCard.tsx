@@ -11,6 +11,7 @@ import {
   type ChallengeTemplate,
   type TemplateId,
 } from '../form/templates';
+import { TEMPLATE_ILLUSTRATIONS } from './templateIllustrations';
 
 export function TemplateCard({
   id,
@@ -22,7 +23,7 @@ export function TemplateCard({
   const { t } = useTranslation('templates');
   const { kind, goalType, goal, dailyTarget, dayCount }: ChallengeTemplate =
     CHALLENGE_TEMPLATES[id];
-  const { bannerColor, illustration } = KIND_STYLES[kind];
+  const { bannerColor } = KIND_STYLES[kind];
   return (
     <Pressable
       role="button"
@@ -34,7 +35,7 @@ export function TemplateCard({
         style={{ backgroundColor: bannerColor }}
       >
         <View className="absolute h-28 w-28 rounded-full bg-white opacity-20" />
-        <Illustration source={illustration} size={52} />
+        <Illustration source={TEMPLATE_ILLUSTRATIONS[id]} size={52} />
       </View>
       <View className="gap-0.5 px-3.5 py-3">
         <Text weight="medium">{t(`challenges.${id}.title`)}</Text>

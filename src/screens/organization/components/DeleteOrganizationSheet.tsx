@@ -21,8 +21,8 @@ export function DeleteOrganizationSheet({
   return (
     <TextPromptSheet
       {...sheetProps}
-      title={t('settings.deleteTitle', { name })}
-      message={t('settings.deleteMessage')}
+      title={t('settings.deleteTitle')}
+      message={t('settings.deleteMessage', { name })}
       label={t('settings.deleteField')}
       schema={nameSchema}
       inputProps={{ autoCorrect: false }}
