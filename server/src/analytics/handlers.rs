@@ -173,7 +173,7 @@ async fn resolve_filter(
     let required_team_id = get_required_team_id(caller);
     if required_team_id
         .zip(query.team_id)
-        .is_some_and(|(required, asked)| required != asked)
+        .is_some_and(|(required, requested)| required != requested)
     {
         return Err(ApiError::Forbidden);
     }

@@ -206,11 +206,11 @@ fn is_title_row(row: &Row) -> bool {
 
 /// An unclosed quotation mark makes the CSV reader take the following rows as one cell.
 fn ensure_quotes_are_closed(row: &Row) -> Result<(), String> {
-    let has_swallowed_rows = row
+    let has_merged_rows = row
         .cells
         .iter()
         .any(|cell| cell.lines().skip(1).any(|line| line.contains('@')));
-    if has_swallowed_rows {
+    if has_merged_rows {
         return Err(format!(
             "Row {} has a quotation mark that isn’t closed, or addresses on several lines \
              of one cell.",

@@ -1,7 +1,7 @@
 use wiremock::{Mock, MockServer, ResponseTemplate, matchers::method};
 
 use super::{Proxy, ProxyMode, request_sign_in_mail, start_smtp_proxy, wait_for_mails};
-use crate::support::{TestApp, wait_until};
+use crate::support::{TestApp, build_s3_variables, wait_until};
 
 #[tokio::test]
 async fn mail_is_retried_until_the_smtp_server_is_back() {
@@ -50,16 +50,10 @@ async fn routes_answer_while_the_s3_store_is_stalled() {
         .mount(&s3)
         .await;
     let s3_proxy = Proxy::start(s3.address().to_string(), ProxyMode::Stall).await;
-    let server = app
-        .start_process(&[
-            ("REPORT_STORE_URL", "s3://bucket/prefix"),
-            ("AWS_ENDPOINT", &format!("http://{}", s3_proxy.address)),
-            ("AWS_ALLOW_HTTP", "true"),
-            ("AWS_ACCESS_KEY_ID", "test"),
-            ("AWS_SECRET_ACCESS_KEY", "test"),
-            ("DATABASE_POOL_SIZE", "2"),
-        ])
-        .await;
+    let endpoint = format!("http://{}", s3_proxy.address);
+    let mut variables = build_s3_variables(&endpoint);
+    variables.push(("DATABASE_POOL_SIZE", "2"));
+    let server = app.start_process(&variables).await;
     let hr = app
         .create_organization()
         .await

@@ -91,16 +91,26 @@ async fn a_scheduled_announcement_refreshes_open_feeds_when_it_is_due() {
 }
 
 #[tokio::test]
-async fn blank_text_and_a_past_time_are_refused() {
+async fn blank_text_is_refused() {
     let feed = FeedFixture::start(json!({})).await;
 
-    let body = json!({ "text": " ", "publishAt": feed.app.now() - TimeDelta::hours(1) });
-    let response = feed.post_announcement(&feed.organization.hr, body).await;
+    let response = feed
+        .post_announcement(&feed.organization.hr, json!({ "text": " " }))
+        .await;
 
     assert_eq!(
         response.expect_field_error("text"),
         "Announcement must have 1 to 500 characters."
     );
+}
+
+#[tokio::test]
+async fn a_past_time_is_refused() {
+    let feed = FeedFixture::start(json!({})).await;
+
+    let body = json!({ "text": "Go!", "publishAt": feed.app.now() - TimeDelta::hours(1) });
+    let response = feed.post_announcement(&feed.organization.hr, body).await;
+
     assert_eq!(
         response.expect_field_error("publishAt"),
         "Choose a time in the next 400 days."

@@ -6,7 +6,7 @@ use serde_json::json;
 use wiremock::{Mock, MockServer, ResponseTemplate, matchers::method};
 
 use super::get_file_path;
-use crate::support::{Client, ServerProcess, TestApp, TestResponse};
+use crate::support::{Client, ServerProcess, TestApp, TestResponse, build_s3_variables};
 
 struct S3Fixture {
     app: TestApp,
@@ -29,15 +29,7 @@ impl S3Fixture {
             .respond_with(build_success())
             .mount(&s3)
             .await;
-        let server = app
-            .start_process(&[
-                ("REPORT_STORE_URL", "s3://bucket/prefix"),
-                ("AWS_ENDPOINT", &s3.uri()),
-                ("AWS_ALLOW_HTTP", "true"),
-                ("AWS_ACCESS_KEY_ID", "test"),
-                ("AWS_SECRET_ACCESS_KEY", "test"),
-            ])
-            .await;
+        let server = app.start_process(&build_s3_variables(&s3.uri())).await;
         let hr = app
             .create_organization()
             .await

@@ -24,7 +24,7 @@ pub use self::{
     database::TestDatabase,
     event_stream::EventStream,
     fixtures::{TestAccount, TestMember, TestOrganization},
-    process::ServerProcess,
+    process::{ServerProcess, build_s3_variables},
     scenario::Scenario,
     smtp::{CapturedMail, SmtpServer},
 };

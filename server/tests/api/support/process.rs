@@ -23,6 +23,18 @@ pub struct ServerProcess {
     log_reader: JoinHandle<()>,
 }
 
+/// Returns the settings of a report store at the loopback `endpoint`. Explicit keys stop the S3
+/// client from looking for credentials elsewhere.
+pub fn build_s3_variables(endpoint: &str) -> Vec<(&str, &str)> {
+    vec![
+        ("REPORT_STORE_URL", "s3://bucket/prefix"),
+        ("AWS_ENDPOINT", endpoint),
+        ("AWS_ALLOW_HTTP", "true"),
+        ("AWS_ACCESS_KEY_ID", "test"),
+        ("AWS_SECRET_ACCESS_KEY", "test"),
+    ]
+}
+
 impl TestApp {
     /// Starts a server whose clock shows the system time, as a [`ServerProcess`]'s does.
     pub async fn start_at_system_time() -> Self {
