@@ -19,6 +19,8 @@ CREATE TABLE participations (
     total numeric NOT NULL DEFAULT 0 CHECK (total >= 0),
     -- Derived: when `total` reached the goal. NULL below the goal and under a shared goal.
     goal_met_at timestamptz,
+    -- Derived: the member's current team, or NULL after removal. It saves analytics a join.
+    current_team_id uuid,
     -- Derived: the dates that have a row in participation_daily_totals.
     active_dates datemultirange NOT NULL DEFAULT '{}',
     UNIQUE (organization_id, id),

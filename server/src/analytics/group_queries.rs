@@ -104,40 +104,25 @@ pub async fn list_challenge_figures(
 ) -> sqlx::Result<Vec<ChallengeFigures>> {
     sqlx::query_as!(
         ChallengeFigures,
-        r#"WITH selected AS (
-               SELECT id, title, kind, team_id, start_date
-               FROM challenges
-               WHERE organization_id = $1 AND published_at IS NOT NULL
-                 AND start_date <= $3 AND end_date >= $2
-           ), team_sizes AS (
+        r#"WITH team_sizes AS MATERIALIZED (
                SELECT team_id, count(*) AS member_count
                FROM members
                WHERE organization_id = $1 AND removed_at IS NULL
                GROUP BY team_id
-           ), active_counts AS (
-               SELECT p.challenge_id, m.team_id, count(*) AS active_count
-               FROM participations p
-               JOIN members m ON m.id = p.member_id
-               WHERE p.challenge_id = ANY(ARRAY(SELECT id FROM selected))
-                 AND p.active_dates && daterange($2, $3, '[]')
-                 AND m.organization_id = $1 AND m.removed_at IS NULL
-               GROUP BY p.challenge_id, m.team_id
-           ), audience_active_counts AS (
-               SELECT c.id, sum(active_count)::bigint AS active_count
-               FROM selected c
-               JOIN active_counts a ON a.challenge_id = c.id
-               WHERE c.team_id IS NULL OR a.team_id = c.team_id
-               GROUP BY c.id
            )
-           SELECT c.id AS "id!", c.title AS "title!", c.kind AS "kind!: _",
+           SELECT id, title, kind AS "kind: _",
                   (SELECT coalesce(sum(member_count), 0)::bigint FROM team_sizes
                    WHERE c.team_id IS NULL OR team_id = c.team_id) AS "member_count!",
-                  coalesce(active_count, 0) AS "active_member_count!",
+                  (SELECT count(*) FROM participations
+                   WHERE challenge_id = c.id AND active_dates && daterange($2, $3, '[]')
+                     AND current_team_id = coalesce(c.team_id, current_team_id))
+                      AS "active_member_count!",
                   (SELECT coalesce(sum(sum_value), 0) FROM daily_aggregates
                    WHERE challenge_id = c.id AND date BETWEEN $2 AND $3) AS "sum_value!"
-           FROM selected c
-           LEFT JOIN audience_active_counts USING (id)
-           ORDER BY c.start_date, c.title, c.id"#,
+           FROM challenges c
+           WHERE organization_id = $1 AND published_at IS NOT NULL
+             AND start_date <= $3 AND end_date >= $2
+           ORDER BY start_date, title, id"#,
         organization_id,
         range.from,
         range.to,

@@ -76,27 +76,26 @@ pub struct TeamCounts {
     pub previous_active_member_count: i64,
 }
 
-/// Lists the current teams in `filter` by name, including empty ones.
+/// Lists the current teams in `filter` by name, including empty ones. Active dates come from the
+/// participations in the filter's challenge or, without one, from the members.
 pub async fn list_team_counts(
     pool: &PgPool,
     filter: &AnalyticsFilter,
 ) -> sqlx::Result<Vec<TeamCounts>> {
     sqlx::query_as!(
         TeamCounts,
-        r#"WITH member_activity AS (
-               SELECT team_id, active_dates
+        r#"WITH counted_rows AS (
+               SELECT team_id, 1 AS member_count,
+                      CASE WHEN $2::uuid IS NULL THEN active_dates END AS active_dates
                FROM members
-               WHERE $2::uuid IS NULL AND organization_id = $1 AND removed_at IS NULL
+               WHERE organization_id = $1 AND removed_at IS NULL
                UNION ALL
-               SELECT m.team_id, p.active_dates
-               FROM members m
-               LEFT JOIN participations p ON p.member_id = m.id AND p.challenge_id = $2
-               WHERE $2 IS NOT NULL AND m.organization_id = $1 AND m.removed_at IS NULL
+               SELECT current_team_id, 0, active_dates FROM participations WHERE challenge_id = $2
            ), counts AS (
-               SELECT team_id, count(*) AS member_count,
+               SELECT team_id, sum(member_count) AS member_count,
                       count(*) FILTER (WHERE active_dates && $4::daterange) AS active_count,
                       count(*) FILTER (WHERE active_dates && $5::daterange) AS previous_count
-               FROM member_activity
+               FROM counted_rows
                WHERE $3::uuid IS NULL OR team_id = $3
                GROUP BY team_id
            )
@@ -180,14 +179,13 @@ pub async fn count_members_with_goal_met(
                  AND daterange(start_date, end_date, '[]') && $3
            )
            SELECT count(*) AS "count!"
-           FROM members
-           WHERE organization_id = $1 AND removed_at IS NULL AND id IN (
-               SELECT member_id
-               FROM participations p
-               JOIN candidates ON candidates.id = p.challenge_id
-               WHERE p.organization_id = $1 AND exclusion_reason IS NULL AND p.active_dates && $3
-                 AND (goal_met_at IS NOT NULL OR is_shared_goal_met)
-           )"#,
+           FROM (
+               SELECT DISTINCT member_id
+               FROM candidates
+               JOIN participations p ON p.challenge_id = candidates.id
+               WHERE (goal_met_at IS NOT NULL OR is_shared_goal_met) AND active_dates && $3
+                 AND exclusion_reason IS NULL AND current_team_id IS NOT NULL
+           ) AS members_with_goal_met"#,
         filter.organization_id,
         filter.challenge_id,
         PgRange::from(filter.range),

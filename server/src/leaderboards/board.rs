@@ -10,9 +10,10 @@ use sqlx::PgPool;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::cache::{Snapshot, get_snapshot};
+use super::cache::get_snapshot;
 use super::queries::{self, OwnParticipation, Profile};
 use super::ranking::{Ranked, Ranking, Scored};
+use super::snapshot::Snapshot;
 use super::standings::StandingsView;
 use crate::auth::Caller;
 use crate::challenges::{Challenge, GoalType};

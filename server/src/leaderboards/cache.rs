@@ -1,66 +1,41 @@
 //! Shares a challenge's standings between the requests that one server handles.
 
-use std::collections::HashMap;
 use std::sync::Arc;
 use std::time::{Duration, Instant};
 
-use chrono::{DateTime, Utc};
-use moka::{Expiry, future::Cache};
-use sqlx::PgExecutor;
-use tokio::sync::OnceCell;
+use anyhow::Context;
+use moka::{future::Cache, ops::compute::Op, policy::EvictionPolicy};
 use uuid::Uuid;
 
-use super::queries::{self, Profile};
-use super::standings::Standings;
+use super::snapshot::{MAX_LIFETIME, Snapshot};
 use crate::challenges::Challenge;
 use crate::error::ApiResult;
 use crate::event_stream::{Audience, Event};
 use crate::state::AppState;
 use crate::totals;
 
-/// Up to this many participations, ranking is cheap enough to do on every request.
-const MAX_UNCACHED_PARTICIPATIONS: usize = 200;
-const LIFETIME_PER_PARTICIPATION: Duration = Duration::from_micros(500);
-const MAX_LIFETIME: Duration = Duration::from_millis(1_500);
+/// Bounds the cache's memory. A participation takes about 85 bytes.
+const MAX_CACHED_PARTICIPATIONS: u64 = 1_000_000;
+/// A snapshot's labels and bookkeeping take about as much memory as this many participations.
+const SNAPSHOT_BASE_WEIGHT: usize = 200;
+/// An expired snapshot stays this long without a request, as the base of the next one.
+const IDLE_TIMEOUT: Duration = Duration::from_mins(5);
 
-/// Standings, with the labels of the first page once a request has needed them.
-pub struct Snapshot {
-    pub standings: Standings,
-    pub generated_at: DateTime<Utc>,
-    pub(super) top_profiles: OnceCell<HashMap<Uuid, Profile>>,
-    pub(super) top_team_names: OnceCell<HashMap<Uuid, String>>,
-    expires_at: Instant,
-}
-
-struct SnapshotExpiry;
-
-impl Expiry<Uuid, Arc<Snapshot>> for SnapshotExpiry {
-    fn expire_after_create(
-        &self,
-        _: &Uuid,
-        snapshot: &Arc<Snapshot>,
-        now: Instant,
-    ) -> Option<Duration> {
-        Some(snapshot.expires_at.saturating_duration_since(now))
-    }
-
-    fn expire_after_update(
-        &self,
-        challenge_id: &Uuid,
-        snapshot: &Arc<Snapshot>,
-        now: Instant,
-        _: Option<Duration>,
-    ) -> Option<Duration> {
-        self.expire_after_create(challenge_id, snapshot, now)
-    }
-}
-
-/// Snapshots by challenge id.
+/// The latest snapshots, by challenge id.
 pub struct StandingsCache(Cache<Uuid, Arc<Snapshot>>);
 
 impl Default for StandingsCache {
     fn default() -> Self {
-        Self(Cache::builder().expire_after(SnapshotExpiry).build())
+        let cache = Cache::builder()
+            .max_capacity(MAX_CACHED_PARTICIPATIONS)
+            .weigher(|_, snapshot: &Arc<Snapshot>| {
+                let weight = SNAPSHOT_BASE_WEIGHT + snapshot.standings.count_participations();
+                u32::try_from(weight).unwrap_or(u32::MAX)
+            })
+            .eviction_policy(EvictionPolicy::lru())
+            .time_to_idle(IDLE_TIMEOUT)
+            .build();
+        Self(cache)
     }
 }
 
@@ -71,30 +46,40 @@ impl StandingsCache {
     }
 }
 
-/// Returns the challenge's snapshot. Concurrent requests for an expired one share one load.
+/// Returns a snapshot that had not expired when the call began. Concurrent calls share one load.
 pub async fn get_snapshot(state: &AppState, challenge: &Challenge) -> ApiResult<Arc<Snapshot>> {
-    let load = async {
-        let started_at = Instant::now();
-        let generated_at = state.clock.now();
-        let standings = load_standings(&state.pool, challenge).await?;
-        sqlx::Result::Ok(Arc::new(Snapshot {
-            expires_at: started_at + get_lifetime(standings.count_participations()),
-            standings,
-            generated_at,
-            top_profiles: OnceCell::new(),
-            top_team_names: OnceCell::new(),
-        }))
-    };
-    Ok(state.standings.0.try_get_with(challenge.id, load).await?)
-}
+    let requested_at = Instant::now();
+    let is_fresh = |snapshot: &Arc<Snapshot>| requested_at <= snapshot.expires_at;
+    let cache = &state.standings.0;
+    if let Some(snapshot) = cache.get(&challenge.id).await.filter(is_fresh) {
+        return Ok(snapshot);
+    }
 
-/// Ranks the challenge from the database, without the cache.
-pub async fn load_standings(
-    executor: impl PgExecutor<'_>,
-    challenge: &Challenge,
-) -> sqlx::Result<Standings> {
-    let participants = queries::list_participants(executor, challenge).await?;
-    Ok(Standings::new(challenge.scoring, participants))
+    // Calls for one challenge run this one at a time, so a waiting call finds the new snapshot.
+    let refresh = async |entry: Option<moka::Entry<_, _>>| -> sqlx::Result<_> {
+        let previous = entry.map(moka::Entry::into_value);
+        if previous.as_ref().is_some_and(is_fresh) {
+            return Ok(Op::Nop);
+        }
+        let snapshot = Snapshot::load(
+            &state.pool,
+            challenge,
+            previous.as_deref(),
+            state.clock.now(),
+        )
+        .await?;
+        Ok(Op::Put(Arc::new(snapshot)))
+    };
+    let result = cache
+        .entry(challenge.id)
+        .and_try_compute_with(refresh)
+        .await?;
+    // This frees the replaced snapshot, which the cache otherwise keeps until its next maintenance.
+    cache.run_pending_tasks().await;
+    let entry = result
+        .into_entry()
+        .context("the standings cache has no entry after a load")?;
+    Ok(entry.into_value())
 }
 
 /// Tells the organization's event streams of a committed change, once every server's snapshot
@@ -117,15 +102,4 @@ pub async fn publish_member_change(
         publish_standings_change(state, organization_id, participation.challenge_id);
     }
     Ok(())
-}
-
-/// The lifetime grows with the cost of ranking, which bounds the share of time spent on it.
-fn get_lifetime(participation_count: usize) -> Duration {
-    if participation_count <= MAX_UNCACHED_PARTICIPATIONS {
-        return Duration::ZERO;
-    }
-    let factor = u32::try_from(participation_count).unwrap_or(u32::MAX);
-    LIFETIME_PER_PARTICIPATION
-        .saturating_mul(factor)
-        .min(MAX_LIFETIME)
 }

@@ -9,15 +9,15 @@ mod handlers;
 mod overview;
 mod queries;
 mod ranking;
+mod snapshot;
 mod standings;
 
 pub use board::Board;
-pub use cache::{
-    StandingsCache, get_snapshot, load_standings, publish_member_change, publish_standings_change,
-};
+pub use cache::{StandingsCache, get_snapshot, publish_member_change, publish_standings_change};
 pub use overview::{ChallengeOverview, ParticipationResponse, get_overviews};
 pub use queries::load_team_names;
 pub use ranking::Ranked;
+pub use snapshot::load_standings;
 pub use standings::{Standings, TeamTally};
 use utoipa_axum::{router::OpenApiRouter, routes};
 

@@ -9,21 +9,73 @@ use crate::challenges::Challenge;
 use crate::members::Avatar;
 use crate::participations::JoinedSpans;
 
-pub async fn list_participants(
+/// What a challenge's standings depend on, read in one statement.
+pub struct Version {
+    /// Every transaction that this read did not see has at least this id.
+    pub xid_horizon: String,
+    pub participation_count: i64,
+    /// The members whose participation was written at or after the given horizon.
+    pub changed_member_ids: Vec<Uuid>,
+    /// The organization's hidden members, sorted.
+    pub hidden_member_ids: Vec<Uuid>,
+}
+
+/// `xid_horizon` is that of an earlier version. Without one, no member is listed as changed.
+pub async fn load_version(
     executor: impl PgExecutor<'_>,
     challenge: &Challenge,
-) -> sqlx::Result<Vec<Participant>> {
+    xid_horizon: Option<&str>,
+) -> sqlx::Result<Version> {
+    // `xmin` is the transaction that wrote a row, and `age` orders transaction ids across
+    // wraparound. Unlike a timestamp, this cannot miss a transaction that commits late.
     sqlx::query_as!(
-        Participant,
-        r#"SELECT member_id, team_id, total, left_at IS NULL AS "is_joined!",
-                  is_counted(p) AS "is_counted!",
-                  member_id IN (SELECT id FROM members WHERE organization_id = $1 AND is_hidden)
-                      AS "is_hidden!"
-           FROM participations p
+        Version,
+        r#"SELECT pg_snapshot_xmin(pg_current_snapshot())::xid::text AS "xid_horizon!",
+                  count(*) AS "participation_count!",
+                  coalesce(
+                      array_agg(member_id) FILTER (WHERE age(xmin) <= (SELECT age($3::text::xid))),
+                      '{}'
+                  ) AS "changed_member_ids!",
+                  ARRAY(SELECT id FROM members WHERE organization_id = $1 AND is_hidden ORDER BY id)
+                      AS "hidden_member_ids!"
+           FROM participations
            WHERE challenge_id = $2"#,
         challenge.organization_id,
         challenge.id,
+        xid_horizon,
     )
+    .fetch_one(executor)
+    .await
+}
+
+/// Lists the challenge's participants: all of them, or those among `member_ids`.
+pub async fn list_participants(
+    executor: impl PgExecutor<'_>,
+    challenge_id: Uuid,
+    member_ids: Option<&[Uuid]>,
+    hidden_member_ids: &[Uuid],
+) -> sqlx::Result<Vec<Participant>> {
+    // Each branch has its own best plan, and only one of them returns rows.
+    sqlx::query!(
+        r#"SELECT member_id AS "member_id!", team_id AS "team_id!", total AS "total!",
+                  left_at IS NULL AS "is_joined!", is_counted AS "is_counted!"
+           FROM (
+               SELECT *, is_counted(p) FROM participations p WHERE $2::uuid[] IS NULL
+               UNION ALL
+               SELECT *, is_counted(p) FROM participations p WHERE member_id = ANY($2)
+           ) AS selected
+           WHERE challenge_id = $1"#,
+        challenge_id,
+        member_ids,
+    )
+    .map(|row| Participant {
+        member_id: row.member_id,
+        team_id: row.team_id,
+        total: row.total,
+        is_joined: row.is_joined,
+        is_counted: row.is_counted,
+        is_hidden: hidden_member_ids.binary_search(&row.member_id).is_ok(),
+    })
     .fetch_all(executor)
     .await
 }

@@ -100,6 +100,28 @@ impl<'a> Ranking<'a> {
     }
 }
 
+/// Returns `rows` without `removed` and with `added`, in one pass. All four are sorted by key, and
+/// `removed` is a subset of `rows`.
+pub fn replace_sorted<T: Copy + PartialEq, K: Ord>(
+    rows: &[T],
+    removed: &[T],
+    added: &[T],
+    get_key: impl Fn(&T) -> K,
+) -> Vec<T> {
+    let mut merged = Vec::with_capacity(rows.len() + added.len() - removed.len());
+    let (mut removed, mut added) = (removed.iter().peekable(), added.iter().peekable());
+    for row in rows {
+        while let Some(new_row) = added.next_if(|new_row| get_key(new_row) < get_key(row)) {
+            merged.push(*new_row);
+        }
+        if removed.next_if_eq(&row).is_none() {
+            merged.push(*row);
+        }
+    }
+    merged.extend(added);
+    merged
+}
+
 #[cfg(test)]
 mod tests {
     use proptest::prelude::*;
@@ -127,6 +149,12 @@ mod tests {
             .map(|row| row.rank)
             .collect();
         assert_eq!(ranks, [1, 2, 2, 4]);
+    }
+
+    #[test]
+    fn replacing_sorted_rows_keeps_the_order() {
+        let merged = replace_sorted(&[2, 4, 6], &[2, 4], &[1, 4, 5, 7], |row| *row);
+        assert_eq!(merged, [1, 4, 5, 6, 7]);
     }
 
     proptest! {

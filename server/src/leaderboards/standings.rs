@@ -5,7 +5,7 @@ use std::collections::HashMap;
 use rust_decimal::{Decimal, RoundingStrategy};
 use uuid::Uuid;
 
-use super::ranking::{Ranked, Ranking, Scored};
+use super::ranking::{Ranked, Ranking, Scored, replace_sorted};
 use crate::challenges::Scoring;
 
 /// What the standings need of a participation.
@@ -73,7 +73,7 @@ impl TeamTally {
 
 /// A challenge's standings at one instant.
 pub struct Standings {
-    scoring: Scoring,
+    pub(super) scoring: Scoring,
     /// Sorted by `member_id`.
     participants: Vec<Participant>,
     individuals: Vec<Scored>,
@@ -84,25 +84,57 @@ pub struct Standings {
 }
 
 impl Standings {
-    pub fn new(scoring: Scoring, mut participants: Vec<Participant>) -> Self {
-        participants.sort_unstable_by_key(|participant| participant.member_id);
-        let mut individuals = Vec::with_capacity(participants.len());
-        let mut tallies = HashMap::<_, TeamTally>::new();
-        for participant in &participants {
-            individuals.extend(participant.to_listed_row());
+    pub fn new(scoring: Scoring, participants: Vec<Participant>) -> Self {
+        let empty = Self {
+            scoring,
+            participants: Vec::new(),
+            individuals: Vec::new(),
+            tallies: HashMap::new(),
+            teams: Vec::new(),
+            joined_count: 0,
+            shared_total: Decimal::ZERO,
+        };
+        empty.with_participants(participants)
+    }
+
+    /// Returns a copy in which each of `changes` is added, or replaces the same member's row.
+    #[must_use]
+    pub fn with_participants(&self, mut changes: Vec<Participant>) -> Self {
+        changes.sort_unstable_by_key(|participant| participant.member_id);
+        let replaced: Vec<_> = changes
+            .iter()
+            .filter_map(|change| self.find_participant(change.member_id))
+            .collect();
+
+        let mut tallies = self.tallies.clone();
+        for participant in &replaced {
+            tallies
+                .entry(participant.team_id)
+                .or_default()
+                .subtract(*participant);
+        }
+        for participant in &changes {
             tallies
                 .entry(participant.team_id)
                 .or_default()
                 .add(*participant);
         }
-        individuals.sort_unstable();
         let mut teams: Vec<_> = tallies
             .iter()
-            .filter_map(|(id, tally)| tally.to_row(*id, scoring))
+            .filter_map(|(id, tally)| tally.to_row(*id, self.scoring))
             .collect();
         teams.sort_unstable();
+
+        let individuals = replace_sorted(
+            &self.individuals,
+            &list_rows(&replaced),
+            &list_rows(&changes),
+            |row| *row,
+        );
+        let participants =
+            replace_sorted(&self.participants, &replaced, &changes, |row| row.member_id);
         Self {
-            scoring,
+            scoring: self.scoring,
             joined_count: participants
                 .iter()
                 .filter(|participant| participant.is_joined)
@@ -199,6 +231,16 @@ impl Standings {
     }
 }
 
+/// The sorted rows of `participants` on the individual leaderboard.
+fn list_rows(participants: &[Participant]) -> Vec<Scored> {
+    let mut rows: Vec<_> = participants
+        .iter()
+        .filter_map(|row| row.to_listed_row())
+        .collect();
+    rows.sort_unstable();
+    rows
+}
+
 /// The standings as one member sees them.
 pub struct StandingsView<'a> {
     standings: &'a Standings,
@@ -260,6 +302,18 @@ mod tests {
             build_participant(2, BLUE_TEAM, 20),
         ];
         Standings::new(Scoring::Total, participants)
+    }
+
+    #[test]
+    fn replacing_a_participant_moves_their_total_between_teams() {
+        let standings =
+            build_standings().with_participants(vec![build_participant(1, BLUE_TEAM, 5)]);
+        let expected = Ranked {
+            rank: 1,
+            id: BLUE_TEAM,
+            score: 25.into(),
+        };
+        assert_eq!(standings.teams().collect::<Vec<_>>(), [expected]);
     }
 
     #[test]

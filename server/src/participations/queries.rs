@@ -20,9 +20,10 @@ pub async fn insert_participation(
     joined_spans.join(today);
     sqlx::query!(
         "INSERT INTO participations (
-             organization_id, challenge_id, member_id, team_id, joined_at, joined_spans
+             organization_id, challenge_id, member_id, team_id, current_team_id, joined_at,
+             joined_spans
          )
-         VALUES ($1, $2, $3, $4, $5, $6)",
+         VALUES ($1, $2, $3, $4, $4, $5, $6)",
         activity.organization_id,
         challenge_id,
         activity.member_id,

@@ -33,10 +33,13 @@ pub async fn move_member(
     }
     sqlx::query!(
         "WITH moved_member AS (UPDATE members SET team_id = $1 WHERE id = $2)
-         UPDATE participations SET team_id = $1 WHERE id = ANY($3)",
+         UPDATE participations
+         SET team_id = CASE WHEN id = ANY($3) THEN $1 ELSE team_id END, current_team_id = $4
+         WHERE member_id = $2",
         team_id,
         member_id,
         &moved_ids,
+        after.team_id,
     )
     .execute(&mut *connection)
     .await?;
@@ -62,9 +65,15 @@ pub async fn merge_team(
              SELECT id FROM challenges WHERE organization_id = $1 AND start_date > $4
          ), moved_members AS (
              UPDATE members SET team_id = $3 WHERE organization_id = $1 AND team_id = $2
+             RETURNING id
          ), moved_participations AS (
-             UPDATE participations SET team_id = $3
-             WHERE team_id = $2 AND challenge_id IN (SELECT id FROM scheduled)
+             UPDATE participations
+             SET team_id = CASE
+                     WHEN team_id = $2 AND challenge_id IN (SELECT id FROM scheduled) THEN $3
+                     ELSE team_id
+                 END,
+                 current_team_id = CASE WHEN current_team_id IS NOT NULL THEN $3 END
+             WHERE member_id IN (SELECT id FROM moved_members)
          ), old_aggregates AS (
              DELETE FROM daily_aggregates
              WHERE team_id = $2 AND challenge_id IN (SELECT id FROM scheduled)
@@ -129,6 +138,12 @@ pub async fn remove_member(
             participations::leave(connection, participation, today, now).await?;
         }
     }
+    sqlx::query!(
+        "UPDATE participations SET current_team_id = NULL WHERE member_id = $1",
+        member_id
+    )
+    .execute(&mut *connection)
+    .await?;
     save_activity(connection, &before, &after, now).await?;
     Ok(())
 }

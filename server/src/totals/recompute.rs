@@ -134,6 +134,8 @@ async fn rebuild_member_totals(
                  SELECT date, sum(get_date_score(c, value)) OVER (ORDER BY date) AS running_total
                  FROM participation_daily_totals WHERE participation_id = p.id
              ) AS running_totals
+         ), current_team_id = (
+             SELECT team_id FROM members WHERE id = p.member_id AND removed_at IS NULL
          )
          FROM challenges c
          WHERE p.organization_id = $1 AND c.id = p.challenge_id",

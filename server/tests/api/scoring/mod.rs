@@ -16,6 +16,7 @@ mod participations;
 mod random_operations;
 mod recomputation;
 mod standings_cache;
+mod standings_refresh;
 mod sync;
 
 pub use self::recomputation::assert_totals_are_exact;

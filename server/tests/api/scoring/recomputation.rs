@@ -63,7 +63,8 @@ pub async fn list_counted_days(app: &TestApp) -> Vec<CountedDay> {
 /// Every derived row, as sorted text.
 async fn dump_totals(app: &TestApp) -> Vec<String> {
     let rows: Vec<Value> = sqlx::query_scalar(
-        "SELECT jsonb_build_array(id, total::float8, goal_met_at, active_dates) FROM participations
+        "SELECT jsonb_build_array(id, total::float8, goal_met_at, current_team_id, active_dates)
+         FROM participations
          UNION ALL SELECT jsonb_build_array(id, active_dates) FROM members
          UNION ALL SELECT to_jsonb(t) FROM participation_daily_totals t
          UNION ALL SELECT to_jsonb(t) FROM daily_aggregates t
@@ -119,7 +120,8 @@ async fn recomputing_repairs_damaged_totals() {
     fixture.log(0, 20).await;
     let expected = dump_totals(&fixture.app).await;
     sqlx::raw_sql(
-        "UPDATE participations SET total = 999, goal_met_at = now(), active_dates = '{}';
+        "UPDATE participations SET total = 999, goal_met_at = now(), current_team_id = NULL,
+             active_dates = '{}';
          UPDATE members SET active_dates = '{}';
          UPDATE participation_daily_totals SET date = date + 1;
          UPDATE daily_aggregates SET sum_value = 1;
