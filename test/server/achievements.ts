@@ -5,6 +5,7 @@ export function registerAchievementRoutes(router: Router): void {
     streakDays: 11,
     longestStreakDays: 12,
     goalsMetCount: 4,
+    cheerCount: 3,
     badges: [
       { kind: 'firstActivity', isEarned: true },
       { kind: 'weekStreak', isEarned: true },

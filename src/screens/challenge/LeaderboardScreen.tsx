@@ -23,6 +23,7 @@ import {
   TeamRow,
 } from './components/StandingRows';
 import { useParticipantSheet } from './components/useParticipantSheet';
+import { useTeamSheet } from './components/useTeamSheet';
 
 type LeaderboardScreenProps = StaticScreenProps<{
   challengeId: string;
@@ -107,10 +108,12 @@ function TeamBoard({ challenge }: { challenge: Challenge }): ReactElement {
   const query = useTeamStandingsQuery(challenge.id);
   const teams = getPagedItems(query);
   const ownTeam = useLeaderboardQuery(challenge.id).data?.currentTeam;
+  const { selectTeam, teamSheet } = useTeamSheet();
   const rowProps = {
     unit: getScoreUnit(challenge),
     isAverage: challenge.scoring === 'teamAverage',
     topScore: teams[0]?.score ?? 0,
+    onSelect: selectTeam,
   };
   return (
     <ScreenFrame
@@ -137,6 +140,7 @@ function TeamBoard({ challenge }: { challenge: Challenge }): ReactElement {
         )}
         empty={<EmptyBoard />}
       />
+      {teamSheet}
     </ScreenFrame>
   );
 }

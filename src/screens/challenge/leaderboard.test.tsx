@@ -66,6 +66,20 @@ test('a team average shows its divisor', async () => {
   expect(await screen.findByText('120 ÷ 3 people')).toBeVisible();
 });
 
+test('a team name can be reported to HR', async () => {
+  const team = createTeamStanding({ name: 'Night Owls' });
+  const app = await openWithStandings({ teams: [team] });
+  await app.press('Teams', 'tab');
+
+  await app.press(/Night Owls/);
+  await app.press('Report this team name');
+  await app.press('Report to HR');
+
+  expect(app.server.findRequests('post', '/content-reports')).toMatchObject([
+    { body: { kind: 'team', targetId: team.teamId } },
+  ]);
+});
+
 test('a list of 10,000 rows mounts only the first few', async () => {
   const individuals = createStandings(10_000);
   const app = await openWithStandings({ individuals });

@@ -21,6 +21,7 @@ import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useAchievementsQuery } from '../../hooks/achievements';
+import { toCountOptions } from '../../i18n/countOptions';
 
 const BADGE_ILLUSTRATIONS = {
   firstActivity: seedling,
@@ -68,7 +69,7 @@ export function BadgesScreen(): ReactElement {
   return (
     <Screen header={<Header title={t('title')} />} onRefresh={query.refetch}>
       <QueryState query={query} skeleton={<SkeletonRows />}>
-        {({ badges, longestStreakDays }) => {
+        {({ badges, cheerCount, longestStreakDays }) => {
           const count = badges.filter(badge => badge.isEarned).length;
           const progressText = t('progress', { count, total: badges.length });
           return (
@@ -81,6 +82,11 @@ export function BadgesScreen(): ReactElement {
                 <Text variant="caption">
                   {t('longestStreak', { count: longestStreakDays })}
                 </Text>
+                {cheerCount > 0 && (
+                  <Text variant="caption" className="-mt-2">
+                    {t('cheers', toCountOptions(cheerCount))}
+                  </Text>
+                )}
               </Card>
               <RowGroup>
                 {badges.map(badge => (

@@ -27,6 +27,16 @@ test('offers an employee no organization settings', async () => {
   expect(screen.queryByRole('button', { name: /^Organization/ })).toBeNull();
 });
 
+test('counts the cheers received', async () => {
+  const app = await openProfile();
+
+  await app.press('Badges');
+
+  expect(
+    await screen.findByText('Colleagues have cheered you 3 times.'),
+  ).toBeVisible();
+});
+
 test('counts the earned badges', async () => {
   const app = await openProfile();
 

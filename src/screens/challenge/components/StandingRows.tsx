@@ -140,6 +140,7 @@ interface TeamRowProps {
   isOwn: boolean;
   /** The score that fills the bar. */
   topScore: number;
+  onSelect: (standing: TeamStanding) => void;
 }
 
 export const TeamRow = memo(function TeamRowView({
@@ -148,6 +149,7 @@ export const TeamRow = memo(function TeamRowView({
   isAverage,
   isOwn,
   topScore,
+  onSelect,
 }: TeamRowProps): ReactElement {
   const { t } = useTranslation('leaderboard');
   const { rank, total, memberCount } = standing;
@@ -161,21 +163,25 @@ export const TeamRow = memo(function TeamRowView({
     ? t('average', { total: formatNumber(total), members })
     : members;
   return (
-    <View
-      accessible
-      role="group"
+    <Pressable
+      role="button"
       aria-label={joinDetails(
         describeStanding(rank, name, score, unit),
         detail,
       )}
-      className={clsx(ROW_CLASSES, 'pb-3', isOwn && 'bg-primarySoft')}
+      onPress={() => onSelect(standing)}
+      className={clsx(
+        ROW_CLASSES,
+        'pb-3 active:bg-field',
+        isOwn && 'bg-primarySoft',
+      )}
     >
       <StandingContent rank={rank} name={name} detail={detail} score={score}>
         <View className="pt-1.5">
           <ProgressBar progress={score / topScore} height={6} />
         </View>
       </StandingContent>
-    </View>
+    </Pressable>
   );
 });
 

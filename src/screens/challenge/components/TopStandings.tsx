@@ -22,6 +22,7 @@ import { getScoreUnit } from '../../../lib/challengeProgress';
 import { Podium, PODIUM_SIZE } from './Podium';
 import { IndividualRow, OwnRow, TeamRow } from './StandingRows';
 import { useParticipantSheet } from './useParticipantSheet';
+import { useTeamSheet } from './useTeamSheet';
 
 const TOP_COUNT = 5;
 
@@ -130,6 +131,7 @@ function TopIndividuals({ challenge, leaderboard }: BoardProps): ReactElement {
 
 function TopTeams({ challenge, leaderboard }: BoardProps): ReactElement {
   const { teams, currentTeam } = leaderboard;
+  const { selectTeam, teamSheet } = useTeamSheet();
   const top = teams.items.slice(0, TOP_COUNT);
   const standings =
     currentTeam && !top.some(({ teamId }) => teamId === currentTeam.teamId)
@@ -145,8 +147,10 @@ function TopTeams({ challenge, leaderboard }: BoardProps): ReactElement {
           isAverage={challenge.scoring === 'teamAverage'}
           isOwn={standing.teamId === currentTeam?.teamId}
           topScore={top[0]?.score ?? 0}
+          onSelect={selectTeam}
         />
       ))}
+      {teamSheet}
     </View>
   );
 }
