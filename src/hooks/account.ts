@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import {
   confirmEmailChange,
   deleteAccount,
@@ -9,9 +9,8 @@ import {
 } from '../api/account';
 import { queryKeys } from '../api/queryKeys';
 import { getToday } from '../lib/dates';
+import type { Mutation } from './invalidatingMutation';
 import { useApi, useRuntime } from './runtime';
-
-type Mutation<Variables = void> = UseMutationResult<void, Error, Variables>;
 
 export function useSetPasswordMutation(): Mutation<PasswordChange> {
   const { api, queryClient } = useRuntime();
@@ -34,7 +33,7 @@ export function useConfirmEmailChangeMutation(): Mutation<string> {
   });
 }
 
-export function useExportAccountMutation(): Mutation {
+export function useExportAccountMutation(): Mutation<void> {
   const { api, services } = useRuntime();
   return useMutation({
     async mutationFn() {
@@ -49,7 +48,9 @@ export function useExportAccountMutation(): Mutation {
 }
 
 /** `onSuccess` runs even though signing out unmounts the caller. */
-export function useDeleteAccountMutation(onSuccess: () => void): Mutation {
+export function useDeleteAccountMutation(
+  onSuccess: () => void,
+): Mutation<void> {
   const { api, session, sync } = useRuntime();
   return useMutation({
     async mutationFn() {

@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { hasStatus } from '../api/ApiError';
+import { hasCode } from '../api/ApiError';
 import type { ApiClient } from '../api/client';
 import { fetchMe } from '../api/me';
 import {
@@ -25,7 +25,7 @@ function useMembershipMutation<Values>(
     async mutationFn(values) {
       await changeMembership(api, values).catch(error => {
         // An earlier attempt succeeded, but its response was lost.
-        if (!hasStatus(error, 409) || error.code !== 'alreadyMember') {
+        if (!hasCode(error, 'alreadyMember')) {
           throw error;
         }
       });

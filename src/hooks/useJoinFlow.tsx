@@ -1,7 +1,7 @@
 import hourglass from '@iconify-icons/fluent-emoji-flat/hourglass-done';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApiError } from '../api/ApiError';
+import { hasCode } from '../api/ApiError';
 import { getErrorMessage } from '../api/errorMessages';
 import { Button } from '../components/Button';
 import { IllustrationTile } from '../components/Illustration';
@@ -36,7 +36,7 @@ export function useJoinFlow(): JoinFlow {
       showToast(t('join.joined', { title }));
       void syncActivity();
     } catch (error) {
-      if (error instanceof ApiError && error.code === 'planExpired') {
+      if (hasCode(error, 'planExpired')) {
         setIsBlocked(true);
       } else {
         showToast(getErrorMessage(error), 'error');
@@ -48,7 +48,7 @@ export function useJoinFlow(): JoinFlow {
     joinChallenge: challengeId =>
       organization.planStatus === 'expired'
         ? setIsBlocked(true)
-        : requireConsent(() => void sendJoin(challengeId)),
+        : requireConsent(() => sendJoin(challengeId)),
     joiningId: join.isPending ? join.variables : undefined,
     joinSheets: (
       <>

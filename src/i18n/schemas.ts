@@ -5,6 +5,9 @@ import { parseNumber } from '../lib/parseNumber';
 import { countCharacters } from '../lib/textLength';
 import { i18n } from './index';
 
+/** The server's limit for challenges, analytics and reports. */
+const MAX_DAY_COUNT = 366;
+
 interface Bounds {
   min: number;
   max: number;
@@ -82,17 +85,16 @@ export function createIntegerSchema(bounds: Bounds): z.ZodType<number, string> {
     .transform(text => Number(toNumber(text)));
 }
 
-/** Returns the message for an inverted range or one longer than `maxDayCount`, or undefined. */
+/** Returns the message for an inverted range or one longer than `MAX_DAY_COUNT`, or undefined. */
 export function findDateRangeError(
   from: IsoDate,
   to: IsoDate,
-  maxDayCount: number,
 ): string | undefined {
   if (to < from) {
     return i18n.t('validation:endBeforeStart');
   }
-  return countDates(from, to) > maxDayCount
-    ? i18n.t('validation:rangeTooLong', { max: maxDayCount })
+  return countDates(from, to) > MAX_DAY_COUNT
+    ? i18n.t('validation:rangeTooLong', { max: MAX_DAY_COUNT })
     : undefined;
 }
 

@@ -1,4 +1,4 @@
-import { ApiError } from '../api/ApiError';
+import { hasCode } from '../api/ApiError';
 import {
   disconnectStrava,
   exchangeStravaCode,
@@ -19,10 +19,6 @@ const ACCESS_TOKEN_REFUSED_CODE = 'stravaAccessTokenRefused';
 
 export class StravaGrantLostError extends Error {
   override readonly name = 'StravaGrantLostError';
-}
-
-function hasCode(error: unknown, ...codes: string[]): boolean {
-  return error instanceof ApiError && codes.some(code => code === error.code);
 }
 
 /** Holds the member's Strava tokens, which exist only in secure storage. */

@@ -12,7 +12,7 @@ import { Card } from '../../components/Card';
 import { DateField } from '../../components/DateField';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Header } from '../../components/Header';
-import { Notice } from '../../components/Notice';
+import { FormError } from '../../components/FormError';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SelectField } from '../../components/Select';
@@ -66,9 +66,7 @@ export function NewAnnouncementScreen({
       header={<Header title={t('title')} />}
       footer={
         <>
-          {formState.errors.root?.message && (
-            <Notice tone="danger" message={formState.errors.root.message} />
-          )}
+          <FormError control={control} />
           <Button
             label={t(isScheduled ? 'schedule' : 'post')}
             isLoading={create.isPending}

@@ -6,6 +6,7 @@ import {
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Challenge } from '../../api/challenges';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { QueryFallback, QueryState } from '../../components/QueryState';
@@ -14,19 +15,20 @@ import { Screen } from '../../components/Screen';
 import { useChallengeQuery } from '../../hooks/challenges';
 import { useResultsQuery } from '../../hooks/results';
 import { formatMoment } from '../../i18n/formatters';
+import { getScoreUnit } from '../../lib/challengeProgress';
+import { WinnersCard } from '../community/components/ResultLists';
 import { DrawCard } from './components/DrawCard';
-import { DrawnWinners } from './components/DrawnWinners';
 
-function FinalDraw({ challengeId }: { challengeId: string }): ReactElement {
+function FinalDraw({ challenge }: { challenge: Challenge }): ReactElement {
   const { t } = useTranslation('prizes');
   const navigation = useNavigation();
-  const query = useResultsQuery(challengeId);
+  const query = useResultsQuery(challenge.id);
   return (
     <QueryState query={query}>
       {results => (
         <>
           <DrawCard
-            challengeId={challengeId}
+            challengeId={challenge.id}
             candidateCount={results.drawCandidateCount}
           />
           <RowGroup>
@@ -36,12 +38,12 @@ function FinalDraw({ challengeId }: { challengeId: string }): ReactElement {
               onPress={() => navigation.navigate('PrizeClaim')}
             />
           </RowGroup>
-          {results.drawnWinnerCount > 0 && (
-            <DrawnWinners
-              winners={results.drawnWinners}
-              totalCount={results.drawnWinnerCount}
-            />
-          )}
+          <WinnersCard
+            title={t('draw.winners')}
+            winners={results.drawnWinners}
+            totalCount={results.drawnWinnerCount}
+            unit={getScoreUnit(challenge)}
+          />
         </>
       )}
     </QueryState>
@@ -58,7 +60,7 @@ export function PrizeDrawScreen({
   return (
     <Screen header={<Header title={t('draw.title')} />}>
       {!challenge && <QueryFallback query={query} />}
-      {challenge?.isFinal === true && <FinalDraw challengeId={challengeId} />}
+      {challenge?.isFinal === true && <FinalDraw challenge={challenge} />}
       {challenge?.isFinal === false && (
         <EmptyState
           illustration={hourglass}

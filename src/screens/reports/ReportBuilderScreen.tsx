@@ -18,9 +18,10 @@ import {
   useShareReportMutation,
 } from '../../hooks/reports';
 import { useServerForm } from '../../hooks/useServerForm';
+import { getDateRange } from '../../lib/period';
 import { LayoutFields } from './components/LayoutFields';
 import { MetricsCard } from './components/MetricsCard';
-import { getRecentPeriod, PeriodCard } from './components/PeriodCard';
+import { PeriodCard } from './components/PeriodCard';
 import { getShareErrorMessage } from './getShareErrorMessage';
 import {
   REPORT_METRICS,
@@ -65,7 +66,7 @@ export function ReportBuilderScreen(): ReactElement {
   const { control, isSubmitting, submit } = useServerForm<ReportFormValues>({
     schema: reportSchema,
     defaultValues: {
-      ...getRecentPeriod(DEFAULT_DAY_COUNT),
+      ...getDateRange(DEFAULT_DAY_COUNT),
       metrics: [...REPORT_METRICS],
       groupBy: 'team',
       format: 'pdf',

@@ -10,7 +10,6 @@ export const REPORT_METRICS = [
 ] as const;
 export const REPORT_GROUPINGS = ['team', 'challenge', 'week'] as const;
 export const REPORT_FORMATS = ['pdf', 'csv'] as const;
-const MAX_DAY_COUNT = 366;
 
 export const reportSchema = z
   .object({
@@ -23,7 +22,7 @@ export const reportSchema = z
     format: z.enum(REPORT_FORMATS),
   })
   .superRefine(({ from, to }, context) =>
-    addIssue(context, ['to'], findDateRangeError(from, to, MAX_DAY_COUNT)),
+    addIssue(context, ['to'], findDateRangeError(from, to)),
   );
 
 export type ReportFormValues = z.infer<typeof reportSchema>;

@@ -11,8 +11,6 @@ import { formatDateRange } from '../../../lib/format';
 import { getDateRange, type Period } from '../../../lib/period';
 
 const PRESET_DAY_COUNTS = [7, 14, 30, 90];
-/** The server's limit. */
-const MAX_DAY_COUNT = 366;
 
 export function PeriodFilter({
   value,
@@ -24,7 +22,7 @@ export function PeriodFilter({
   const { t } = useTranslation('analytics', { keyPrefix: 'filter' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [draft, setDraft] = useState(getDateRange(value));
-  const rangeError = findDateRangeError(draft.from, draft.to, MAX_DAY_COUNT);
+  const rangeError = findDateRangeError(draft.from, draft.to);
   const isPreset = typeof value === 'number';
 
   const openSheet = (): void => {

@@ -8,7 +8,7 @@ import { applyServerErrors } from '../../../api/errorMessages';
 import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/Field';
 import { KindTile } from '../../../components/Illustration';
-import { Notice } from '../../../components/Notice';
+import { FormError } from '../../../components/FormError';
 import { Sheet, type SheetControlProps } from '../../../components/Sheet';
 import { showToast } from '../../../components/Toast';
 import { useLogEntry } from '../../../hooks/entries';
@@ -98,9 +98,7 @@ function EntryForm({
               <FieldError message={fieldError} />
             </View>
           )}
-          {errors.root?.message !== undefined && (
-            <Notice tone="danger" message={errors.root.message} />
-          )}
+          <FormError control={control} />
           <Button
             label={t('save')}
             isLoading={isSubmitting}

@@ -12,10 +12,9 @@ import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { FormTextField } from '../../../components/TextField';
+import { getOptionLetter } from '../../../lib/optionLetter';
 import { MAX_OPTION_COUNT, MIN_OPTION_COUNT } from '../form/challengeSchema';
 import { useChallengeForm } from '../form/useChallengeForm';
-
-const OPTION_LETTERS = 'ABCD';
 
 interface CorrectOptionRadioProps {
   letter: string;
@@ -82,7 +81,7 @@ export function OptionFields({
   return (
     <View className="gap-2">
       {fields.map((option, index) => {
-        const letter = OPTION_LETTERS.charAt(index);
+        const letter = getOptionLetter(index);
         return (
           <View key={option.id} className="flex-row items-start gap-2">
             <CorrectOptionRadio

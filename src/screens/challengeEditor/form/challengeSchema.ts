@@ -14,7 +14,6 @@ import { findGoalErrors, parseGoal } from './goalRules';
 export const MAX_QUESTION_COUNT = 50;
 export const MIN_OPTION_COUNT = 2;
 export const MAX_OPTION_COUNT = 4;
-const MAX_DAY_COUNT = 366;
 const QUESTION_LENGTH = { min: 1, max: 200 };
 const OPTION_LENGTH = { min: 1, max: 100 };
 
@@ -62,7 +61,7 @@ function validateDates(
   addIssue(
     context,
     ['endDate'],
-    findDateRangeError(startDate, endDate, MAX_DAY_COUNT) ?? pastError,
+    findDateRangeError(startDate, endDate) ?? pastError,
   );
 }
 

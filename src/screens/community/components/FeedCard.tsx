@@ -20,6 +20,7 @@ import {
 import { Text } from '../../../components/Text';
 import { useMembership } from '../../../hooks/me';
 import { i18n } from '../../../i18n';
+import { joinDetails } from '../../../i18n/challengeText';
 import { formatMoment } from '../../../i18n/formatters';
 import { getToday } from '../../../lib/dates';
 import { formatDate, formatPercent } from '../../../lib/format';
@@ -131,9 +132,7 @@ export function FeedCard({
           <Text weight="medium" role="heading">
             {title}
           </Text>
-          <Text variant="caption">
-            {[detail, date].filter(Boolean).join(' · ')}
-          </Text>
+          <Text variant="caption">{joinDetails(detail, date)}</Text>
         </View>
         {announcement && (
           <View className="-mr-2">

@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-
-const OPTION_LETTERS = 'ABCD';
+import { getOptionLetter } from '../../../lib/optionLetter';
 
 interface QuizOptionProps {
   index: number;
@@ -41,7 +40,7 @@ export function QuizOption({
           <Icon icon={Check} color="onPrimary" size={18} />
         ) : (
           <Text variant="compact" weight="semibold" color="textMuted">
-            {OPTION_LETTERS[index]}
+            {getOptionLetter(index)}
           </Text>
         )}
       </View>

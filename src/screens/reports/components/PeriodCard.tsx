@@ -6,18 +6,11 @@ import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { DateRangeFields } from '../../../components/DateRangeFields';
 import { formatQuantity } from '../../../i18n/formatters';
-import { addDays, getToday } from '../../../lib/dates';
+import { getToday } from '../../../lib/dates';
+import { getDateRange } from '../../../lib/period';
 import type { ReportFormValues } from '../reportSchema';
 
 const PRESET_DAY_COUNTS = [7, 30, 90];
-
-/** The `dayCount` dates that end today. */
-export function getRecentPeriod(
-  dayCount: number,
-): Pick<ReportFormValues, 'from' | 'to'> {
-  const today = getToday();
-  return { from: addDays(today, 1 - dayCount), to: today };
-}
 
 export function PeriodCard({
   control,
@@ -41,7 +34,7 @@ export function PeriodCard({
         className="flex-row flex-wrap gap-2"
       >
         {PRESET_DAY_COUNTS.map(count => {
-          const period = getRecentPeriod(count);
+          const period = getDateRange(count);
           return (
             <Chip
               key={count}
