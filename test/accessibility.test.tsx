@@ -1,17 +1,12 @@
+/* eslint-disable react-native-a11y/has-valid-accessibility-descriptors -- The controls are deliberately invalid. */
 import { render } from '@testing-library/react-native';
 import { Pressable, Text, TextInput } from 'react-native';
 import { assertControlsAreAccessible } from './accessibility';
 
 test.each([
-  [
-    'a pressable without a role',
-    <Pressable accessibilityRole="button" aria-label="Save" />,
-  ],
+  ['a pressable without a role', <Pressable aria-label="Save" />],
   ['a button without a name', <Pressable role="button" />],
-  [
-    'an input without a label',
-    <TextInput accessibilityLabel="Text input field" />,
-  ],
+  ['an input without a label', <TextInput />],
 ])('%s fails the check', (_name, element) => {
   render(element);
 

@@ -19,9 +19,13 @@ configure({ asyncUtilTimeout: 10_000 });
 // React records a stack for every element, and Jest's depth of 100 makes that slow.
 Error.stackTraceLimit = 10;
 
-// These components of React Navigation set state from their own timers, which
-// no test can wrap in act().
-const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'PreventRemoveProvider'];
+// These library components set state from their own timers, which no test
+// can wrap in act().
+const TIMER_DRIVEN_COMPONENTS = [
+  'BottomTabView',
+  'PreventRemoveProvider',
+  'VirtualizedList',
+];
 const logError = console.error;
 console.error = (format, ...values) => {
   const isActWarning = String(format).includes('not wrapped in act');

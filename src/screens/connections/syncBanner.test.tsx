@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, restartApp, type TestApp } from '../../../test/renderApp';
 import { createProblem } from '../../../test/server/Router';
 import { getToday } from '../../lib/dates';
@@ -49,7 +49,8 @@ test('shows a sync in progress', async () => {
   const app = await openConnectedHome();
   app.server.route('get', '/sync/windows', () => new Promise(() => {}));
 
-  void app.press('Sync now');
+  // `app.press` would wait for the sync, which never ends here.
+  fireEvent.press(await screen.findByRole('button', { name: 'Sync now' }));
 
   expect(await screen.findByText('Syncing Health Connect…')).toBeOnTheScreen();
 });
