@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
@@ -6,6 +7,8 @@ const projectRoot = path.resolve(__dirname, '../..');
 module.exports = mergeConfig(getDefaultConfig(projectRoot), {
   projectRoot,
   cacheVersion: 'preview',
+  // The default is one worker on a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 8),
   resolver: {
     blockList: [/[/\\]server[/\\]target[/\\].*/],
     platforms: ['web'],
