@@ -15,6 +15,7 @@ function DateInput({
   return (
     <TextInput
       testID={PICKER_TEST_ID}
+      accessibilityRole="combobox"
       aria-label={label}
       value={value}
       onChangeText={date => {

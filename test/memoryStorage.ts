@@ -9,7 +9,11 @@ export function createMemoryStorage(): MemoryStorage {
   return {
     items,
     getItem: async key => items.get(key) ?? null,
-    setItem: async (key, value) => void items.set(key, value),
-    removeItem: async key => void items.delete(key),
+    setItem: async (key, value) => {
+      items.set(key, value);
+    },
+    removeItem: async key => {
+      items.delete(key);
+    },
   };
 }

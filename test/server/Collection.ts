@@ -12,7 +12,11 @@ export class Collection<Item extends { id: string }> {
 
   add(fields: Partial<Item> = {}): Item {
     this.lastNumber += 1;
-    const item = { id: `${this.idPrefix}-${this.lastNumber}`, ...this.createDefaults(), ...fields } as Item;
+    const item = {
+      id: `${this.idPrefix}-${this.lastNumber}`,
+      ...this.createDefaults(),
+      ...fields,
+    } as Item;
     this.items.push(item);
     return item;
   }

@@ -42,7 +42,9 @@ export function createProblem(
 
 /** Returns the error for a request whose `field` is invalid. */
 export function createFieldProblem(field: string, message: string): ApiError {
-  return createProblem(422, 'validationFailed', { errors: { [field]: message } });
+  return createProblem(422, 'validationFailed', {
+    errors: { [field]: message },
+  });
 }
 
 function recordRequest(config: InternalAxiosRequestConfig): RecordedRequest {
@@ -52,7 +54,9 @@ function recordRequest(config: InternalAxiosRequestConfig): RecordedRequest {
     url: config.url ?? '',
     query: config.params ?? {},
     body: config.data ? JSON.parse(config.data) : undefined,
-    accessToken: authorization ? `${authorization}`.replace('Bearer ', '') : null,
+    accessToken: authorization
+      ? `${authorization}`.replace('Bearer ', '')
+      : null,
   };
 }
 
@@ -72,7 +76,11 @@ export class Router {
     handler: NoInfer<Handler<Method, Path>>,
   ): void {
     const source = template.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)');
-    this.routes.unshift({ method, pattern: new RegExp(`^${source}$`), handler });
+    this.routes.unshift({
+      method,
+      pattern: new RegExp(`^${source}$`),
+      handler,
+    });
   }
 
   /** Adds a check that runs before every handler and can throw a problem. */
@@ -98,7 +106,10 @@ export class Router {
       data: JSON.stringify(body),
     });
     try {
-      return createResponse(200, await this.handleRequest(recordRequest(config)));
+      return createResponse(
+        200,
+        await this.handleRequest(recordRequest(config)),
+      );
     } catch (error) {
       if (!(error instanceof ApiError)) {
         throw error;

@@ -65,7 +65,10 @@ function registerSessionRoutes(router: Router, accounts: Accounts): void {
   });
 
   router.route('post', '/auth/login', ({ body }) => {
-    if (body.email !== accounts.me.email || body.password !== accounts.password) {
+    if (
+      body.email !== accounts.me.email ||
+      body.password !== accounts.password
+    ) {
       throw createProblem(401, 'invalidCredentials', {
         detail: 'Wrong e-mail address or password.',
       });

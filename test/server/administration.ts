@@ -21,7 +21,10 @@ export interface Administration extends Directory {
   reports: Collection<Report>;
 }
 
-export function registerAdministrationRoutes(router: Router, accounts: Accounts): Administration {
+export function registerAdministrationRoutes(
+  router: Router,
+  accounts: Accounts,
+): Administration {
   const state = {
     ...registerDirectoryRoutes(router),
     contentReports: registerModerationRoutes(router),
@@ -34,15 +37,21 @@ export function registerAdministrationRoutes(router: Router, accounts: Accounts)
   router.route('get', '/organizations/current/overview', () => ({
     memberCount: state.members.items.length,
     teamCount: state.teams.items.length,
-    activeInviteCount: state.invites.items.filter(({ status }) => status === 'active').length,
+    activeInviteCount: state.invites.items.filter(
+      ({ status }) => status === 'active',
+    ).length,
     blockCount: state.blocks.items.length,
     openReportCount: state.contentReports.items.length,
     launchChecklist: null,
   }));
-  router.route('patch', '/organizations/current', ({ body }) => Object.assign(accounts.me.organization!, body));
+  router.route('patch', '/organizations/current', ({ body }) =>
+    Object.assign(accounts.me.organization!, body),
+  );
   router.route('delete', '/organizations/current', () => {
     Object.assign(accounts.me, { member: null, organization: null });
   });
-  router.route('get', '/time-zones', () => ({ items: ['America/New_York', 'Europe/London', 'UTC'] }));
+  router.route('get', '/time-zones', () => ({
+    items: ['America/New_York', 'Europe/London', 'UTC'],
+  }));
   return state;
 }

@@ -9,17 +9,40 @@ function publishChallenge(challenge: Challenge): Challenge {
   return challenge;
 }
 
-function toChallengeFields({ goalType, questions, ...fields }: ChallengeDefinition): Partial<Challenge> {
-  return { ...fields, goalType: goalType ?? 'total', questionCount: questions?.length ?? 0 };
+function toChallengeFields({
+  goalType,
+  questions,
+  ...fields
+}: ChallengeDefinition): Partial<Challenge> {
+  return {
+    ...fields,
+    goalType: goalType ?? 'total',
+    questionCount: questions?.length ?? 0,
+  };
 }
 
-export function registerChallengeEditingRoutes(router: Router, challenges: Challenges): void {
-  router.route('post', '/challenges', ({ body: { publish, ...definition } }) => {
-    const draft = challenges.add({ ...toChallengeFields(definition), state: 'draft', canEdit: true });
-    return publish ? publishChallenge(draft) : draft;
-  });
-  router.route('patch', '/challenges/{id}', ({ path, body }) => Object.assign(challenges.find(path.id), body));
-  router.route('post', '/challenges/{id}/publish', ({ path }) => publishChallenge(challenges.find(path.id)));
+export function registerChallengeEditingRoutes(
+  router: Router,
+  challenges: Challenges,
+): void {
+  router.route(
+    'post',
+    '/challenges',
+    ({ body: { publish, ...definition } }) => {
+      const draft = challenges.add({
+        ...toChallengeFields(definition),
+        state: 'draft',
+        canEdit: true,
+      });
+      return publish ? publishChallenge(draft) : draft;
+    },
+  );
+  router.route('patch', '/challenges/{id}', ({ path, body }) =>
+    Object.assign(challenges.find(path.id), body),
+  );
+  router.route('post', '/challenges/{id}/publish', ({ path }) =>
+    publishChallenge(challenges.find(path.id)),
+  );
   router.route('delete', '/challenges/{id}', ({ path }) => {
     challenges.items = challenges.items.filter(({ id }) => id !== path.id);
   });

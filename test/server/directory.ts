@@ -15,22 +15,44 @@ export interface Directory {
 function createDirectory(): Directory {
   const orgId = 'organization-1';
   const createdAt = new Date().toISOString();
-  const teams = new Collection<Team>('team', () => ({ orgId, name: 'Sales', memberCount: 0, createdAt }));
+  const teams = new Collection<Team>('team', () => ({
+    orgId,
+    name: 'Sales',
+    memberCount: 0,
+    createdAt,
+  }));
   const members = new Collection<Member>('member', () => ({
-    orgId, alias: 'BlueFox', avatar: 'fox', role: 'employee', teamId: 'team-1', teamName: 'Sales', joinedAt: createdAt,
+    orgId,
+    alias: 'BlueFox',
+    avatar: 'fox',
+    role: 'employee',
+    teamId: 'team-1',
+    teamName: 'Sales',
+    joinedAt: createdAt,
   }));
   teams.add();
   teams.add({ name: 'Support' });
   members.add({ role: 'hr' });
   members.add({ alias: 'CalmOwl', teamId: 'team-2', teamName: 'Support' });
-  return { teams, members, blocks: new Collection<Block>('block', () => ({ alias: null, createdAt })) };
+  return {
+    teams,
+    members,
+    blocks: new Collection<Block>('block', () => ({ alias: null, createdAt })),
+  };
 }
 
-function registerTeamRoutes(router: Router, { teams, members }: Directory): void {
-  const listMembers = (teamId: string): Member[] => members.items.filter(member => member.teamId === teamId);
+function registerTeamRoutes(
+  router: Router,
+  { teams, members }: Directory,
+): void {
+  const listMembers = (teamId: string): Member[] =>
+    members.items.filter(member => member.teamId === teamId);
 
   router.route('get', '/teams', () => ({
-    items: teams.items.map(team => ({ ...team, memberCount: listMembers(team.id).length })),
+    items: teams.items.map(team => ({
+      ...team,
+      memberCount: listMembers(team.id).length,
+    })),
   }));
   router.route('post', '/teams', ({ body }) => {
     if (teams.items.some(({ name }) => name === body.name)) {
@@ -38,36 +60,63 @@ function registerTeamRoutes(router: Router, { teams, members }: Directory): void
     }
     return teams.add(body);
   });
-  router.route('patch', '/teams/{id}', ({ path, body }) => Object.assign(teams.find(path.id), body));
+  router.route('patch', '/teams/{id}', ({ path, body }) =>
+    Object.assign(teams.find(path.id), body),
+  );
   router.route('delete', '/teams/{id}', ({ path, query: { moveToTeamId } }) => {
     for (const member of listMembers(path.id)) {
       if (!moveToTeamId) {
-        throw createFieldProblem('moveToTeamId', 'Choose another team for this team’s members.');
+        throw createFieldProblem(
+          'moveToTeamId',
+          'Choose another team for this team’s members.',
+        );
       }
-      Object.assign(member, { teamId: moveToTeamId, teamName: teams.find(moveToTeamId).name });
+      Object.assign(member, {
+        teamId: moveToTeamId,
+        teamName: teams.find(moveToTeamId).name,
+      });
     }
     teams.remove(path.id);
   });
 }
 
-function registerMemberRoutes(router: Router, { teams, members, blocks }: Directory): void {
-  router.route('get', '/members', ({ query: { search, teamId, role, cursor } }) => {
-    const matches = members.items.filter(
-      member =>
-        member.alias.toLowerCase().includes(search?.toLowerCase() ?? '') &&
-        (!teamId || member.teamId === teamId) &&
-        (!role || member.role === role),
-    );
-    const start = Number(cursor ?? 0);
-    const end = start + MEMBER_PAGE_SIZE;
-    return { items: matches.slice(start, end), nextCursor: end < matches.length ? String(end) : null, totalCount: matches.length };
-  });
+function registerMemberRoutes(
+  router: Router,
+  { teams, members, blocks }: Directory,
+): void {
+  router.route(
+    'get',
+    '/members',
+    ({ query: { search, teamId, role, cursor } }) => {
+      const matches = members.items.filter(
+        member =>
+          member.alias.toLowerCase().includes(search?.toLowerCase() ?? '') &&
+          (!teamId || member.teamId === teamId) &&
+          (!role || member.role === role),
+      );
+      const start = Number(cursor ?? 0);
+      const end = start + MEMBER_PAGE_SIZE;
+      return {
+        items: matches.slice(start, end),
+        nextCursor: end < matches.length ? String(end) : null,
+        totalCount: matches.length,
+      };
+    },
+  );
   router.route('patch', '/members/{id}', ({ path, body }) => {
     const member = members.find(path.id);
-    if (member.role === 'hr' && body.role !== 'hr' && members.items.filter(({ role }) => role === 'hr').length === 1) {
-      throw createProblem(409, 'lastHrAdmin', { detail: 'Make someone else an HR admin first.' });
+    if (
+      member.role === 'hr' &&
+      body.role !== 'hr' &&
+      members.items.filter(({ role }) => role === 'hr').length === 1
+    ) {
+      throw createProblem(409, 'lastHrAdmin', {
+        detail: 'Make someone else an HR admin first.',
+      });
     }
-    return Object.assign(member, body, { teamName: teams.find(body.teamId ?? member.teamId).name });
+    return Object.assign(member, body, {
+      teamName: teams.find(body.teamId ?? member.teamId).name,
+    });
   });
   router.route('delete', '/members/{id}', ({ path }) => {
     blocks.add({ alias: members.find(path.id).alias });

@@ -29,20 +29,38 @@ export class Entries {
       ...this.findDay(challengeId, date),
       ...fields,
     };
-    const otherDays = this.listDays(challengeId).filter(other => other.date !== date);
-    this.daysByChallenge.set(challengeId, [...otherDays, day].sort((a, b) => a.date.localeCompare(b.date)));
+    const otherDays = this.listDays(challengeId).filter(
+      other => other.date !== date,
+    );
+    this.daysByChallenge.set(
+      challengeId,
+      [...otherDays, day].sort((a, b) => a.date.localeCompare(b.date)),
+    );
   }
 }
 
-export function registerEntryRoutes(router: Router, challenges: Challenges): Entries {
+export function registerEntryRoutes(
+  router: Router,
+  challenges: Challenges,
+): Entries {
   const entries = new Entries();
 
   router.route('put', '/entries', ({ body }) => {
     const { challengeId, date, value } = body;
     const participation = challenges.find(challengeId).participation!;
-    participation.total += value - (entries.findDay(challengeId, date)?.manualValue ?? 0);
-    entries.setDay(challengeId, date, { manualValue: value, countedValue: value });
-    return { ...body, id: body.clientId, source: 'manual', countedValue: value, total: participation.total };
+    participation.total +=
+      value - (entries.findDay(challengeId, date)?.manualValue ?? 0);
+    entries.setDay(challengeId, date, {
+      manualValue: value,
+      countedValue: value,
+    });
+    return {
+      ...body,
+      id: body.clientId,
+      source: 'manual',
+      countedValue: value,
+      total: participation.total,
+    };
   });
 
   router.route('get', '/challenges/{id}/days', ({ path }) => {

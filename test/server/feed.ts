@@ -19,7 +19,10 @@ export class Feed {
     return item;
   }
 
-  addAnnouncement(text: string, fields: { canDelete?: boolean; scheduledAt?: string | null } = {}): FeedItem {
+  addAnnouncement(
+    text: string,
+    fields: { canDelete?: boolean; scheduledAt?: string | null } = {},
+  ): FeedItem {
     return this.add({
       type: 'announcement',
       text,
@@ -35,18 +38,28 @@ export class Feed {
 export function registerFeedRoutes(router: Router): Feed {
   const feed = new Feed();
 
-  router.route('get', '/challenges/{id}/feed', () => ({ items: feed.items, nextCursor: null }));
+  router.route('get', '/challenges/{id}/feed', () => ({
+    items: feed.items,
+    nextCursor: null,
+  }));
   router.route('post', '/challenges/{id}/announcements', ({ body }) =>
-    feed.addAnnouncement(body.text, { canDelete: true, scheduledAt: body.publishAt ?? null }),
+    feed.addAnnouncement(body.text, {
+      canDelete: true,
+      scheduledAt: body.publishAt ?? null,
+    }),
   );
   router.route('delete', '/announcements/{id}', ({ path }) => {
     feed.items = feed.items.filter(item => item.id !== path.id);
   });
-  router.route('post', '/challenges/{id}/feed/{itemId}/cheers', ({ path, body: { reaction } }) => {
-    const item = feed.items.find(({ id }) => id === path.itemId)!;
-    item.cheers = { counts: [{ reaction, count: 1 }], ownReaction: reaction };
-    return item.cheers;
-  });
+  router.route(
+    'post',
+    '/challenges/{id}/feed/{itemId}/cheers',
+    ({ path, body: { reaction } }) => {
+      const item = feed.items.find(({ id }) => id === path.itemId)!;
+      item.cheers = { counts: [{ reaction, count: 1 }], ownReaction: reaction };
+      return item.cheers;
+    },
+  );
   router.route('post', '/members/{id}/cheers', () => undefined);
   router.route('post', '/content-reports', () => undefined);
   return feed;

@@ -29,7 +29,9 @@ export function createProfile(
 export function createOrganization(
   fields: Partial<Schema<'Organization'>> = {},
 ): Schema<'Organization'> {
-  const trialEndsAt = dayjs().add(9 * 24, 'hour').toISOString();
+  const trialEndsAt = dayjs()
+    .add(9 * 24, 'hour')
+    .toISOString();
   return {
     id: 'organization-1',
     name: 'Acme Ops',

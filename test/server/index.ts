@@ -17,13 +17,13 @@ import { registerSyncRoutes } from './sync';
 /** A small in-memory version of the API, with one account. */
 export class ApiServer extends Router {
   readonly accounts = registerAccountRoutes(this);
-readonly administration = registerAdministrationRoutes(this, this.accounts);
-readonly challenges = registerChallengeRoutes(this, this.accounts);
-readonly analytics = registerAnalyticsRoutes(this, this.challenges);
+  readonly administration = registerAdministrationRoutes(this, this.accounts);
+  readonly challenges = registerChallengeRoutes(this, this.accounts);
+  readonly analytics = registerAnalyticsRoutes(this, this.challenges);
   readonly entries = registerEntryRoutes(this, this.challenges);
-readonly home = registerHomeRoute(this, this.challenges, this.entries);
-readonly quiz = registerQuizRoutes(this, this.challenges);
-readonly standings = registerLeaderboardRoutes(this);
+  readonly home = registerHomeRoute(this, this.challenges, this.entries);
+  readonly quiz = registerQuizRoutes(this, this.challenges);
+  readonly standings = registerLeaderboardRoutes(this);
   readonly feed = registerFeedRoutes(this);
   readonly notifications = registerNotificationRoutes(this, this.accounts);
   readonly sync = registerSyncRoutes(this);

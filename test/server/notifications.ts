@@ -24,14 +24,21 @@ export class Notifications {
   }
 }
 
-export function registerNotificationRoutes(router: Router, accounts: Accounts): Notifications {
+export function registerNotificationRoutes(
+  router: Router,
+  accounts: Accounts,
+): Notifications {
   const notifications = new Notifications();
 
   router.route('get', '/reminders', () => {
     const { member } = accounts.me;
     const isEnabled = ({ kind }: Reminder): boolean | undefined =>
-      kind === 'startsTomorrow' ? member?.startReminderEnabled : member?.endReminderEnabled;
-    return { items: member?.pushToken ? notifications.reminders.filter(isEnabled) : [] };
+      kind === 'startsTomorrow'
+        ? member?.startReminderEnabled
+        : member?.endReminderEnabled;
+    return {
+      items: member?.pushToken ? notifications.reminders.filter(isEnabled) : [],
+    };
   });
   router.route('get', '/notifications', () => ({
     items: notifications.inbox,

@@ -18,6 +18,8 @@ export function registerReportRoutes(router: Router): Collection<Report> {
     expiresAt: dayjs().add(7, 'day').toISOString(),
   }));
   router.route('get', '/reports', () => reports.toPage());
-  router.route('post', '/reports', ({ body }) => reports.add({ ...body, fileName: `report.${body.format}` }));
+  router.route('post', '/reports', ({ body }) =>
+    reports.add({ ...body, fileName: `report.${body.format}` }),
+  );
   return reports;
 }

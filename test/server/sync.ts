@@ -1,5 +1,8 @@
 import dayjs from 'dayjs';
-import type { ServerConnections, StravaTokens } from '../../src/api/connections';
+import type {
+  ServerConnections,
+  StravaTokens,
+} from '../../src/api/connections';
 import type { SyncSummary, SyncWindow } from '../../src/api/sync';
 import { createProblem, type Router } from './Router';
 
