@@ -23,6 +23,8 @@ const PORTS = {
   preview: 8080,
   metro: 8081,
 };
+/** Lets a phone on the local network reach the server, as in `0.0.0.0:3000`. */
+const { LISTEN_ADDRESS } = process.env;
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/dev');
 
 async function prepareDatabase(
@@ -85,6 +87,7 @@ async function runDevelopmentStack(): Promise<void> {
     databaseUrl,
     reportDirectory: path.join(OUTPUT_DIRECTORY, 'reports'),
     ports: PORTS,
+    environment: LISTEN_ADDRESS ? { LISTEN_ADDRESS } : {},
   });
   const stopSignal = Promise.race([
     once(process, 'SIGINT'),

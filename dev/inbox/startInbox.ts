@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { startLoopbackServer } from '../stack/loopbackServer';
 import { getLoopbackUrl, LOOPBACK_HOST } from '../stack/ports';
 import { renderInboxPage } from './inboxPage';
 
@@ -47,29 +47,31 @@ export async function startInbox(httpPort: number): Promise<Inbox> {
   });
   smtpServer.on('error', error => console.warn(`Inbox: ${error.message}`));
 
-  const httpServer = createServer((request, response) => {
-    const url = new URL(request.url ?? '/', getLoopbackUrl(httpPort));
-    if (url.pathname === '/messages') {
-      const to = url.searchParams.get('to');
-      const matches = messages.filter(message => !to || message.to === to);
-      response.setHeader('Content-Type', 'application/json');
-      response.end(JSON.stringify(matches));
-    } else {
-      response.setHeader('Content-Type', 'text/html; charset=utf-8');
-      response.end(renderInboxPage(messages));
-    }
-  });
+  const httpServer = await startLoopbackServer(
+    httpPort,
+    (request, response) => {
+      const url = new URL(request.url ?? '/', getLoopbackUrl(httpPort));
+      if (url.pathname === '/messages') {
+        const to = url.searchParams.get('to');
+        const matches = messages.filter(message => !to || message.to === to);
+        response.setHeader('Content-Type', 'application/json');
+        response.end(JSON.stringify(matches));
+      } else {
+        response.setHeader('Content-Type', 'text/html; charset=utf-8');
+        response.end(renderInboxPage(messages));
+      }
+    },
+  );
 
   const smtpListener = smtpServer.listen(0, LOOPBACK_HOST);
   await once(smtpListener, 'listening');
-  await once(httpServer.listen(httpPort, LOOPBACK_HOST), 'listening');
   const smtpPort = (smtpListener.address() as AddressInfo).port;
 
   return {
-    url: getLoopbackUrl((httpServer.address() as AddressInfo).port),
+    url: httpServer.url,
     smtpUrl: `smtp://${LOOPBACK_HOST}:${smtpPort}`,
     async stop() {
-      httpServer.close().closeAllConnections();
+      await httpServer.stop();
       await new Promise<void>(resolve => smtpServer.close(resolve));
     },
   };

@@ -29,8 +29,10 @@
         display: flex;
       }
       /* On a phone, text in a row can shrink below the width of its longest word. */
-:where([dir]) { min-width: 0; }
-/* A phone draws no focus outline; the app's fields draw their own. */
+      :where([dir]) {
+        min-width: 0;
+      }
+      /* A phone draws no focus outline; the app's fields draw their own. */
       input,
       textarea {
         outline: none;

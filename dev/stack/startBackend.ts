@@ -78,7 +78,7 @@ export async function startBackend({
     serverPid: server.pid,
     async stop() {
       await server.stop();
-      await Promise.all([inbox.stop(), strava.close(), control.stop()]);
+      await Promise.all([inbox.stop(), strava.stop(), control.stop()]);
     },
   };
 }

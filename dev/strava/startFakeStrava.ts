@@ -1,7 +1,9 @@
-import { once } from 'node:events';
-import { createServer, type IncomingMessage } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { IncomingMessage } from 'node:http';
 import { text } from 'node:stream/consumers';
+import {
+  startLoopbackServer,
+  type LoopbackServer,
+} from '../stack/loopbackServer';
 import { createActivityRoutes } from './activityRoutes';
 import { createControlRoutes } from './controlRoutes';
 import { FakeStravaState } from './fakeStravaState';
@@ -13,7 +15,6 @@ import {
   type StravaRoutes,
 } from './stravaResponses';
 
-const HOST = '127.0.0.1';
 const CREDENTIALS: StravaCredentials = {
   clientId: '1000',
   clientSecret: 'fake-strava-client-secret',
@@ -26,18 +27,16 @@ interface FakeStravaOptions {
   webhookUrl?: string;
 }
 
-export interface FakeStrava {
-  url: string;
+export interface FakeStrava extends LoopbackServer {
   /** The environment variables that point the server at this instance. */
   serverEnvironment: Record<string, string>;
-  close(): Promise<void>;
 }
 
 async function routeRequest(
   routes: StravaRoutes,
   request: IncomingMessage,
 ): Promise<StravaResponse> {
-  const url = new URL(request.url ?? '/', `http://${HOST}`);
+  const url = new URL(request.url ?? '/', 'http://localhost');
   const handleRequest = routes[`${request.method} ${url.pathname}`];
   if (!handleRequest) {
     return createErrorResponse(404, 'resource', 'path');
@@ -66,28 +65,21 @@ export async function startFakeStrava({
     ...createControlRoutes(state, webhookUrl),
   };
 
-  const server = createServer((request, response) => {
+  const server = await startLoopbackServer(port, (request, response) => {
     routeRequest(routes, request).then(
       ({ status, headers, body }) =>
         response.writeHead(status, headers).end(body),
       (error: unknown) => response.writeHead(500).end(String(error)),
     );
   });
-  await once(server.listen(port, HOST), 'listening');
-  const url = `http://${HOST}:${(server.address() as AddressInfo).port}`;
 
   return {
-    url,
+    ...server,
     serverEnvironment: {
       STRAVA_CLIENT_ID: CREDENTIALS.clientId,
       STRAVA_CLIENT_SECRET: CREDENTIALS.clientSecret,
-      STRAVA_API_URL: `${url}/api/v3`,
-      STRAVA_OAUTH_URL: `${url}/oauth`,
-    },
-    async close() {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
+      STRAVA_API_URL: `${server.url}/api/v3`,
+      STRAVA_OAUTH_URL: `${server.url}/oauth`,
     },
   };
 }
