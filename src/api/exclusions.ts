@@ -3,6 +3,10 @@ import type { ResponseData } from './types';
 
 export type ExclusionPage = ResponseData<'get', '/challenges/{id}/exclusions'>;
 export type Exclusion = ExclusionPage['items'][number];
+export type HiddenTotal = ResponseData<
+  'get',
+  '/challenges/{id}/hidden-totals'
+>['items'][number];
 
 export interface NewExclusion {
   participationId: string;
@@ -18,6 +22,16 @@ export function fetchExclusions(
     path: { id: challengeId },
     query: { cursor },
   });
+}
+
+export async function fetchHiddenTotals(
+  api: ApiClient,
+  challengeId: string,
+): Promise<HiddenTotal[]> {
+  const { items } = await api.get('/challenges/{id}/hidden-totals', {
+    path: { id: challengeId },
+  });
+  return items;
 }
 
 export function excludeParticipation(

@@ -20,6 +20,7 @@ export const queryKeys = {
   ],
   teamStandings: (id: string) => ['challenges', id, 'leaderboard', 'teams'],
   exclusions: (id: string) => ['challenges', id, 'exclusions'],
+  hiddenTotals: (id: string) => ['challenges', id, 'hiddenTotals'],
   days: (id: string) => ['challenges', id, 'days'],
   feed: (id: string) => ['challenges', id, 'feed'],
   results: (id: string) => ['challenges', id, 'results'],

@@ -1,3 +1,4 @@
+import bustInSilhouette from '@iconify-icons/fluent-emoji-flat/bust-in-silhouette';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AVATAR_STYLES, type AvatarName } from '../themes/avatars';
@@ -21,4 +22,9 @@ export function Avatar({ name, size = 40 }: AvatarProps): ReactElement {
       />
     </View>
   );
+}
+
+/** Stands in for the animal of a member who chose to be hidden. */
+export function HiddenAvatar(): ReactElement {
+  return <IllustrationTile source={bustInSilhouette} size={40} isRound />;
 }

@@ -1,4 +1,4 @@
-import type { Exclusion } from '../../src/api/exclusions';
+import type { Exclusion, HiddenTotal } from '../../src/api/exclusions';
 import type {
   IndividualStanding,
   OwnStanding,
@@ -15,6 +15,7 @@ export interface Standings {
   currentMember: OwnStanding | null;
   currentTeam: TeamStanding | null;
   exclusions: Exclusion[];
+  hiddenTotals: HiddenTotal[];
 }
 
 function getPage<Item>(
@@ -36,14 +37,11 @@ export function registerLeaderboardRoutes(router: Router): Standings {
     currentMember: null,
     currentTeam: null,
     exclusions: [],
+    hiddenTotals: [],
   };
-  const listRanked = (): IndividualStanding[] =>
-    standings.individuals.filter(
-      ({ participationId }) =>
-        !standings.exclusions.some(
-          exclusion => exclusion.participationId === participationId,
-        ),
-    );
+  const isRanked = ({ participationId }: HiddenTotal): boolean =>
+    !standings.exclusions.some(exclusion => exclusion.participationId === participationId);
+  const listRanked = (): IndividualStanding[] => standings.individuals.filter(isRanked);
 
   router.route('get', '/challenges/{id}/leaderboard', () => ({
     individuals: getPage(listRanked()),
@@ -63,11 +61,12 @@ export function registerLeaderboardRoutes(router: Router): Standings {
   router.route('get', '/challenges/{id}/exclusions', ({ query }) =>
     getPage(standings.exclusions, query.cursor),
   );
+  router.route('get', '/challenges/{id}/hidden-totals', () => ({ items: standings.hiddenTotals.filter(isRanked) }));
   router.route('put', '/participations/{id}/exclusion', ({ path, body }) => {
     const standing = standings.individuals.find(
       ({ participationId }) => participationId === path.id,
-    )!;
-    standings.exclusions.push({ ...standing, reason: body.reason });
+    );
+    standings.exclusions.push({ participationId: path.id, alias: standing?.alias ?? null, avatar: standing?.avatar ?? null, reason: body.reason });
   });
   router.route('delete', '/participations/{id}/exclusion', ({ path }) => {
     standings.exclusions = standings.exclusions.filter(

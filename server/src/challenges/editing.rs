@@ -46,11 +46,12 @@ pub async fn create_challenge(
     Json(request): Json<CreateChallengeRequest>,
 ) -> ApiResult<(StatusCode, Json<ChallengeResponse>)> {
     let now = state.clock.now();
+    let today = caller.organization_time_zone.to_date(now);
     ensure_plan_is_current(&caller, now)?;
     let should_publish = request.publish.unwrap_or_default();
     let definition = ChallengeDefinition::from(request);
     let team_id = get_owning_team(definition.scope, &caller)?;
-    let definition = validate_definition(&definition, caller.organization_time_zone.to_date(now))?;
+    let definition = validate_definition(&definition, today, today)?;
 
     let mut transaction = state.pool.begin().await?;
     CREATION_LIMIT
@@ -59,7 +60,7 @@ pub async fn create_challenge(
     let id = Uuid::new_v4();
     let mut challenge =
         queries::upsert_challenge(&mut transaction, &caller, id, team_id, &definition, now).await?;
-    ensure_shared_goal_is_reachable(&mut transaction, &challenge).await?;
+    ensure_shared_goal_is_reachable(&mut transaction, &challenge, today).await?;
     quizzes::replace_questions(&mut transaction, &challenge, &definition.questions).await?;
     if should_publish {
         challenge = queries::publish_challenge(&mut transaction, id, team_id, now).await?;
@@ -93,6 +94,7 @@ pub async fn update_challenge(
     Json(request): Json<UpdateChallengeRequest>,
 ) -> ApiResult<Json<ChallengeResponse>> {
     let now = state.clock.now();
+    let today = caller.organization_time_zone.to_date(now);
     let mut transaction = state.pool.begin().await?;
     totals::lock_organization(&mut transaction, caller.organization_id).await?;
     let stored = lock_editable_challenge(&mut transaction, &caller, id).await?;
@@ -107,7 +109,10 @@ pub async fn update_challenge(
     let stored_definition = load_definition(&mut transaction, &stored).await?;
     let definition = request.apply_to(stored_definition.clone());
     let team_id = get_owning_team(definition.scope, &caller)?;
-    let definition = validate_definition(&definition, caller.organization_time_zone.to_date(now))?;
+    let publication_date = caller
+        .organization_time_zone
+        .to_date(stored.published_at.unwrap_or(now));
+    let definition = validate_definition(&definition, today, publication_date)?;
     let changed_fields = definition.list_changed_fields(&stored_definition);
     let usage = queries::get_usage(&mut transaction, id).await?;
     ensure_fields_are_editable(&changed_fields, stored_state, &usage)?;
@@ -125,7 +130,7 @@ pub async fn update_challenge(
         .iter()
         .any(|&field| !matches!(field, "title" | "description" | "prize"))
     {
-        ensure_shared_goal_is_reachable(&mut transaction, &challenge).await?;
+        ensure_shared_goal_is_reachable(&mut transaction, &challenge, publication_date).await?;
     }
     if changed_fields.contains(&"goal") {
         totals::refresh_goal_met(&mut transaction, &challenge, now).await?;
@@ -157,6 +162,7 @@ pub async fn publish_challenge(
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<ChallengeResponse>> {
     let now = state.clock.now();
+    let today = caller.organization_time_zone.to_date(now);
     let mut transaction = state.pool.begin().await?;
     let mut challenge = lock_editable_challenge(&mut transaction, &caller, id).await?;
     if challenge.published_at.is_none() {
@@ -164,9 +170,9 @@ pub async fn publish_challenge(
         // The date, and the author's role and team, can have changed since the draft was saved.
         let team_id = get_owning_team(challenge.scope, &caller)?;
         let definition = load_definition(&mut transaction, &challenge).await?;
-        validate_definition(&definition, caller.organization_time_zone.to_date(now))?;
+        validate_definition(&definition, today, today)?;
         challenge = queries::publish_challenge(&mut transaction, id, team_id, now).await?;
-        ensure_shared_goal_is_reachable(&mut transaction, &challenge).await?;
+        ensure_shared_goal_is_reachable(&mut transaction, &challenge, today).await?;
     }
     transaction.commit().await?;
 

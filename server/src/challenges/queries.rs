@@ -219,6 +219,7 @@ pub struct ChallengeDetails {
     pub team_name: Option<String>,
     pub question_count: i64,
     pub quiz_score: Option<i32>,
+    pub results_recorded_at: Option<DateTime<Utc>>,
 }
 
 /// What a response shows of each challenge from other tables. `quiz_score` is the member's.
@@ -234,7 +235,9 @@ pub async fn list_challenge_details(
                (SELECT count(*) FROM quiz_questions WHERE challenge_id = challenges.id)
                    AS "question_count!",
                (SELECT score FROM quiz_attempts WHERE member_id = $1 AND challenge_id = challenges.id)
-                   AS quiz_score
+                   AS quiz_score,
+               (SELECT recorded_at FROM challenge_results WHERE challenge_id = challenges.id)
+                   AS results_recorded_at
            FROM challenges
            WHERE id = ANY ($2)"#,
         member_id,

@@ -109,11 +109,16 @@ impl ChallengeResponse {
     ) -> Self {
         let zone = &caller.organization_time_zone;
         let state = get_current_state(&challenge, caller, now);
+        // Recorded results stay final even if a new time zone moves the end later.
+        let scheduled_final_at = get_final_at(challenge.end_date, zone);
+        let recorded_at = details.results_recorded_at;
         Self {
             can_edit: state != ChallengeState::Ended && is_editor(&challenge, caller),
             outlasts_plan: challenge.get_end(zone) > Plan::from(caller).get_end(),
-            final_at: get_final_at(challenge.end_date, zone),
-            is_final: challenge.is_final(zone, now),
+            final_at: recorded_at.map_or(scheduled_final_at, |instant| {
+                instant.min(scheduled_final_at)
+            }),
+            is_final: recorded_at.is_some() || challenge.is_final(zone, now),
             state,
             id: challenge.id,
             title: challenge.title,

@@ -1,8 +1,10 @@
-//! Refuses a shared goal that the daily cap puts out of everyone's reach.
+//! Refuses a shared goal that the daily cap makes unreachable.
 
+use chrono::NaiveDate;
 use rust_decimal::Decimal;
 use sqlx::PgConnection;
 
+use super::validation::count_loggable_days;
 use super::{Challenge, GoalType, queries};
 use crate::error::{ApiError, ApiResult};
 use crate::quantity::format_quantity;
@@ -14,13 +16,15 @@ use crate::quantity::format_quantity;
 pub async fn ensure_shared_goal_is_reachable(
     connection: &mut PgConnection,
     challenge: &Challenge,
+    publication_date: NaiveDate,
 ) -> ApiResult<()> {
     let (GoalType::Shared, Some(daily_cap)) = (challenge.goal_type, challenge.daily_cap) else {
         return Ok(());
     };
     let size = queries::get_audience_size(connection, challenge).await?;
     let person_count = size.audience_count.max(size.headcount.unwrap_or(0).into());
-    let max_total = daily_cap * Decimal::from(challenge.get_dates().count_days() * person_count);
+    let day_count = count_loggable_days(challenge.get_dates(), publication_date);
+    let max_total = daily_cap * Decimal::from(day_count * person_count);
     if size.member_count == 1 || challenge.goal <= max_total {
         return Ok(());
     }

@@ -8,6 +8,7 @@ use rust_decimal::Decimal;
 use super::definition::ChallengeDefinition;
 use super::queries::ChallengeUsage;
 use super::{ChallengeKind, ChallengeState, GoalType};
+use crate::dates::DateRange;
 use crate::error::{ApiResult, FieldErrors};
 use crate::quantity::format_quantity;
 use crate::quizzes::validate_questions;
@@ -20,10 +21,12 @@ const MAX_DAY_COUNT: i64 = 366;
 const MAX_GOAL: i64 = 1_000_000_000_000;
 const MAX_DECIMAL_PLACES: u32 = 2;
 
-/// Returns `definition` with its text trimmed. `today` is the organization's current date.
+/// Returns `definition` with its text trimmed. `today` and `publication_date` are in the
+/// organization's time zone; the latter is `today` for a challenge that is not published yet.
 pub fn validate_definition(
     definition: &ChallengeDefinition,
     today: NaiveDate,
+    publication_date: NaiveDate,
 ) -> ApiResult<ChallengeDefinition> {
     let mut errors = FieldErrors::default();
     let title = errors.check(
@@ -38,11 +41,12 @@ pub fn validate_definition(
     });
     let prize = omit_blank(definition.prize.as_deref())
         .map(|text| errors.check("prize", validate_text(text, "Prize", PRIZE_LENGTH)));
-    let day_count = validate_dates(definition, today, &mut errors);
+    let day_count = validate_dates(definition, today, &mut errors)
+        .map(|dates| count_loggable_days(dates, publication_date));
 
     let questions = if let Some(daily_limit) = definition.kind.daily_limit() {
         validate_daily_amounts(definition, daily_limit, &mut errors);
-        validate_activity_goal(definition, day_count, &mut errors);
+        validate_activity_goal(definition, daily_limit, day_count, &mut errors);
         Vec::new()
     } else {
         validate_quiz_goal(definition, &mut errors);
@@ -88,19 +92,29 @@ pub fn ensure_fields_are_editable(
     errors.into_result()
 }
 
+/// Nobody can join before `publication_date`, so the earlier `dates` can hold no entry.
+pub fn count_loggable_days(dates: DateRange, publication_date: NaiveDate) -> i64 {
+    let from = publication_date.clamp(dates.from, dates.to);
+    DateRange { from, ..dates }.count_days()
+}
+
 fn omit_blank(text: Option<&str>) -> Option<&str> {
     text.filter(|text| !text.trim().is_empty())
 }
 
-/// Returns the number of dates in the challenge, if they are valid.
+/// Returns the challenge's dates, if they are valid.
 fn validate_dates(
     definition: &ChallengeDefinition,
     today: NaiveDate,
     errors: &mut FieldErrors,
-) -> Option<i64> {
+) -> Option<DateRange> {
     let start_date = errors.check("startDate", validate_date(definition.start_date).map(Some));
     let end_date = errors.check("endDate", validate_date(definition.end_date).map(Some))?;
-    let day_count = (end_date - start_date?).num_days() + 1;
+    let dates = DateRange {
+        from: start_date?,
+        to: end_date,
+    };
+    let day_count = dates.count_days();
     let result = if day_count < 1 {
         Err("The end date can't be before the start date.".to_owned())
     } else if end_date < today {
@@ -108,7 +122,7 @@ fn validate_dates(
     } else if day_count > MAX_DAY_COUNT {
         Err(format!("A challenge lasts at most {MAX_DAY_COUNT} days."))
     } else {
-        Ok(Some(day_count))
+        Ok(Some(dates))
     };
     errors.check("endDate", result)
 }
@@ -150,6 +164,7 @@ fn validate_daily_amounts(
 /// The cap's bound on a shared goal depends on the audience, and is in [`super::shared_goal`].
 fn validate_activity_goal(
     definition: &ChallengeDefinition,
+    daily_limit: Decimal,
     day_count: Option<i64>,
     errors: &mut FieldErrors,
 ) {
@@ -170,17 +185,26 @@ fn validate_activity_goal(
     };
     let goal = errors.check("goal", range.check(definition.goal, "Goal").map(Some));
 
-    if definition.goal_type == GoalType::Total
-        && let (Some(goal), Some(cap), Some(day_count)) = (goal, definition.daily_cap, day_count)
-        && let Some(max_total) = cap.checked_mul(day_count.into())
-        && cap > Decimal::ZERO
-        && goal > max_total
-    {
+    let (GoalType::Total, Some(goal), Some(day_count)) = (definition.goal_type, goal, day_count)
+    else {
+        return;
+    };
+    // A cap outside its range already has its own error.
+    let valid_cap = definition
+        .daily_cap
+        .filter(|&cap| cap > Decimal::ZERO && cap <= daily_limit);
+    let max_total = valid_cap.unwrap_or(daily_limit) * Decimal::from(day_count);
+    if goal > max_total {
+        let cause = if valid_cap.is_some() {
+            "With this daily cap"
+        } else {
+            "In these dates"
+        };
         let max_total = format_quantity(max_total);
         errors.add(
             "goal",
             format!(
-                "With this daily cap, a member can reach at most {max_total} {}.",
+                "{cause}, a member can reach at most {max_total} {}.",
                 range.unit
             ),
         );

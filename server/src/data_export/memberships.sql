@@ -8,6 +8,11 @@ SELECT jsonb_build_object(
     'timeZone', members.time_zone,
     'joinedAt', members.joined_at,
     'endedAt', members.access_ended_at,
+    'isBlocked', EXISTS (
+        SELECT FROM member_blocks
+        WHERE organization_id = members.organization_id
+            AND (member_id = members.id OR account_id = members.account_id)
+    ),
     'consentedAt', members.consented_at,
     'settings', jsonb_build_object(
         'isHidden', members.is_hidden,
@@ -30,9 +35,16 @@ SELECT jsonb_build_object(
             'kind', challenges.kind,
             'startDate', challenges.start_date,
             'endDate', challenges.end_date,
+            'team', (SELECT name FROM teams WHERE id = participations.team_id),
             'joinedAt', participations.joined_at,
             'leftAt', participations.left_at,
+            'joinedSpans', ARRAY(
+                SELECT jsonb_build_object('from', lower(span), 'to', upper(span) - 1)
+                FROM unnest(participations.joined_spans) AS span
+            ),
             'total', participations.total,
+            'goalMetAt', participations.goal_met_at,
+            'finalRank', (SELECT rank FROM final_ranks WHERE participation_id = participations.id),
             'exclusionReason', participations.exclusion_reason,
             'entries', ARRAY(
                 SELECT jsonb_strip_nulls(jsonb_build_object(
@@ -41,7 +53,8 @@ SELECT jsonb_build_object(
                     'source', source,
                     'externalId', external_id,
                     'startedAt', started_at,
-                    'endedAt', ended_at
+                    'endedAt', ended_at,
+                    'recordedAt', recorded_at
                 ))
                 FROM activity_entries WHERE participation_id = participations.id
                 ORDER BY date, source, external_id
@@ -70,6 +83,40 @@ SELECT jsonb_build_object(
     'announcements', ARRAY(
         SELECT jsonb_build_object('text', text, 'publishAt', publish_at)
         FROM announcements WHERE author_id = members.id ORDER BY publish_at
+    ),
+    'notifications', ARRAY(
+        SELECT jsonb_build_object(
+            'kind', kind,
+            'challenge', (SELECT title FROM challenges WHERE id = challenge_id),
+            'reaction', reaction,
+            'isRead', is_read,
+            'createdAt', created_at
+        )
+        FROM notifications WHERE member_id = members.id ORDER BY created_at, id
+    ),
+    'reminderEmails', ARRAY(
+        SELECT jsonb_build_object('createdAt', created_at)
+        FROM reminder_emails WHERE member_id = members.id ORDER BY created_at
+    ),
+    'contentReports', ARRAY(
+        SELECT jsonb_build_object('targetId', target_id, 'createdAt', created_at)
+        FROM content_reports WHERE reporter_id = members.id ORDER BY created_at
+    ),
+    'createdChallenges', ARRAY(
+        SELECT jsonb_build_object(
+            'title', title,
+            'description', description,
+            'prize', prize,
+            'createdAt', created_at,
+            'publishedAt', published_at
+        )
+        FROM challenges WHERE created_by = members.id ORDER BY created_at, id
+    ),
+    'createdReports', ARRAY(
+        SELECT jsonb_build_object(
+            'from', from_date, 'to', to_date, 'format', format, 'createdAt', created_at
+        )
+        FROM reports WHERE created_by = members.id ORDER BY created_at, id
     )
 ) AS "membership!"
 FROM members

@@ -18,13 +18,14 @@ pub fn routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(export_my_data))
 }
 
-/// The file leaves the app, so it omits the e-mail address, which would identify the alias.
+/// The file leaves the app, so it omits the e-mail address, which would identify the alias,
+/// and the push token and claim codes, which are credentials.
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 struct DataExport {
     exported_at: DateTime<Utc>,
     /// Current and former memberships, each with its settings, connections, participations,
-    /// entries, quiz attempts, prizes, cheers and announcements.
+    /// entries, quiz attempts, prizes, cheers and inbox, and what the member wrote or reported.
     #[schema(value_type = Vec<HashMap<String, Value>>)]
     memberships: Vec<serde_json::Value>,
 }

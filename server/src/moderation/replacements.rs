@@ -4,6 +4,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use crate::organizations::DisplayName;
+use crate::quizzes::REMOVED_QUESTION_TEXT;
 
 /// Covers deleted teams too, whose names stay in past standings.
 pub async fn reset_team_name(connection: &mut PgConnection, team_id: Uuid) -> sqlx::Result<()> {
@@ -42,10 +43,10 @@ pub async fn reset_question_text(
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE quiz_questions
-         SET text = 'An HR admin removed this question. Pick any answer.',
-             options = (ARRAY['A', 'B', 'C', 'D'])[:cardinality(options)]
+         SET text = $2, options = (ARRAY['A', 'B', 'C', 'D'])[:cardinality(options)]
          WHERE id = $1",
         question_id,
+        REMOVED_QUESTION_TEXT,
     )
     .execute(connection)
     .await?;

@@ -1,11 +1,11 @@
 //! The routes with which an HR admin takes a participation out of a ranking, and puts it back.
 
 use axum::{extract::State, http::StatusCode};
-use serde::Deserialize;
+use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::queries::{self, Exclusion};
+use super::queries::{self, Exclusion, HiddenTotal};
 use crate::auth::{Caller, HrAdmin};
 use crate::error::{ApiError, ApiResult};
 use crate::http::{Json, Path};
@@ -13,6 +13,13 @@ use crate::pagination::{Page, PageRequest};
 use crate::state::AppState;
 use crate::validation::validate_multiline_text;
 use crate::{challenges, leaderboards, totals};
+
+const HIDDEN_TOTAL_COUNT: i64 = 10;
+
+#[derive(Serialize, ToSchema)]
+pub struct HiddenTotalList {
+    items: Vec<HiddenTotal>,
+}
 
 #[derive(Deserialize, ToSchema)]
 pub struct ExclusionRequest {
@@ -42,6 +49,31 @@ pub async fn list_exclusions(
         queries::list_exclusions(&state.pool, challenge_id, after_id, page.get_fetch_limit())
             .await?;
     Ok(Json(page.build_page(rows, |row| row.participation_id)))
+}
+
+/// Lists the ten highest totals of hidden members, who can win but are on no leaderboard.
+#[utoipa::path(
+    get,
+    path = "/challenges/{id}/hidden-totals",
+    tag = "participations",
+    security(("bearer" = ["hr"])),
+    params(("id" = Uuid, Path)),
+    responses((status = 200, description = "The totals, highest first", body = HiddenTotalList)),
+)]
+pub async fn list_hidden_totals(
+    State(state): State<AppState>,
+    HrAdmin(caller): HrAdmin,
+    Path(challenge_id): Path<Uuid>,
+) -> ApiResult<Json<HiddenTotalList>> {
+    challenges::get_visible_challenge(&state.pool, &caller, challenge_id).await?;
+    let items = queries::list_hidden_totals(
+        &state.pool,
+        caller.organization_id,
+        challenge_id,
+        HIDDEN_TOTAL_COUNT,
+    )
+    .await?;
+    Ok(Json(HiddenTotalList { items }))
 }
 
 /// Excludes a participation from the individual ranking, its team's score and a shared goal.

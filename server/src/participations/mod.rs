@@ -16,6 +16,7 @@ pub fn routes() -> OpenApiRouter<AppState> {
         .routes(routes!(handlers::join_challenge))
         .routes(routes!(handlers::leave_challenge))
         .routes(routes!(exclusions::list_exclusions))
+        .routes(routes!(exclusions::list_hidden_totals))
         .routes(routes!(
             exclusions::exclude_participation,
             exclusions::restore_participation

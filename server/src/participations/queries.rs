@@ -1,4 +1,5 @@
 use chrono::{DateTime, NaiveDate, Utc};
+use rust_decimal::Decimal;
 use serde::Serialize;
 use sqlx::{PgConnection, PgExecutor};
 use utoipa::ToSchema;
@@ -116,8 +117,11 @@ pub async fn update_exclusion(
 #[serde(rename_all = "camelCase")]
 pub struct Exclusion {
     pub participation_id: Uuid,
-    pub alias: String,
-    pub avatar: Avatar,
+    /// Null, like `avatar`, for a member who chose to be hidden.
+    #[schema(required)]
+    pub alias: Option<String>,
+    #[schema(required)]
+    pub avatar: Option<Avatar>,
     pub reason: String,
 }
 
@@ -129,8 +133,9 @@ pub async fn list_exclusions(
 ) -> sqlx::Result<Vec<Exclusion>> {
     sqlx::query_as!(
         Exclusion,
-        r#"SELECT p.id AS participation_id, m.alias, m.avatar AS "avatar: _",
-                  p.exclusion_reason AS "reason!"
+        r#"SELECT p.id AS participation_id, p.exclusion_reason AS "reason!",
+                  CASE WHEN NOT m.is_hidden THEN m.alias END AS alias,
+                  CASE WHEN NOT m.is_hidden THEN m.avatar END AS "avatar: _"
            FROM participations p
            JOIN members m ON m.id = p.member_id
            WHERE p.challenge_id = $1 AND p.exclusion_reason IS NOT NULL
@@ -139,6 +144,37 @@ pub async fn list_exclusions(
            LIMIT $3"#,
         challenge_id,
         after_id,
+        limit,
+    )
+    .fetch_all(executor)
+    .await
+}
+
+/// The total of a member who chose to be hidden, without their alias, avatar or team.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct HiddenTotal {
+    pub participation_id: Uuid,
+    pub total: Decimal,
+}
+
+pub async fn list_hidden_totals(
+    executor: impl PgExecutor<'_>,
+    organization_id: Uuid,
+    challenge_id: Uuid,
+    limit: i64,
+) -> sqlx::Result<Vec<HiddenTotal>> {
+    sqlx::query_as!(
+        HiddenTotal,
+        "SELECT p.id AS participation_id, p.total
+         FROM members m
+         JOIN participations p ON p.member_id = m.id
+         WHERE m.organization_id = $1 AND m.is_hidden
+           AND p.challenge_id = $2 AND p.exclusion_reason IS NULL AND p.total > 0
+         ORDER BY p.total DESC, p.id
+         LIMIT $3",
+        organization_id,
+        challenge_id,
         limit,
     )
     .fetch_all(executor)

@@ -2,9 +2,9 @@ use axum::extract::State;
 use axum::http::StatusCode;
 use uuid::Uuid;
 
-use super::model::{Quiz, QuizAttempt, QuizAttemptRequest};
+use super::model::{Quiz, QuizAttempt, QuizAttemptRequest, QuizQuestion};
 use super::queries;
-use super::question::score_answers;
+use super::question::{REMOVED_QUESTION_TEXT, score_answers};
 use crate::auth::Caller;
 use crate::challenges::{self, Challenge, ChallengeKind, ChallengeState};
 use crate::error::{ApiError, ApiResult};
@@ -34,12 +34,15 @@ pub async fn get_quiz(
         challenge_state == ChallengeState::Active,
         challenge_state == ChallengeState::Ended,
     );
-    let questions = if is_editor || is_open || has_ended {
+    let mut questions = if is_editor || is_open || has_ended {
         let includes_answers = is_editor || (has_ended && attempt.is_some());
         queries::list_displayed_questions(&state.pool, challenge_id, includes_answers).await?
     } else {
         Vec::new()
     };
+    if let Some(attempt) = &attempt {
+        accept_answers_to_removed_questions(&mut questions, &attempt.answers);
+    }
     Ok(Json(Quiz {
         challenge_id,
         title: challenge.title,
@@ -94,6 +97,15 @@ pub async fn submit_quiz_attempt(
 
     leaderboards::publish_standings_change(&state, caller.organization_id, challenge_id);
     Ok((StatusCode::CREATED, Json(attempt)))
+}
+
+/// Makes the answer review mark whichever option the member chose for a removed question.
+fn accept_answers_to_removed_questions(questions: &mut [QuizQuestion], answers: &[i32]) {
+    for (question, &answer) in questions.iter_mut().zip(answers) {
+        if question.text == REMOVED_QUESTION_TEXT && question.correct_index.is_some() {
+            question.correct_index = Some(answer);
+        }
+    }
 }
 
 async fn get_quiz_challenge(

@@ -8,7 +8,7 @@ mod question;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 pub use self::queries::{list_questions, replace_questions};
-pub use self::question::{Question, validate_questions};
+pub use self::question::{Question, REMOVED_QUESTION_TEXT, validate_questions};
 use crate::state::AppState;
 
 pub fn routes() -> OpenApiRouter<AppState> {

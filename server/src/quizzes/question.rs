@@ -13,6 +13,9 @@ const OPTION_COUNT: RangeInclusive<usize> = 2..=4;
 const QUESTION_LENGTH: RangeInclusive<usize> = 1..=200;
 const OPTION_LENGTH: RangeInclusive<usize> = 1..=100;
 
+/// Replaces the text of a question that moderation removed. Any answer to it scores.
+pub const REMOVED_QUESTION_TEXT: &str = "An HR admin removed this question. Pick any answer.";
+
 /// A question as its editor writes it.
 #[derive(Clone, Debug, PartialEq, Eq, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -30,9 +33,13 @@ impl Question {
     fn has_option(&self, index: i32) -> bool {
         usize::try_from(index).is_ok_and(|index| index < self.options.len())
     }
+
+    fn is_correct(&self, answer: i32) -> bool {
+        answer == self.correct_index || self.text == REMOVED_QUESTION_TEXT
+    }
 }
 
-/// Returns `questions` with their text trimmed, and adds their faults to `errors`.
+/// Returns `questions` with their text trimmed, and adds their validation errors to `errors`.
 pub fn validate_questions(questions: &[Question], errors: &mut FieldErrors) -> Vec<Question> {
     if !(1..=MAX_QUESTION_COUNT).contains(&questions.len()) {
         errors.add(
@@ -102,7 +109,7 @@ pub fn score_answers(questions: &[Question], answers: &[i32]) -> Result<i32, Str
                 index + 1
             ));
         }
-        score += i32::from(answer == question.correct_index);
+        score += i32::from(question.is_correct(answer));
     }
     Ok(score)
 }

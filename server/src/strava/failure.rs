@@ -1,8 +1,10 @@
 //! Classifies Strava's error responses.
 
 use axum::http::StatusCode;
+use chrono::TimeDelta;
 use serde::Deserialize;
 
+use super::quota::get_exhausted_window;
 use crate::error::ApiError;
 
 #[derive(Debug)]
@@ -12,7 +14,12 @@ pub(super) enum StravaFailure {
     /// The authorization code or the OAuth `state` is invalid.
     AuthorizationExpired,
     ScopeMissing,
-    RateLimited,
+    /// Strava answered 429, because the quota of a `window` of this length is exhausted.
+    RateLimited {
+        window: TimeDelta,
+    },
+    /// The call was not made, because that window has not ended.
+    Paused,
     /// An outage, or a misconfiguration that only the operator can correct.
     Unavailable(String),
 }
@@ -33,10 +40,13 @@ struct FaultDetail {
 impl StravaFailure {
     pub async fn from_response(response: reqwest::Response) -> Self {
         let status = response.status();
+        if status == StatusCode::TOO_MANY_REQUESTS {
+            let window = get_exhausted_window(response.headers());
+            return Self::RateLimited { window };
+        }
         let fault: Fault = response.json().await.unwrap_or_default();
         let detail = fault.errors.into_iter().next().unwrap_or_default();
         match (status, detail.resource.as_str()) {
-            (StatusCode::TOO_MANY_REQUESTS, _) => Self::RateLimited,
             (StatusCode::BAD_REQUEST | StatusCode::UNAUTHORIZED, "RefreshToken") => {
                 Self::RefreshTokenRefused
             }
@@ -84,7 +94,7 @@ impl From<StravaFailure> for ApiError {
                 "stravaScopeMissing",
                 "Tallywell can't see your Strava activities. Reconnect and allow access to them.",
             ),
-            StravaFailure::RateLimited => Self::refusal(
+            StravaFailure::RateLimited { .. } | StravaFailure::Paused => Self::refusal(
                 StatusCode::TOO_MANY_REQUESTS,
                 "stravaRateLimited",
                 "Strava is busy. Your activities will sync later.",

@@ -7,6 +7,7 @@ mod failure;
 mod listing;
 mod oauth_handlers;
 mod queries;
+mod quota;
 mod revocation;
 mod webhook;
 
@@ -73,6 +74,9 @@ where
         Ok(value) => return Ok(value),
         Err(failure) => failure,
     };
+    if let StravaFailure::RateLimited { window } = failure {
+        quota::pause_syncs(state, window).await?;
+    }
     if matches!(
         failure,
         StravaFailure::RefreshTokenRefused | StravaFailure::ScopeMissing

@@ -3,7 +3,9 @@ use chrono::TimeDelta;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use super::{call_strava, client::StravaTokens, failure::StravaFailure, get_client, queries};
+use super::{
+    call_strava, client::StravaTokens, failure::StravaFailure, get_client, queries, quota,
+};
 use crate::{
     auth::{Caller, SecretToken},
     connections::{self, ConnectionStatus, Provider},
@@ -125,6 +127,7 @@ pub(super) async fn refresh_strava_tokens(
     caller: Caller,
     Json(request): Json<StravaRefreshRequest>,
 ) -> ApiResult<Json<StravaTokens>> {
+    quota::ensure_syncs_are_not_paused(&state).await?;
     call_strava(&state, &caller, |client| {
         client.refresh_tokens(&request.refresh_token)
     })

@@ -5,6 +5,7 @@ use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::locks::lock_member;
+use super::resolution::{MAX_WORKOUT_DATE_OFFSET, is_workout_kind};
 use super::saving::collect_column;
 use super::{Entry, MemberActivity, Participation};
 use crate::auth::Caller;
@@ -53,25 +54,46 @@ pub async fn lock_all_activity(
 
 /// Sets `activity.entries` to those on `dates`, and on the dates of the entries with one of
 /// `external_ids`. It covers all participations, since the figures that span challenges do.
+///
+/// It also loads nearby dates that have a workout. A change can make a workout on such a date a
+/// duplicate, and that date's value depends in turn on the workouts near it.
 pub async fn load_entries(
     connection: &mut PgConnection,
     activity: &mut MemberActivity,
     dates: &[NaiveDate],
     external_ids: &[String],
 ) -> sqlx::Result<()> {
+    let workout_participation_ids: Vec<_> = activity
+        .participations
+        .iter()
+        .filter(|participation| is_workout_kind(participation.kind))
+        .map(|participation| participation.id)
+        .collect();
     activity.entries = sqlx::query_as!(
         Entry,
-        r#"SELECT id, participation_id, date, value, source AS "source: _", external_id,
+        r#"WITH changed_dates (date) AS (
+               SELECT unnest($2::date[])
+               UNION ALL
+               SELECT date FROM activity_entries
+               WHERE participation_id = ANY($1) AND external_id = ANY($3)
+           )
+           SELECT id, participation_id, date, value, source AS "source: _", external_id,
                   started_at, ended_at, client_id, recorded_at
            FROM activity_entries
            WHERE participation_id = ANY($1)
-             AND date = ANY($2 || ARRAY(
+             AND date = ANY(ARRAY(
+                 SELECT date FROM changed_dates
+                 UNION ALL
                  SELECT date FROM activity_entries
-                 WHERE participation_id = ANY($1) AND external_id = ANY($3)
+                 WHERE participation_id = ANY($4) AND started_at IS NOT NULL
+                   AND date BETWEEN (SELECT min(date) - $5::integer FROM changed_dates)
+                                AND (SELECT max(date) + $5::integer FROM changed_dates)
              ))"#,
         &collect_column(&activity.participations, |participation| participation.id),
         dates,
         external_ids,
+        &workout_participation_ids,
+        2 * i32::from(MAX_WORKOUT_DATE_OFFSET),
     )
     .fetch_all(connection)
     .await?;

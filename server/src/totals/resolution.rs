@@ -3,13 +3,17 @@
 use std::cmp::Reverse;
 use std::collections::BTreeMap;
 
-use chrono::{NaiveDate, TimeDelta};
+use chrono::{Days, NaiveDate, TimeDelta};
 use rust_decimal::Decimal;
 use serde::Serialize;
 use utoipa::ToSchema;
+use uuid::Uuid;
 
 use super::{Entry, EntrySource, Participation};
 use crate::challenges::ChallengeKind;
+
+/// Two sources can date one workout in different time zones, which differ by up to this many days.
+pub(super) const MAX_WORKOUT_DATE_OFFSET: u8 = 2;
 
 /// How a date's manual value and synced value combine.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema)]
@@ -73,24 +77,53 @@ pub fn resolve_dates<'a>(
         kind, daily_cap, ..
     } = *participation;
     entries_by_date
-        .into_iter()
-        .map(|(date, entries)| (date, resolve_date(kind, daily_cap, entries)))
+        .iter()
+        .map(|(&date, entries)| {
+            let nearby_workouts = list_nearby_workouts(&entries_by_date, date);
+            let resolved = resolve_date(kind, daily_cap, entries.clone(), &nearby_workouts);
+            (date, resolved)
+        })
         .collect()
 }
 
+/// The workouts on other dates that can be records of a workout on `date`.
+fn list_nearby_workouts<'a>(
+    entries_by_date: &BTreeMap<NaiveDate, Vec<&'a Entry>>,
+    date: NaiveDate,
+) -> Vec<&'a Entry> {
+    let offset = Days::new(MAX_WORKOUT_DATE_OFFSET.into());
+    entries_by_date
+        .range(date - offset..=date + offset)
+        .flat_map(|(_, entries)| entries.iter().copied())
+        .filter(|entry| entry.date != date && entry.started_at.is_some())
+        .collect()
+}
+
+/// Orders entries by which one counts first: the largest, and among equal values a synced one.
+fn get_precedence(entry: &Entry) -> (Reverse<Decimal>, bool, Uuid) {
+    (Reverse(entry.value), is_manual(entry), entry.id)
+}
+
 /// Resolves `entries`, which share a participation and a date. Their order does not matter.
-fn resolve_date(
+fn resolve_date<'a>(
     kind: ChallengeKind,
     daily_cap: Option<Decimal>,
-    mut entries: Vec<&Entry>,
-) -> ResolvedDate<'_> {
-    // Among equal values a synced entry comes first, and so is the one that counts.
-    entries.sort_by_key(|entry| (Reverse(entry.value), is_manual(entry), entry.id));
+    mut entries: Vec<&'a Entry>,
+    nearby_workouts: &[&Entry],
+) -> ResolvedDate<'a> {
+    entries.sort_by_key(|entry| get_precedence(entry));
 
     let mut counted: Vec<&Entry> = Vec::new();
     let mut statuses = Vec::with_capacity(entries.len());
     for entry in entries {
-        let status = get_status(kind, entry, &counted);
+        let has_longer_record = nearby_workouts.iter().any(|other| {
+            get_precedence(other) < get_precedence(entry) && is_same_workout(entry, other)
+        });
+        let status = if has_longer_record {
+            EntryStatus::Duplicate
+        } else {
+            get_status(kind, entry, &counted)
+        };
         if status == EntryStatus::Counted {
             counted.push(entry);
         }
@@ -165,7 +198,6 @@ fn is_manual(entry: &Entry) -> bool {
 #[cfg(test)]
 mod tests {
     use chrono::DateTime;
-    use uuid::Uuid;
 
     use super::*;
     use ChallengeKind::{Cycling, Meditation, Quiz, Sleep, Steps};
@@ -195,7 +227,7 @@ mod tests {
     }
 
     fn get_counted_value(kind: ChallengeKind, entries: &[Entry]) -> Decimal {
-        resolve_date(kind, None, entries.iter().collect()).counted_value
+        resolve_date(kind, None, entries.iter().collect(), &[]).counted_value
     }
 
     #[test]
@@ -250,7 +282,7 @@ mod tests {
     #[test]
     fn the_daily_cap_limits_the_combined_value() {
         let entries = [build_entry(Manual, 20), build_entry(HealthStore, 20)];
-        let resolved = resolve_date(Meditation, Some(30.into()), entries.iter().collect());
+        let resolved = resolve_date(Meditation, Some(30.into()), entries.iter().collect(), &[]);
         assert_eq!(
             (resolved.counted_value, resolved.is_capped),
             (30.into(), true)
@@ -259,11 +291,11 @@ mod tests {
 
     #[test]
     fn a_value_of_zero_is_not_activity() {
-        assert!(!resolve_date(Steps, None, vec![&build_entry(Manual, 0)]).is_active);
+        assert!(!resolve_date(Steps, None, vec![&build_entry(Manual, 0)], &[]).is_active);
     }
 
     #[test]
     fn a_quiz_attempt_without_points_is_activity() {
-        assert!(resolve_date(Quiz, None, vec![&build_entry(Manual, 0)]).is_active);
+        assert!(resolve_date(Quiz, None, vec![&build_entry(Manual, 0)], &[]).is_active);
     }
 }

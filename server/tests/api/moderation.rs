@@ -199,9 +199,8 @@ async fn removing_a_challenges_text_keeps_its_totals() {
     assert_eq!(challenge["participation"]["total"].as_f64(), Some(20.0));
 }
 
-#[tokio::test]
-async fn removing_a_question_keeps_its_number_of_options() {
-    let scenario = Scenario::start().await;
+/// Removes the only question of a quiz that the reporter has joined. Returns the quiz's path.
+async fn remove_quiz_question(scenario: &Scenario) -> String {
     let question =
         json!({ "text": "Rude question?", "options": ["Yes", "No", "Rude"], "correctIndex": 2 });
     let quiz = json!({ "kind": "quiz", "goal": 1, "questions": [question] });
@@ -212,10 +211,17 @@ async fn removing_a_question_keeps_its_number_of_options() {
     scenario.reporter.join_challenge(challenge_id).await;
     let path = format!("/quiz/{challenge_id}");
     let question_id = get_id(&scenario.reporter.get_json(&path).await["questions"][0]);
-
     scenario
         .report_and_resolve("quizQuestion", question_id, "remove")
         .await;
+    path
+}
+
+#[tokio::test]
+async fn removing_a_question_keeps_its_number_of_options() {
+    let scenario = Scenario::start().await;
+
+    let path = remove_quiz_question(&scenario).await;
 
     let questions = &scenario.reporter.get_json(&path).await["questions"];
     assert_eq!(
@@ -223,6 +229,24 @@ async fn removing_a_question_keeps_its_number_of_options() {
         json!([["A", "B", "C"]])
     );
     assert!(!questions.to_string().contains("Rude"));
+}
+
+#[tokio::test]
+async fn any_answer_to_a_removed_question_is_correct() {
+    let scenario = Scenario::start().await;
+    let path = remove_quiz_question(&scenario).await;
+
+    let attempt = json!({ "answers": [1] });
+    scenario
+        .reporter
+        .post(&format!("{path}/attempt"), attempt)
+        .await
+        .expect_status(201);
+
+    scenario.app.clock.advance(chrono::TimeDelta::days(7));
+    let quiz = scenario.reporter.get_json(&path).await;
+    assert_eq!(quiz["attempt"]["score"], 1);
+    assert_eq!(quiz["questions"][0]["correctIndex"], 1);
 }
 
 #[tokio::test]

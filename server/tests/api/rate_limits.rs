@@ -1,4 +1,4 @@
-//! The per-member rate limits of challenges, announcements, cheers and reports.
+//! The rate limits of signed-in requests.
 
 use chrono::TimeDelta;
 use serde_json::{Value, json};
@@ -98,7 +98,50 @@ async fn a_member_builds_at_most_120_reports_an_hour() {
     let app = TestApp::start().await;
     let hr = app.create_organization().await.hr;
 
-    let request = ("/reports", app.build_report_request());
+    let request = ("/reports", app.build_report_request("challenge", "csv"));
 
     assert_limit(&app, &hr, request, 120, TimeDelta::hours(1)).await;
+}
+
+#[tokio::test]
+async fn an_account_creates_at_most_5_organizations_a_day() {
+    let app = TestApp::start().await;
+    let account = app.create_account().await;
+    let body = json!({ "name": "Acme Ops", "timeZone": "UTC" });
+    for _ in 0..5 {
+        account
+            .post("/organizations", body.clone())
+            .await
+            .expect_status(201);
+        account
+            .delete("/organizations/current")
+            .await
+            .expect_status(204);
+    }
+
+    let response = account.post("/organizations", body).await;
+
+    response.expect_problem(429, "rateLimited");
+}
+
+#[tokio::test]
+async fn an_organization_removes_at_most_2000_addresses_a_day() {
+    let app = TestApp::start().await;
+    let hr = app.create_organization().await.hr;
+    let remove_address = async || {
+        hr.post("/members/removals", json!({ "email": "former@staff.example" }))
+            .await
+    };
+    remove_address().await.expect_status(202);
+    // Skips to the last allowed request.
+    sqlx::query("UPDATE rate_limit_windows SET used_count = 1999")
+        .execute(&app.pool)
+        .await
+        .unwrap();
+    remove_address().await.expect_status(202);
+
+    let response = remove_address().await;
+
+    response.expect_problem(429, "rateLimited");
+    assert_eq!(response.headers["retry-after"], "86400");
 }

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/errorMessages';
 import type { Exclusion } from '../../api/exclusions';
-import { Avatar } from '../../components/Avatar';
+import { Avatar, HiddenAvatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
@@ -15,8 +15,10 @@ import { List } from '../../components/List';
 import { Row } from '../../components/Row';
 import { ScreenFrame } from '../../components/Screen';
 import { showToast } from '../../components/Toast';
+import { useChallengeQuery } from '../../hooks/challenges';
 import { useExclusionsQuery, useRestoreMutation } from '../../hooks/exclusions';
 import { getPagedItems } from '../../hooks/pagedQuery';
+import { HiddenTotals } from './components/HiddenTotals';
 
 export function ExclusionsScreen({
   route,
@@ -24,11 +26,13 @@ export function ExclusionsScreen({
   const { t } = useTranslation('leaderboard', { keyPrefix: 'exclusions' });
   const navigation = useNavigation();
   const query = useExclusionsQuery(route.params.challengeId);
+  const { data: challenge } = useChallengeQuery(route.params.challengeId);
   const restore = useRestoreMutation();
 
-  const restoreRanking = ({ participationId, alias }: Exclusion): void =>
-    restore.mutate(participationId, {
-      onSuccess: () => showToast(t('restored', { alias })),
+  const getName = ({ alias }: Exclusion): string => alias ?? t('hiddenMember');
+  const restoreRanking = (exclusion: Exclusion): void =>
+    restore.mutate(exclusion.participationId, {
+      onSuccess: () => showToast(t('restored', { alias: getName(exclusion) })),
       onError: error => showToast(getErrorMessage(error), 'error'),
     });
 
@@ -41,16 +45,22 @@ export function ExclusionsScreen({
         getKey={exclusion => exclusion.participationId}
         renderItem={exclusion => (
           <Row
-            title={exclusion.alias}
+            title={getName(exclusion)}
             subtitle={exclusion.reason}
-            leading={<Avatar name={exclusion.avatar} />}
+            leading={
+              exclusion.avatar ? (
+                <Avatar name={exclusion.avatar} />
+              ) : (
+                <HiddenAvatar />
+              )
+            }
             trailing={
               <Button
                 size="small"
                 variant="secondary"
                 label={t('restore')}
                 accessibilityLabel={t('restoreNamed', {
-                  alias: exclusion.alias,
+                  alias: getName(exclusion),
                 })}
                 isLoading={
                   restore.isPending &&
@@ -61,6 +71,10 @@ export function ExclusionsScreen({
             }
           />
         )}
+        footer={
+          challenge &&
+          !challenge.isFinal && <HiddenTotals challenge={challenge} />
+        }
         empty={
           <EmptyState
             illustration={balanceScale}

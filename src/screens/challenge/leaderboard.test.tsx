@@ -149,6 +149,21 @@ describe('exclusion', () => {
     ]);
   });
 
+  test('HR excludes a hidden member by their total', async () => {
+    const hiddenTotals = [{ participationId: 'participation-9', total: 900 }];
+    const app = await openWithStandings({ hiddenTotals }, {}, 'hr');
+
+    await app.press('More actions');
+    await app.press('Excluded people');
+    await app.press(/^900 min/);
+    await app.fill('Reason', 'Entries look mistyped');
+    await app.press('Exclude');
+
+    expect(
+      await screen.findByLabelText('Undo the exclusion of Hidden member'),
+    ).toBeVisible();
+  });
+
   test('HR undoes an exclusion', async () => {
     const exclusions = createStandings(1).map(standing => ({
       ...standing,

@@ -1,7 +1,7 @@
-use serde_json::json;
+use serde_json::{Value, json};
 
 use super::samples::build_samples;
-use crate::support::{ServerProcess, TestApp};
+use crate::support::{EventStream, ServerProcess, TestApp};
 
 /// The domain of every account in the tests.
 const EMAIL_MARKER: &str = "@staff.example";
@@ -13,6 +13,9 @@ struct FullRun {
     aliases: [String; 3],
     /// Each with its operation id and its caller's address. The report download is among them.
     responses: Vec<(String, String, String)>,
+    pdf_text: String,
+    /// What the event streams of all three roles delivered.
+    events: Vec<Value>,
     mail_texts: Vec<String>,
     /// The link token, the password and the session tokens of a sign-in.
     secrets: Vec<String>,
@@ -33,6 +36,16 @@ async fn perform_full_run() -> FullRun {
     ];
 
     let secrets = sign_in(&app, &server, &scenario.employee.account.email).await;
+    let mut streams = Vec::new();
+    for member in members {
+        streams.push(EventStream::open(&member.with_base_url(&server.base_url)).await);
+    }
+    let pdf = scenario
+        .organization
+        .hr
+        .with_base_url(&server.base_url)
+        .generate_report_file(app.build_report_request("challenge", "pdf"))
+        .await;
     let mut responses = Vec::new();
     for member in members {
         let client = member.with_base_url(&server.base_url);
@@ -47,8 +60,14 @@ async fn perform_full_run() -> FullRun {
     }
     app.wait_for_workers().await;
     server.terminate().await;
+    let mut events = Vec::new();
+    for stream in &mut streams {
+        events.extend(stream.read_remaining_events().await);
+    }
 
     FullRun {
+        pdf_text: pdf.extract_pdf_text(),
+        events,
         aliases: members.map(|member| member.alias.clone()),
         responses,
         mail_texts: app
@@ -98,7 +117,7 @@ async fn sign_in(app: &TestApp, server: &ServerProcess, email: &str) -> Vec<Stri
 }
 
 #[tokio::test]
-async fn no_response_report_or_mail_pairs_an_address_with_an_alias() {
+async fn no_response_report_event_or_mail_pairs_an_address_with_an_alias() {
     let run = perform_full_run().await;
     let has_alias = |text: &str| run.aliases.iter().any(|alias| text.contains(alias));
 
@@ -119,6 +138,18 @@ async fn no_response_report_or_mail_pairs_an_address_with_an_alias() {
             .iter()
             .any(|(operation_id, _, body)| operation_id == "download_report" && has_alias(body))
     );
+    assert!(
+        has_alias(&run.pdf_text) && !run.pdf_text.contains(EMAIL_MARKER),
+        "{}",
+        run.pdf_text
+    );
+    assert!(run.events.iter().any(|event| event["type"] == "challenge"));
+    for event in run.events.iter().map(Value::to_string) {
+        assert!(
+            !event.contains(EMAIL_MARKER) && !has_alias(&event),
+            "{event}"
+        );
+    }
     assert!(!run.mail_texts.is_empty());
     for text in &run.mail_texts {
         assert!(!has_alias(text), "{text}");

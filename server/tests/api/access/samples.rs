@@ -145,7 +145,7 @@ fn build_body(app: &TestApp, scenario: &Scenario, claim_code: &str, operation_id
             "maxUses": 1,
             "teamId": scenario.organization.team_id,
         }),
-        "create_report" => app.build_report_request(),
+        "create_report" => app.build_report_request("challenge", "csv"),
         "create_team" => json!({ "name": "Finance" }),
         "draw_winners" => json!({ "winnerCount": 1 }),
         "exclude_participation" => json!({ "reason": "Duplicate account" }),

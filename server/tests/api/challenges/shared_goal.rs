@@ -110,3 +110,14 @@ async fn the_title_can_change_while_the_goal_is_out_of_reach() {
 
     response.expect_status(200);
 }
+
+#[tokio::test]
+async fn dates_before_publication_add_nothing_to_the_reachable_total() {
+    let (app, organization) = start_with_two_members().await;
+    let mut overrides = build_shared_goal(141);
+    overrides["startDate"] = json!(app.get_date(-7));
+
+    let response = create_challenge(&app, &organization, overrides).await;
+
+    response.expect_field_error("goal");
+}

@@ -107,6 +107,50 @@ async fn a_goal_that_the_cap_makes_unreachable_is_refused() {
 }
 
 #[tokio::test]
+async fn dates_before_publication_add_nothing_to_the_reachable_goal() {
+    let start_date = "2027-03-01";
+    assert_refused(&[
+        (
+            json!({ "startDate": start_date, "goal": 281, "dailyCap": 40 }),
+            "goal",
+            "With this daily cap, a member can reach at most 280 minutes.",
+        ),
+        (
+            json!({ "startDate": start_date, "goalType": "daily", "goal": 8, "dailyTarget": 20 }),
+            "goal",
+            "Goal must be a whole number from 1 to 7 days.",
+        ),
+    ])
+    .await;
+}
+
+#[tokio::test]
+async fn a_goal_above_the_daily_limit_on_every_date_is_refused() {
+    assert_refused(&[(
+        json!({ "kind": "sleep", "goal": 113 }),
+        "goal",
+        "In these dates, a member can reach at most 112 hours.",
+    )])
+    .await;
+}
+
+#[tokio::test]
+async fn dates_since_publication_count_toward_an_edited_goal() {
+    let app = TestApp::start().await;
+    let hr = app.create_organization().await.hr;
+    let id = app
+        .publish_challenge(&hr, json!({ "goal": 100, "dailyCap": 40 }))
+        .await;
+    app.clock.advance(chrono::TimeDelta::days(5));
+
+    let response = hr
+        .patch(&format!("/challenges/{id}"), json!({ "goal": 280 }))
+        .await;
+
+    response.expect_status(200);
+}
+
+#[tokio::test]
 async fn an_invalid_daily_goal_is_refused() {
     let target = "Daily target must be a whole number from 1 to 1,000 minutes.";
     assert_refused(&[

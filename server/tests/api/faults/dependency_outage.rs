@@ -69,7 +69,7 @@ async fn routes_answer_while_the_s3_store_is_stalled() {
         s3_proxy.set_mode(ProxyMode::Forward);
     };
     let (report_response, ()) = tokio::join!(
-        hr.post("/reports", app.build_report_request()),
+        hr.post("/reports", app.build_report_request("challenge", "csv")),
         other_request
     );
 

@@ -128,6 +128,62 @@ async fn running_and_queued_jobs_of_a_killed_server_run_once_on_another() {
     assert_eq!((mails.len(), recipients.len()), (JOB_COUNT, JOB_COUNT));
 }
 
+/// Whether a transaction that has stored results is waiting to write its notifications.
+async fn is_results_job_blocked(app: &TestApp) -> bool {
+    sqlx::query_scalar(
+        "SELECT EXISTS (
+            SELECT FROM pg_locks AS waiting JOIN pg_locks AS held USING (database, pid)
+            WHERE database = (SELECT oid FROM pg_database WHERE datname = current_database())
+                AND waiting.relation = 'notifications'::regclass AND NOT waiting.granted
+                AND held.relation = 'challenge_results'::regclass AND held.mode = 'RowExclusiveLock'
+        )",
+    )
+    .fetch_one(&app.pool)
+    .await
+    .unwrap()
+}
+
+#[tokio::test]
+async fn job_killed_inside_its_transaction_applies_its_effect_once() {
+    let app = TestApp::start_at_system_time().await;
+    let member = app.create_organization().await.hr;
+    let elapsed = chrono::TimeDelta::days(11);
+    app.clock.advance(-elapsed);
+    let challenge_id = app.publish_challenge(&member, json!({})).await;
+    member.join_challenge(challenge_id).await;
+    app.log_entry(&member, challenge_id, 10).await;
+    app.clock.advance(elapsed);
+    let mut blocker = app.pool.begin().await.unwrap();
+    sqlx::query("LOCK TABLE notifications IN SHARE MODE")
+        .execute(&mut *blocker)
+        .await
+        .unwrap();
+    let mut killed = app.start_process(&[]).await;
+    wait_until("the job is inside its transaction", async || {
+        is_results_job_blocked(&app).await
+    })
+    .await;
+
+    killed.kill().await;
+    blocker.rollback().await.unwrap();
+    assert_eq!(app.count_table_rows("prizes").await, 0);
+    // Makes the job's next run due now instead of within a minute.
+    sqlx::query("DELETE FROM job_schedules")
+        .execute(&app.pool)
+        .await
+        .unwrap();
+    let mut survivor = app.start_process(&[]).await;
+    wait_until("the results are recorded", async || {
+        app.count_table_rows("challenge_results").await > 0
+    })
+    .await;
+    survivor.terminate().await;
+
+    for table in ["final_ranks", "prizes", "notifications"] {
+        assert_eq!(app.count_table_rows(table).await, 1, "{table}");
+    }
+}
+
 #[tokio::test]
 async fn sigterm_ends_streams_and_exits_successfully() {
     let app = TestApp::start_at_system_time().await;

@@ -2,7 +2,6 @@ use chrono::TimeDelta;
 use serde_json::{Value, json};
 use tallywell_server::auth::Role;
 
-use super::{build_request, generate_file};
 use crate::support::{Client, TestApp, TestMember};
 
 /// From Friday 5 to Wednesday 10 March, in two overlapping step challenges.
@@ -39,7 +38,7 @@ async fn start_with_activity() -> (TestApp, TestMember, TestMember) {
 }
 
 async fn generate_lines(hr: &Client, request: Value) -> Vec<String> {
-    let text = generate_file(hr, request).await.get_text();
+    let text = hr.generate_report_file(request).await.get_text();
     let text = text
         .strip_prefix('\u{feff}')
         .expect("the file has no byte order mark");
@@ -50,7 +49,7 @@ async fn generate_lines(hr: &Client, request: Value) -> Vec<String> {
 async fn grouping_by_team_gives_one_row_per_team() {
     let (app, hr, _) = start_with_activity().await;
 
-    let lines = generate_lines(&hr, build_request(&app, "team", "csv")).await;
+    let lines = generate_lines(&hr, app.build_report_request("team", "csv")).await;
 
     let expected = [
         "Team,Participation rate (%),Active members,Members,Steps,Top members",
@@ -65,7 +64,7 @@ async fn grouping_by_team_gives_one_row_per_team() {
 async fn grouping_by_challenge_gives_each_its_own_total() {
     let (app, hr, _) = start_with_activity().await;
 
-    let lines = generate_lines(&hr, build_request(&app, "challenge", "csv")).await;
+    let lines = generate_lines(&hr, app.build_report_request("challenge", "csv")).await;
 
     let expected = [
         "Spring,66.7,2,3,11000,\"Spring: BlueFox (8,000 steps), CalmOwl (3,000 steps)\"",
@@ -77,7 +76,7 @@ async fn grouping_by_challenge_gives_each_its_own_total() {
 #[tokio::test]
 async fn weeks_start_on_monday_and_are_clipped_to_the_range() {
     let (app, hr, _) = start_with_activity().await;
-    let mut request = build_request(&app, "week", "csv");
+    let mut request = app.build_report_request("week", "csv");
     request["metrics"] = json!(["totals", "participationRate", "totals"]);
 
     let lines = generate_lines(&hr, request).await;
@@ -93,7 +92,7 @@ async fn weeks_start_on_monday_and_are_clipped_to_the_range() {
 #[tokio::test]
 async fn top_members_have_whole_challenge_totals_whatever_the_range() {
     let (app, hr, _) = start_with_activity().await;
-    let mut request = build_request(&app, "challenge", "csv");
+    let mut request = app.build_report_request("challenge", "csv");
     request["metrics"] = json!(["topMembers"]);
     request["from"] = json!(app.get_date(0));
 
@@ -112,7 +111,7 @@ async fn a_hidden_member_counts_for_the_team_but_is_not_named() {
         .await
         .expect_status(200);
 
-    let lines = generate_lines(&hr, build_request(&app, "team", "csv")).await;
+    let lines = generate_lines(&hr, app.build_report_request("team", "csv")).await;
 
     assert_eq!(
         lines[3],
@@ -134,7 +133,7 @@ async fn text_from_users_cannot_run_as_a_formula() {
     member.join_challenge(challenge_id).await;
     app.log_entry(&member, challenge_id, 20).await;
 
-    let lines = generate_lines(&organization.hr, build_request(&app, "team", "csv")).await;
+    let lines = generate_lines(&organization.hr, app.build_report_request("team", "csv")).await;
 
     assert!(
         lines.contains(&"'=1+1,100.0,1,1,20,'@SUM(A1): Fox;'=2+2 (20 minutes)".to_owned()),

@@ -3,11 +3,10 @@ use std::fs;
 use chrono::TimeDelta;
 use serde_json::{Value, json};
 
-use super::{build_request, generate_file, get_file_path};
-use crate::support::{Client, TestApp, pluck_values};
+use crate::support::{Client, TestApp, get_file_path, pluck_values};
 
 async fn create_report(app: &TestApp, hr: &Client) -> Value {
-    hr.post("/reports", build_request(app, "team", "csv"))
+    hr.post("/reports", app.build_report_request("team", "csv"))
         .await
         .expect_status(201)
 }
@@ -25,7 +24,9 @@ async fn a_download_names_its_type_and_file() {
     let app = TestApp::start().await;
     let hr = app.create_organization().await.hr;
 
-    let response = generate_file(&hr, build_request(&app, "week", "csv")).await;
+    let response = hr
+        .generate_report_file(app.build_report_request("week", "csv"))
+        .await;
 
     assert_eq!(response.headers["content-type"], "text/csv; charset=utf-8");
     assert_eq!(
@@ -112,7 +113,7 @@ async fn a_report_that_cannot_be_stored_is_not_listed_and_can_be_retried() {
     fs::write(directory, "a file in place of the directory").unwrap();
 
     let response = hr
-        .post("/reports", build_request(&app, "team", "csv"))
+        .post("/reports", app.build_report_request("team", "csv"))
         .await;
     response.expect_problem(503, "unavailable");
 
@@ -135,7 +136,7 @@ async fn an_invalid_request_names_its_field_and_stores_nothing() {
         ("from", json!(app.get_date(-366)), "to"),
         ("groupBy", json!("member"), "groupBy"),
     ] {
-        let mut request = build_request(&app, "team", "csv");
+        let mut request = app.build_report_request("team", "csv");
         request[field] = value;
         hr.post("/reports", request)
             .await

@@ -1,24 +1,12 @@
-use std::process::Command;
-
 use serde_json::json;
 use tallywell_server::auth::Role;
-use tempfile::NamedTempFile;
 
-use super::{build_request, generate_file};
 use crate::support::{Client, TestApp};
 
-/// Generates a PDF and returns its text, with a form feed after each page.
-async fn extract_pdf_text(app: &TestApp, hr: &Client, group_by: &str) -> String {
-    let response = generate_file(hr, build_request(app, group_by, "pdf")).await;
-    let file = NamedTempFile::new().unwrap();
-    std::fs::write(&file, response.body).unwrap();
-    let output = Command::new("pdftotext")
-        .arg(file.path())
-        .arg("-")
-        .output()
-        .expect("poppler-utils is not installed");
-    assert!(output.status.success(), "{output:?}");
-    String::from_utf8(output.stdout).unwrap()
+async fn generate_pdf_text(app: &TestApp, hr: &Client, group_by: &str) -> String {
+    hr.generate_report_file(app.build_report_request(group_by, "pdf"))
+        .await
+        .extract_pdf_text()
 }
 
 #[tokio::test]
@@ -33,7 +21,7 @@ async fn the_first_page_has_the_title_period_and_headline_figures() {
     organization.hr.join_challenge(challenge_id).await;
     app.log_entry(&organization.hr, challenge_id, 12_345).await;
 
-    let text = extract_pdf_text(&app, &organization.hr, "week").await;
+    let text = generate_pdf_text(&app, &organization.hr, "week").await;
 
     for expected in [
         "Wellness report",
@@ -75,7 +63,7 @@ async fn aliases_with_markup_or_in_other_scripts_print_as_typed() {
         app.log_entry(&member, challenge_id, 20).await;
     }
 
-    let text = extract_pdf_text(&app, &organization.hr, "team").await;
+    let text = generate_pdf_text(&app, &organization.hr, "team").await;
 
     for alias in aliases {
         assert!(text.contains(alias), "{alias} is not in {text}");
@@ -91,7 +79,7 @@ async fn a_long_table_continues_under_its_header_on_the_next_page() {
         app.create_team(organization.id, name).await;
     }
 
-    let text = extract_pdf_text(&app, &organization.hr, "team").await;
+    let text = generate_pdf_text(&app, &organization.hr, "team").await;
 
     let pages: Vec<_> = text.split_terminator('\u{c}').collect();
     assert_eq!(pages.len(), 2);
@@ -108,7 +96,7 @@ async fn a_period_without_challenges_says_so() {
     let app = TestApp::start().await;
     let hr = app.create_organization().await.hr;
 
-    let text = extract_pdf_text(&app, &hr, "challenge").await;
+    let text = generate_pdf_text(&app, &hr, "challenge").await;
 
     assert!(text.contains("No challenge ran in this period."), "{text}");
 }
@@ -124,7 +112,9 @@ async fn a_shortened_top_members_table_says_so() {
         .await
         .unwrap();
 
-    let text = extract_pdf_text(&app, &hr, "team").await.replace('\n', " ");
+    let text = generate_pdf_text(&app, &hr, "team")
+        .await
+        .replace('\n', " ");
 
     assert!(text.contains("These are the first 1,000 of 1,001 rows"));
     assert_eq!(text.matches("Ten Pages a Day").count(), 1_000);

@@ -5,8 +5,9 @@ use std::time::Duration;
 use serde_json::json;
 use wiremock::{Mock, MockServer, ResponseTemplate, matchers::method};
 
-use super::get_file_path;
-use crate::support::{Client, ServerProcess, TestApp, TestResponse, build_s3_variables};
+use crate::support::{
+    Client, ServerProcess, TestApp, TestResponse, build_s3_variables, get_file_path,
+};
 
 struct S3Fixture {
     app: TestApp,
@@ -45,7 +46,10 @@ impl S3Fixture {
 
     async fn create_report(&self) -> TestResponse {
         self.hr
-            .post("/reports", self.app.build_report_request())
+            .post(
+                "/reports",
+                self.app.build_report_request("challenge", "csv"),
+            )
             .await
     }
 

@@ -212,8 +212,8 @@ async fn a_final_rank_stays_when_a_winner_hides_afterwards() {
     );
 }
 
-#[tokio::test]
-async fn a_change_of_time_zone_does_not_reopen_recorded_standings() {
+/// Records the winners, and then moves the organization to a time zone in which they are not due.
+async fn start_with_later_time_zone() -> ResultsFixture {
     let fixture = ResultsFixture::start(json!({}), &[500]).await;
     fixture.app.clock.set("2027-03-20T00:00:00Z");
     fixture.app.run_due_jobs().await;
@@ -225,6 +225,22 @@ async fn a_change_of_time_zone_does_not_reopen_recorded_standings() {
         )
         .await
         .expect_status(200);
+    fixture
+}
+
+#[tokio::test]
+async fn a_challenge_with_winners_reads_as_final_after_a_change_of_time_zone() {
+    let fixture = start_with_later_time_zone().await;
+
+    let challenge = fixture.hr.get_challenge(fixture.id).await;
+
+    assert_eq!(challenge["isFinal"], true);
+    assert_eq!(challenge["finalAt"], "2027-03-20T00:00:00Z");
+}
+
+#[tokio::test]
+async fn a_change_of_time_zone_does_not_reopen_recorded_standings() {
+    let fixture = start_with_later_time_zone().await;
 
     let entry = json!({
         "clientId": uuid::Uuid::new_v4(),

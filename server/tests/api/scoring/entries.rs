@@ -2,7 +2,7 @@ use chrono::TimeDelta;
 use serde_json::json;
 use tallywell_server::auth::Role;
 
-use super::fixture::{Fixture, update_profile};
+use super::fixture::Fixture;
 
 #[tokio::test]
 async fn a_second_entry_for_a_date_replaces_the_first() {
@@ -148,7 +148,10 @@ async fn a_date_that_would_not_count_is_refused_with_its_cause() {
 #[tokio::test]
 async fn a_tokyo_member_logs_the_first_morning_before_the_organizations_day_starts() {
     let fixture = Fixture::start(json!({ "startDate": "2027-03-11" })).await;
-    update_profile(&fixture.member, json!({ "timeZone": "Asia/Tokyo" })).await;
+    fixture
+        .member
+        .update_profile(json!({ "timeZone": "Asia/Tokyo" }))
+        .await;
     fixture.app.clock.set("2027-03-11T07:00:00+09:00");
 
     let entry = fixture

@@ -99,3 +99,44 @@ async fn final_standings_keep_their_exclusions() {
 
     response.expect_problem(409, "standingsFinal");
 }
+
+/// The fixture's member has 10, and a hidden teammate has 900.
+async fn start_with_hidden_member() -> (Fixture, TestMember) {
+    let fixture = Fixture::start(json!({})).await;
+    let hidden = fixture
+        .add_participant(fixture.organization.team_id, "RedOtter", 900)
+        .await;
+    hidden.update_profile(json!({ "isHidden": true })).await;
+    fixture.log(0, 10).await;
+    (fixture, hidden)
+}
+
+#[tokio::test]
+async fn hr_sees_a_hidden_members_total_without_their_alias() {
+    let (fixture, hidden) = start_with_hidden_member().await;
+
+    let list = fixture
+        .member
+        .get_json(&fixture.get_path("hidden-totals"))
+        .await;
+
+    let participation = fixture.get_participation(&hidden).await;
+    assert_eq!(
+        list["items"],
+        json!([{ "participationId": participation["id"], "total": 900.0 }])
+    );
+}
+
+#[tokio::test]
+async fn excluding_a_hidden_member_does_not_name_them() {
+    let (fixture, hidden) = start_with_hidden_member().await;
+
+    fixture.exclude(&hidden).await;
+
+    let page = fixture
+        .member
+        .get_json(&fixture.get_path("exclusions"))
+        .await;
+    assert_eq!(pluck_values(&page["items"], "/alias"), json!([null]));
+    assert_eq!(pluck_values(&page["items"], "/avatar"), json!([null]));
+}

@@ -169,10 +169,6 @@ pub async fn sync_items(member: &Client, items: Value) -> Value {
     member.post("/sync", body).await.expect_status(200)
 }
 
-pub async fn update_profile(member: &Client, changes: Value) {
-    member.patch("/me", changes).await.expect_status(200);
-}
-
 pub fn build_item(
     external_id: &str,
     kind: &str,

@@ -1,6 +1,6 @@
 use serde_json::{Value, json};
 
-use super::fixture::{Fixture, update_profile};
+use super::fixture::Fixture;
 use crate::support::pluck_values;
 
 /// The fixture's member has 5 in General; Sales has `SwiftPanda` with 50 and two members with 20.
@@ -130,7 +130,7 @@ async fn a_hidden_member_is_not_listed_but_counts_for_the_team() {
     let hidden = fixture
         .add_participant(fixture.organization.team_id, "CalmOwl", 30)
         .await;
-    update_profile(&hidden, json!({ "isHidden": true })).await;
+    hidden.update_profile(json!({ "isHidden": true })).await;
 
     let leaderboard = fixture.get_leaderboard().await;
 
@@ -142,7 +142,10 @@ async fn a_hidden_member_is_not_listed_but_counts_for_the_team() {
 #[tokio::test]
 async fn a_hidden_member_sees_their_own_rank() {
     let fixture = start_with_two_teams("total").await;
-    update_profile(&fixture.member, json!({ "isHidden": true })).await;
+    fixture
+        .member
+        .update_profile(json!({ "isHidden": true }))
+        .await;
 
     let current_member = &fixture.get_leaderboard().await["currentMember"];
 

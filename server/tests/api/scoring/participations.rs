@@ -2,7 +2,7 @@ use futures_util::future::join_all;
 use serde_json::json;
 use tallywell_server::auth::Role;
 
-use super::fixture::{Fixture, update_profile};
+use super::fixture::Fixture;
 
 #[tokio::test]
 async fn concurrent_joins_create_one_participation() {
@@ -103,9 +103,15 @@ async fn rejoining_resumes_the_participation_without_the_dates_in_between() {
 #[tokio::test]
 async fn an_entry_dated_after_leaving_stops_counting() {
     let fixture = Fixture::start(json!({})).await;
-    update_profile(&fixture.member, json!({ "timeZone": "Pacific/Auckland" })).await;
+    fixture
+        .member
+        .update_profile(json!({ "timeZone": "Pacific/Auckland" }))
+        .await;
     fixture.log(1, 20).await;
-    update_profile(&fixture.member, json!({ "timeZone": "Europe/London" })).await;
+    fixture
+        .member
+        .update_profile(json!({ "timeZone": "Europe/London" }))
+        .await;
 
     let challenge = fixture.leave(&fixture.member).await;
 

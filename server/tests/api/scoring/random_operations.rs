@@ -6,7 +6,7 @@ use serde_json::{Value, json};
 use tallywell_server::auth::Role;
 use uuid::Uuid;
 
-use super::fixture::{Fixture, build_item, build_run, update_profile};
+use super::fixture::{Fixture, build_item, build_run};
 use super::recomputation::assert_totals_are_exact;
 use crate::support::{TestMember, TestResponse};
 
@@ -88,7 +88,9 @@ impl Simulation {
             }
             18 => {
                 let time_zone = TIME_ZONES.choose(&mut self.random);
-                update_profile(&member, json!({ "timeZone": time_zone })).await;
+                member
+                    .update_profile(json!({ "timeZone": time_zone }))
+                    .await;
             }
             _ => {
                 let goal = json!({ "goal": self.random.random_range(1..10) });
@@ -135,12 +137,11 @@ impl Simulation {
         {
             "running" => {
                 let start_hour = self.random.random_range(6..8);
-                build_run(
-                    &format!("run-{id_number}"),
-                    date,
-                    start_hour,
-                    f64::from(value) / 8.0,
-                )
+                let km = f64::from(value) / 8.0;
+                let mut run = build_run(&format!("run-{id_number}"), date, start_hour, km);
+                // Another time zone can put the same start on another date.
+                run["date"] = json!(date + TimeDelta::days(self.random.random_range(-1..=1)));
+                run
             }
             kind => build_item(
                 &format!("{kind}-{date}-{}", id_number % 2),

@@ -31,9 +31,14 @@ pub struct CountedDay {
 pub async fn list_counted_days(app: &TestApp) -> Vec<CountedDay> {
     sqlx::query_as(
         "WITH distinct_entries AS (
-             SELECT participation_id, date, source = 'manual' AS is_manual, max(value) AS value
-             FROM activity_entries
-             GROUP BY participation_id, date, is_manual, started_at
+             SELECT DISTINCT ON (p.id, source = 'manual', coalesce(started_at::text, date::text))
+                    participation_id, date, value
+             FROM activity_entries e
+             JOIN participations p ON p.id = e.participation_id
+             JOIN challenges c ON c.id = p.challenge_id
+             WHERE date BETWEEN c.start_date AND c.end_date AND date <@ ANY (p.joined_spans)
+             ORDER BY p.id, source = 'manual', coalesce(started_at::text, date::text),
+                      value DESC, e.id
          ), days AS (
              SELECT p.id AS participation_id, p.challenge_id, p.member_id, c.kind::text, e.date,
                     p.team_id AS participation_team_id, c.daily_target,
@@ -47,7 +52,6 @@ pub async fn list_counted_days(app: &TestApp) -> Vec<CountedDay> {
              JOIN participations p ON p.id = e.participation_id
              JOIN challenges c ON c.id = p.challenge_id
              JOIN members m ON m.id = p.member_id
-             WHERE e.date BETWEEN c.start_date AND c.end_date AND e.date <@ ANY (p.joined_spans)
              GROUP BY p.id, c.id, m.id, e.date
          )
          SELECT *, CASE WHEN daily_target IS NULL THEN value

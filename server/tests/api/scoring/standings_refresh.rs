@@ -3,7 +3,7 @@
 use serde_json::{Value, json};
 use tallywell_server::auth::Role;
 
-use super::fixture::{Fixture, update_profile};
+use super::fixture::Fixture;
 use crate::support::{TestMember, pluck_values};
 
 async fn list_totals(fixture: &Fixture) -> Value {
@@ -58,7 +58,9 @@ async fn hiding_and_unhiding_are_shown() {
     let (fixture, teammate) = start_with_loaded_standings().await;
 
     for (is_hidden, expected_totals) in [(true, json!([0.0])), (false, json!([30.0, 0.0]))] {
-        update_profile(&teammate, json!({ "isHidden": is_hidden })).await;
+        teammate
+            .update_profile(json!({ "isHidden": is_hidden }))
+            .await;
         assert_eq!(list_totals(&fixture).await, expected_totals);
     }
 }

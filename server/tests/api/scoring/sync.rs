@@ -90,6 +90,44 @@ async fn one_run_from_two_apps_counts_once() {
     assert_eq!(fixture.get_total().await, 20.0);
 }
 
+/// Syncs a run of 19.8 km dated yesterday, and then a record of 20 km of it dated today.
+async fn start_with_run_on_two_dates() -> Fixture {
+    let fixture = Fixture::start_with_kind("running").await;
+    fixture.advance_days(1);
+    let yesterday = fixture.app.get_date(-1);
+    fixture
+        .sync(json!([build_run("phone", yesterday, 23, 19.8)]))
+        .await;
+    let mut longer_run = build_run("watch", yesterday, 23, 20.0);
+    longer_run["date"] = json!(fixture.app.get_date(0));
+    fixture.sync(json!([longer_run])).await;
+    fixture
+}
+
+#[tokio::test]
+async fn a_manual_entry_adds_to_a_date_whose_run_counts_on_another_date() {
+    let fixture = start_with_run_on_two_dates().await;
+
+    fixture.log(-1, 3).await;
+
+    let days = fixture.member.get_json(&fixture.get_path("days")).await;
+    assert_eq!(
+        pluck_values(&days["items"], "/countedValue"),
+        json!([3.0, 20.0])
+    );
+    assert_eq!(fixture.get_total().await, 23.0);
+}
+
+#[tokio::test]
+async fn deleting_the_longer_record_restores_the_one_on_another_date() {
+    let fixture = start_with_run_on_two_dates().await;
+
+    let body = json!({ "source": "healthStore", "deletedExternalIds": ["watch"] });
+    fixture.member.post("/sync", body).await.expect_status(200);
+
+    assert_eq!(fixture.get_total().await, 19.8);
+}
+
 #[tokio::test]
 async fn a_workout_uploaded_days_late_counts() {
     let fixture = Fixture::start_with_kind("running").await;

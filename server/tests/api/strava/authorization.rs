@@ -163,7 +163,6 @@ async fn outage_rate_limit_and_misconfiguration_leave_the_connection_as_it_is() 
     fixture.connect().await;
     let cases = [
         (ResponseTemplate::new(502), 503, "stravaUnavailable"),
-        (ResponseTemplate::new(429), 429, "stravaRateLimited"),
         (
             build_fault(400, "Application", "client_id", "invalid"),
             503,
@@ -179,6 +178,7 @@ async fn outage_rate_limit_and_misconfiguration_leave_the_connection_as_it_is() 
             503,
             "stravaUnavailable",
         ),
+        (ResponseTemplate::new(429), 429, "stravaRateLimited"),
     ];
 
     for (response, expected_status, expected_code) in cases {

@@ -1,4 +1,4 @@
-use serde_json::json;
+use serde_json::{Value, json};
 use wiremock::ResponseTemplate;
 
 use super::{StravaFixture, build_activity, build_fault, build_json_response, build_run};
@@ -135,32 +135,38 @@ async fn listing_that_fails_midway_removes_nothing() {
     assert_eq!(fixture.get_total(challenge_id).await, 10.0);
 }
 
-#[tokio::test]
-async fn ride_from_strava_and_the_health_store_counts_once() {
+/// Syncs one ride of 20 km from both sources, and returns the total. Strava dates it 9 March.
+async fn sync_ride_from_both_sources(health_store_date: &str) -> Value {
     let fixture = StravaFixture::start().await;
     let challenge_id = fixture.join_challenge("cycling").await;
     let workout = json!({
         "externalId": "workout-1",
         "kind": "cycling",
-        "date": "2027-03-09",
+        "date": health_store_date,
         "value": 20,
         "startedAt": "2027-03-09T07:01:00Z",
         "endedAt": "2027-03-09T08:01:00Z",
     });
+    let request = json!({ "source": "healthStore", "items": [workout] });
     fixture
         .member
-        .post(
-            "/sync",
-            json!({ "source": "healthStore", "items": [workout] }),
-        )
+        .post("/sync", request)
         .await
         .expect_status(200);
-
     fixture
         .sync_activities(&[build_activity(1, "Ride", 20_000, "2027-03-09T07:00:00Z")])
         .await;
+    fixture.get_total(challenge_id).await
+}
 
-    assert_eq!(fixture.get_total(challenge_id).await, 20.0);
+#[tokio::test]
+async fn ride_from_strava_and_the_health_store_counts_once() {
+    assert_eq!(sync_ride_from_both_sources("2027-03-09").await, 20.0);
+}
+
+#[tokio::test]
+async fn ride_that_the_sources_put_on_different_dates_counts_once() {
+    assert_eq!(sync_ride_from_both_sources("2027-03-08").await, 20.0);
 }
 
 #[tokio::test]

@@ -2,6 +2,7 @@
 
 mod authorization;
 mod listing;
+mod quota;
 mod revocation;
 
 use serde_json::{Value, json};

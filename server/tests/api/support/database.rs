@@ -7,6 +7,7 @@ use url::Url;
 use uuid::Uuid;
 
 const DEFAULT_DATABASE_URL: &str = "postgres://postgres@127.0.0.1:5432/tallywell_dev";
+const TEMPLATE_LOCK_KEY: &str = "hashtext('tallywell_template')";
 
 /// A database on the server that `DATABASE_URL` names, dropped with this value.
 pub struct TestDatabase {
@@ -58,7 +59,32 @@ impl Drop for TestDatabase {
 }
 
 /// Returns the name of the template for the current migrations, and creates it if it is missing.
+/// Until `connection` closes, it holds a lock that keeps other test runs from dropping the template.
 async fn prepare_template(connection: &mut PgConnection) -> String {
+    let name = compute_template_name();
+    execute(
+        connection,
+        format!("SELECT pg_advisory_lock_shared({TEMPLATE_LOCK_KEY})"),
+    )
+    .await;
+    if list_templates(connection).await.contains(&name) {
+        return name;
+    }
+
+    let upgrade_lock =
+        format!("SELECT pg_advisory_unlock_all(); SELECT pg_advisory_lock({TEMPLATE_LOCK_KEY})");
+    execute(connection, upgrade_lock).await;
+    let existing_names = list_templates(connection).await;
+    if !existing_names.contains(&name) {
+        for obsolete_name in existing_names {
+            execute(connection, format!("DROP DATABASE {obsolete_name}")).await;
+        }
+        create_template(connection, &name).await;
+    }
+    name
+}
+
+fn compute_template_name() -> String {
     let mut hasher = DefaultHasher::new();
     for migration in database::MIGRATOR
         .iter()
@@ -66,41 +92,37 @@ async fn prepare_template(connection: &mut PgConnection) -> String {
     {
         migration.checksum.hash(&mut hasher);
     }
-    let name = format!("tallywell_template_{:x}", hasher.finish());
+    format!("tallywell_template_{:x}", hasher.finish())
+}
 
+async fn list_templates(connection: &mut PgConnection) -> Vec<String> {
+    sqlx::query_scalar(
+        "SELECT datname::text FROM pg_database WHERE datname ~ '^tallywell_template_[0-9a-f]+$'",
+    )
+    .fetch_all(connection)
+    .await
+    .unwrap()
+}
+
+/// Migrates under another name, so that an interrupted run leaves no partial template.
+async fn create_template(connection: &mut PgConnection, name: &str) {
+    let partial_name = "tallywell_template_partial";
     execute(
         connection,
-        format!("SELECT pg_advisory_lock(hashtext('{name}'))"),
+        format!("DROP DATABASE IF EXISTS {partial_name}"),
     )
     .await;
-    let exists: bool =
-        sqlx::query_scalar("SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)")
-            .bind(&name)
-            .fetch_one(&mut *connection)
-            .await
-            .unwrap();
-    if !exists {
-        // Migrated under another name, so that an interrupted run leaves no partial template.
-        let partial_name = format!("{name}_partial");
-        execute(
-            connection,
-            format!("DROP DATABASE IF EXISTS {partial_name}"),
-        )
-        .await;
-        execute(connection, format!("CREATE DATABASE {partial_name}")).await;
-        let pool = PgPool::connect(build_database_url(&partial_name).as_str())
-            .await
-            .unwrap();
-        database::migrate(&pool).await.unwrap();
-        pool.close().await;
-        execute(
-            connection,
-            format!("ALTER DATABASE {partial_name} RENAME TO {name}"),
-        )
-        .await;
-    }
-    execute(connection, "SELECT pg_advisory_unlock_all()".into()).await;
-    name
+    execute(connection, format!("CREATE DATABASE {partial_name}")).await;
+    let pool = PgPool::connect(build_database_url(partial_name).as_str())
+        .await
+        .unwrap();
+    database::migrate(&pool).await.unwrap();
+    pool.close().await;
+    execute(
+        connection,
+        format!("ALTER DATABASE {partial_name} RENAME TO {name}"),
+    )
+    .await;
 }
 
 fn build_database_url(database_name: &str) -> Url {

@@ -44,14 +44,23 @@ impl EventStream {
         }
     }
 
+    /// Returns the remaining events once the stream has ended.
+    pub async fn read_remaining_events(&mut self) -> Vec<Value> {
+        let mut events = Vec::new();
+        while let Some(event) = self.read_event().await {
+            events.push(event);
+        }
+        events
+    }
+
     /// Returns the types of the remaining events, other than `resync`, once the stream has ended.
     pub async fn read_to_end(&mut self) -> Vec<Value> {
-        let mut event_types = Vec::new();
-        while let Some(mut event) = self.read_event().await {
-            event_types.push(event["type"].take());
-        }
-        event_types.retain(|event_type| event_type != "resync");
-        event_types
+        self.read_remaining_events()
+            .await
+            .into_iter()
+            .map(|mut event| event["type"].take())
+            .filter(|event_type| event_type != "resync")
+            .collect()
     }
 
     /// Skips events until one has `event_type`.

@@ -10,6 +10,7 @@ mod fixtures;
 mod inspection;
 mod organizations;
 mod process;
+mod reports;
 mod scenario;
 mod smtp;
 mod unsubscribe;
@@ -25,6 +26,7 @@ pub use self::{
     event_stream::EventStream,
     fixtures::{TestAccount, TestMember, TestOrganization},
     process::{ServerProcess, build_s3_variables},
+    reports::get_file_path,
     scenario::Scenario,
     smtp::{CapturedMail, SmtpServer},
 };

@@ -78,7 +78,7 @@ impl TestApp {
         hr.post("/invitations", json!({ "text": "invited@staff.example" }))
             .await
             .expect_status(202);
-        hr.post("/reports", self.build_report_request())
+        hr.post("/reports", self.build_report_request("challenge", "csv"))
             .await
             .expect_status(201);
         let removed = self
@@ -87,17 +87,6 @@ impl TestApp {
         hr.delete(&format!("/members/{}", removed.id))
             .await
             .expect_status(204);
-    }
-
-    /// Returns a request for a CSV report of every metric over the last week.
-    pub fn build_report_request(&self) -> serde_json::Value {
-        json!({
-            "metrics": ["participationRate", "activeMembers", "totals", "topMembers"],
-            "from": self.get_date(-6),
-            "to": self.get_date(0),
-            "groupBy": "challenge",
-            "format": "csv",
-        })
     }
 }
 

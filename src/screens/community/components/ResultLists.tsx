@@ -1,19 +1,15 @@
 import firstPlaceMedal from '@iconify-icons/fluent-emoji-flat/1st-place-medal';
 import secondPlaceMedal from '@iconify-icons/fluent-emoji-flat/2nd-place-medal';
 import thirdPlaceMedal from '@iconify-icons/fluent-emoji-flat/3rd-place-medal';
-import bustInSilhouette from '@iconify-icons/fluent-emoji-flat/bust-in-silhouette';
 import clsx from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ChallengeResults } from '../../../api/results';
 import type { Schema } from '../../../api/types';
-import { Avatar } from '../../../components/Avatar';
+import { Avatar, HiddenAvatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
-import {
-  Illustration,
-  IllustrationTile,
-} from '../../../components/Illustration';
+import { Illustration } from '../../../components/Illustration';
 import { Text } from '../../../components/Text';
 import { formatQuantity, formatRank } from '../../../i18n/formatters';
 import type { Unit } from '../../../lib/challengeProgress';
@@ -120,9 +116,7 @@ export function WinnersCard({
               rank={rank}
               name={t('hiddenMember')}
               detail={t('hiddenHint')}
-              picture={
-                <IllustrationTile source={bustInSilhouette} size={40} isRound />
-              }
+              picture={<HiddenAvatar />}
               isOwn={false}
             />
           ),
