@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/support/chromium';
+import { selectDaytimeZone } from './e2e/support/timeZone';
 
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
@@ -14,6 +15,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-GB',
+    timezoneId: selectDaytimeZone(),
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
