@@ -59,6 +59,8 @@ export function ChallengeDetailScreen({
   const mainAction = getMainAction(challenge);
   return (
     <Screen
+      // A link replaces this route's parameter, and must not inherit typed input.
+      key={challengeId}
       header={
         <Header
           title={challenge.title}

@@ -1,10 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { pickDate } from '../../../test/datePicker';
 import { openJoinedChallenge } from '../../../test/openChallenge';
 import type { TestApp } from '../../../test/renderApp';
 import { getRelativeDate } from '../../../test/server/challengeFixtures';
 import { createFieldProblem } from '../../../test/server/Router';
-import { getToday } from '../../lib/dates';
+import { queryKeys } from '../../api/queryKeys';
+import * as dates from '../../lib/dates';
+import { linkedChallengeChanged } from '../../store/onboardingSlice';
 
 const AMOUNT_LABEL = /^Amount in/;
 
@@ -23,6 +25,8 @@ function listSentEntries({ server }: TestApp) {
   return server.findRequests('put', '/entries').map(({ body }) => body);
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('a saved entry updates the total', async () => {
   const app = await openSheet();
 
@@ -40,7 +44,9 @@ test.each([
   await saveAmount(app, text);
 
   await screen.findByText(/^Saved/);
-  expect(listSentEntries(app)).toMatchObject([{ date: getToday(), value }]);
+  expect(listSentEntries(app)).toMatchObject([
+    { date: dates.getToday(), value },
+  ]);
 });
 
 test.each([
@@ -98,7 +104,7 @@ test('the sheet says what the date already has', async () => {
     { kind: 'steps' },
     {
       prepare: ({ server }) =>
-        server.entries.setDay('challenge-1', getToday(), {
+        server.entries.setDay('challenge-1', dates.getToday(), {
           manualValue: 5000,
           syncedValue: 6840,
         }),
@@ -134,4 +140,34 @@ test('closing the sheet keeps a typed amount', async () => {
   await app.press('Log entry');
 
   expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('40');
+});
+
+test('the date stays when midnight passes while the sheet is open', async () => {
+  const date = dates.getToday();
+  const app = await openSheet();
+
+  const nextDate = getRelativeDate(1);
+  jest.spyOn(dates, 'getToday').mockReturnValue(nextDate);
+  await saveAmount(app, '40');
+
+  expect(listSentEntries(app)).toMatchObject([{ date }]);
+});
+
+test('a typed amount is not carried to the challenge that a link opens', async () => {
+  const app = await openSheet();
+  await app.fill(AMOUNT_LABEL, '40');
+  await app.press('Close');
+  const other = app.server.challenges.addJoined({
+    id: 'challenge-2',
+    title: 'Night Reads',
+  });
+  app.runtime.queryClient.setQueryData(queryKeys.challenge(other.id), other);
+
+  await act(async () =>
+    app.runtime.store.dispatch(linkedChallengeChanged(other.id)),
+  );
+  await screen.findByRole('heading', { name: 'Night Reads' });
+  await app.press('Log entry');
+
+  expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('');
 });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,8 +7,8 @@ import type { Challenge } from '../../../api/challenges';
 import { applyServerErrors } from '../../../api/errorMessages';
 import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/Field';
-import { KindTile } from '../../../components/Illustration';
 import { FormError } from '../../../components/FormError';
+import { KindTile } from '../../../components/Illustration';
 import { Sheet, type SheetControlProps } from '../../../components/Sheet';
 import { showToast } from '../../../components/Toast';
 import { useLogEntry } from '../../../hooks/entries';
@@ -53,12 +53,16 @@ function EntryForm({
   const { field: dateField } = useController({ control, name: 'date' });
   const { field: valueField } = useController({ control, name: 'value' });
 
+  // Only opening sets the date: `defaultDate` changes at midnight, also while the sheet is open.
+  const prepareForm = useEffectEvent(() => {
+    setValue('date', defaultDate);
+    clearErrors();
+  });
   useEffect(() => {
     if (isOpen) {
-      setValue('date', defaultDate);
-      clearErrors();
+      prepareForm();
     }
-  }, [isOpen, defaultDate, setValue, clearErrors]);
+  }, [isOpen]);
 
   const saveEntry = form.handleSubmit(async ({ date, value }) => {
     try {
