@@ -174,28 +174,6 @@ impl Changes {
             && self.team_activity.is_empty()
             && self.team_totals.is_empty())
     }
-
-    /// The teams with a rollup row that may have dropped to zero.
-    pub fn list_decreased_team_ids(&self) -> Vec<Uuid> {
-        let aggregates = self.aggregates.iter();
-        let team_activity = self.team_activity.iter();
-        let team_totals = self.team_totals.iter();
-        let team_ids: BTreeSet<_> = aggregates
-            .filter(|(_, delta)| delta.active_members < 0)
-            .map(|(key, _)| key.team_id)
-            .chain(
-                team_activity
-                    .filter(|(_, delta)| *delta < 0)
-                    .map(|(key, _)| key.team_id),
-            )
-            .chain(
-                team_totals
-                    .filter(|(_, delta)| delta.is_sign_negative())
-                    .map(|((key, _), _)| key.team_id),
-            )
-            .collect();
-        Vec::from_iter(team_ids)
-    }
 }
 
 fn merge_keys<K: Copy + Ord, V>(

@@ -192,8 +192,8 @@ async fn update_rollups(
         team_totals,
         ..
     } = changes;
-    sqlx::query!(
-        "WITH updated_aggregates AS (
+    let team_ids = sqlx::query_scalar!(
+        r#"WITH updated_aggregates AS (
              INSERT INTO daily_aggregates AS stored (
                  organization_id, challenge_id, team_id, date, active_members, sum_value, sum_score
              )
@@ -203,6 +203,7 @@ async fn update_rollups(
              SET active_members = stored.active_members + excluded.active_members,
                  sum_value = stored.sum_value + excluded.sum_value,
                  sum_score = stored.sum_score + excluded.sum_score
+             RETURNING team_id, active_members
          ), updated_activity AS (
              INSERT INTO team_daily_activity AS stored (
                  organization_id, team_id, date, active_members
@@ -210,11 +211,20 @@ async fn update_rollups(
              SELECT $1, * FROM unnest($8::uuid[], $9::date[], $10::integer[])
              ON CONFLICT (team_id, date) DO UPDATE
              SET active_members = stored.active_members + excluded.active_members
+             RETURNING team_id, active_members
+         ), updated_totals AS (
+             INSERT INTO team_daily_totals AS stored (
+                 organization_id, team_id, date, kind, sum_value
+             )
+             SELECT $1, *
+             FROM unnest($11::uuid[], $12::date[], $13::challenge_kind[], $14::numeric[])
+             ON CONFLICT (team_id, date, kind) DO UPDATE
+             SET sum_value = stored.sum_value + excluded.sum_value
+             RETURNING team_id, sum_value
          )
-         INSERT INTO team_daily_totals AS stored (organization_id, team_id, date, kind, sum_value)
-         SELECT $1, * FROM unnest($11::uuid[], $12::date[], $13::challenge_kind[], $14::numeric[])
-         ON CONFLICT (team_id, date, kind) DO UPDATE
-         SET sum_value = stored.sum_value + excluded.sum_value",
+         SELECT team_id AS "team_id!" FROM updated_aggregates WHERE active_members = 0
+         UNION SELECT team_id FROM updated_activity WHERE active_members = 0
+         UNION SELECT team_id FROM updated_totals WHERE sum_value = 0"#,
         organization_id,
         &collect_column(aggregates, |(key, _)| key.challenge_id),
         &collect_column(aggregates, |(key, _)| key.team_id),
@@ -230,16 +240,16 @@ async fn update_rollups(
         collect_column(team_totals, |((_, kind), _)| *kind) as _,
         &collect_column(team_totals, |(_, delta)| *delta),
     )
-    .execute(&mut *connection)
+    .fetch_all(&mut *connection)
     .await?;
-    delete_empty_rollups(connection, changes).await
+    delete_empty_rollups(connection, &team_ids).await
 }
 
+/// Deletes the rows of `team_ids` that have dropped to zero, so that no trace of an entry remains.
 async fn delete_empty_rollups(
     connection: &mut PgConnection,
-    changes: &Changes,
+    team_ids: &[Uuid],
 ) -> sqlx::Result<()> {
-    let team_ids = changes.list_decreased_team_ids();
     if team_ids.is_empty() {
         return Ok(());
     }
@@ -250,7 +260,7 @@ async fn delete_empty_rollups(
              DELETE FROM team_daily_activity WHERE team_id = ANY($1) AND active_members = 0
          )
          DELETE FROM team_daily_totals WHERE team_id = ANY($1) AND sum_value = 0",
-        &team_ids,
+        team_ids,
     )
     .execute(connection)
     .await?;

@@ -129,8 +129,11 @@ async fn an_organization_removes_at_most_2000_addresses_a_day() {
     let app = TestApp::start().await;
     let hr = app.create_organization().await.hr;
     let remove_address = async || {
-        hr.post("/members/removals", json!({ "email": "former@staff.example" }))
-            .await
+        hr.post(
+            "/members/removals",
+            json!({ "email": "former@staff.example" }),
+        )
+        .await
     };
     remove_address().await.expect_status(202);
     // Skips to the last allowed request.

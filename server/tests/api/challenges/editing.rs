@@ -93,7 +93,10 @@ async fn the_kind_is_fixed_once_a_member_has_joined() {
     hr.join_challenge(id).await;
 
     let response = hr
-        .patch(&format!("/challenges/{id}"), json!({ "kind": "meditation" }))
+        .patch(
+            &format!("/challenges/{id}"),
+            json!({ "kind": "meditation" }),
+        )
         .await;
 
     assert_eq!(
