@@ -68,6 +68,10 @@ impl ApiError {
         Self::Validation(errors)
     }
 
+    pub fn invalid_cursor() -> Self {
+        Self::invalid_field("cursor", "This list has changed. Reload it.")
+    }
+
     pub fn get_status_and_code(&self) -> (StatusCode, &'static str) {
         match self {
             Self::Unauthorized => (StatusCode::UNAUTHORIZED, "unauthorized"),
@@ -120,7 +124,7 @@ impl From<sqlx::Error> for ApiError {
         // Request fields are validated first, but a date inside an opaque cursor is not.
         let sql_state = error.as_database_error().and_then(DatabaseError::code);
         if sql_state.as_deref() == Some(DATETIME_FIELD_OVERFLOW) {
-            return Self::invalid_field("cursor", "This list has changed. Reload it.");
+            return Self::invalid_cursor();
         }
         anyhow::Error::from(error).into()
     }

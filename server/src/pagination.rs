@@ -61,7 +61,7 @@ impl PageRequest {
             .ok()
             .and_then(|json| parse_json(&json).ok())
             .map(Some)
-            .ok_or_else(|| ApiError::invalid_field("cursor", "This list has changed. Reload it."))
+            .ok_or_else(ApiError::invalid_cursor)
     }
 
     /// Builds a page from up to [`Self::get_fetch_limit`] rows.

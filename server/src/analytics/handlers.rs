@@ -16,7 +16,6 @@ use crate::error::{ApiError, ApiResult};
 use crate::http::{Json, Query};
 use crate::pagination::{Page, PageRequest};
 use crate::state::AppState;
-use crate::validation::validate_date;
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
@@ -147,9 +146,6 @@ pub async fn list_analytics_challenges(
     page: PageRequest,
 ) -> ApiResult<Json<Page<AnalyticsChallenge>>> {
     let cursor: Option<(NaiveDate, Uuid)> = page.decode_cursor()?;
-    if let Some((end_date, _)) = cursor {
-        validate_date(end_date).map_err(|message| ApiError::invalid_field("cursor", message))?;
-    }
     let team_id = get_required_team_id(&caller);
     let limit = page.get_fetch_limit();
     let rows =

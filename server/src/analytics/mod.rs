@@ -9,12 +9,12 @@ mod team_ranking;
 mod trend;
 
 pub use groups::{GroupBy, GroupFigures, GroupKey, load_groups};
-pub use rates::get_participation_rate;
+use rates::get_participation_rate;
 pub use trend::{TrendPoint, load_trend};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-pub use crate::dates::DateRange;
+use crate::dates::DateRange;
 use crate::state::AppState;
 
 #[derive(Clone, Copy, Debug)]

@@ -19,7 +19,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 
 pub use self::{
     access_token::TokenKeys,
-    accounts::{AccountDetails, find_account_id, find_email, get_account_details},
+    accounts::{find_account_id, find_email, get_account_details},
     email_address::EmailAddress,
     extractors::{Account, Caller, HrAdmin, Leader, Role},
     password_hasher::PasswordHasher,

@@ -6,7 +6,6 @@ mod plan;
 mod queries;
 mod subscription;
 
-use axum::http::StatusCode;
 use chrono::{DateTime, Utc};
 use utoipa_axum::{router::OpenApiRouter, routes};
 
@@ -24,8 +23,7 @@ pub fn routes() -> OpenApiRouter<AppState> {
 /// Fails with `planExpired` when the plan of the caller's organization is expired at `now`.
 pub fn ensure_plan_is_current(caller: &Caller, now: DateTime<Utc>) -> ApiResult<()> {
     if Plan::from(caller).get_status(now) == PlanStatus::Expired {
-        return Err(ApiError::refusal(
-            StatusCode::FORBIDDEN,
+        return Err(ApiError::forbidden(
             "planExpired",
             "Ask your HR admin to renew",
         ));

@@ -18,7 +18,7 @@ pub use self::kind::{ChallengeKind, Metric};
 pub use self::model::{
     Challenge, ChallengeScope, ChallengeState, GoalType, LATE_ENTRY_PERIOD, Scoring, get_final_at,
 };
-pub use self::response::{ChallengeResponse, build_response, build_responses};
+pub use self::response::{ChallengeResponse, build_response};
 use crate::state::AppState;
 
 pub fn routes() -> OpenApiRouter<AppState> {

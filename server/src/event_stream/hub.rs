@@ -38,13 +38,13 @@ impl EventHub {
     /// Like [`Self::publish`], but no earlier than `delay` from now.
     pub fn publish_after(&self, delay: Duration, audience: Audience, event: Event) {
         let skipped_flush_count = delay.as_millis().div_ceil(FLUSH_INTERVAL.as_millis());
-        let mut outbox = lock(&self.outbox);
+        let mut outbox = lock_mutex(&self.outbox);
         let due_flush = outbox.flush_count + skipped_flush_count;
         outbox.events.insert((due_flush, audience, event));
     }
 
     pub(super) fn take_due_events(&self) -> Vec<(Audience, Event)> {
-        let mut outbox = lock(&self.outbox);
+        let mut outbox = lock_mutex(&self.outbox);
         let current_flush = outbox.flush_count;
         outbox.flush_count += 1;
         outbox
@@ -59,28 +59,28 @@ impl EventHub {
             Audience::Organization(_) => ORGANIZATION_BACKLOG,
             Audience::Member(_) => MEMBER_BACKLOG,
         };
-        lock(&self.channels)
+        lock_mutex(&self.channels)
             .entry(audience)
             .or_insert_with(|| broadcast::Sender::new(backlog))
             .subscribe()
     }
 
     pub(super) fn count_subscribers(&self, audience: Audience) -> usize {
-        lock(&self.channels)
+        lock_mutex(&self.channels)
             .get(&audience)
             .map_or(0, broadcast::Sender::receiver_count)
     }
 
     /// Hands `event` to this server's streams.
     pub(super) fn dispatch(&self, audience: Audience, event: Event) {
-        if let Some(channel) = lock(&self.channels).get(&audience) {
+        if let Some(channel) = lock_mutex(&self.channels).get(&audience) {
             // Sending fails only when the last stream has closed.
             channel.send(event).ok();
         }
     }
 
     pub(super) fn dispatch_resync(&self) {
-        for (audience, channel) in lock(&self.channels).iter() {
+        for (audience, channel) in lock_mutex(&self.channels).iter() {
             if matches!(audience, Audience::Organization(_)) {
                 channel.send(Event::Resync).ok();
             }
@@ -88,11 +88,11 @@ impl EventHub {
     }
 
     pub(super) fn remove_unused_channels(&self) {
-        lock(&self.channels).retain(|_, channel| channel.receiver_count() > 0);
+        lock_mutex(&self.channels).retain(|_, channel| channel.receiver_count() > 0);
     }
 }
 
 /// No critical section here leaves its data inconsistent, so a poisoned lock is still usable.
-fn lock<T>(mutex: &Mutex<T>) -> MutexGuard<'_, T> {
+fn lock_mutex<T>(mutex: &Mutex<T>) -> MutexGuard<'_, T> {
     mutex.lock().unwrap_or_else(PoisonError::into_inner)
 }

@@ -50,7 +50,7 @@ pub async fn list_collective_events(
     let feed_events = events.iter().map(|event| FeedEvent {
         id: event.id,
         sort_time: zone.to_instant(event.date, END_OF_DAY),
-        // A member in an earlier time zone can already have entries for tomorrow.
+        // A member in a time zone further east can already have entries for tomorrow.
         date: event.date.min(today),
         content: event.content.clone(),
     });
@@ -64,7 +64,7 @@ async fn load_events(state: &AppState, challenge: &Challenge) -> ApiResult<Arc<[
     }
     let snapshot = leaderboards::get_snapshot(state, challenge).await?;
     let derivation = derive_events(&state.pool, challenge, &snapshot.standings);
-    if snapshot.standings.teams().count() > MAX_UNCACHED_TEAM_COUNT {
+    if snapshot.standings.iter_teams().count() > MAX_UNCACHED_TEAM_COUNT {
         Ok(cache.try_get_with(challenge.id, derivation).await?)
     } else {
         Ok(derivation.await?)

@@ -63,17 +63,14 @@ pub fn find_lead_changes(days: &[DailyLeaders]) -> Vec<(NaiveDate, Uuid)> {
 #[cfg(test)]
 mod tests {
     use super::*;
+    use crate::dates::tests::build_date;
 
     const SALES: Uuid = Uuid::from_u128(1);
     const SUPPORT: Uuid = Uuid::from_u128(2);
 
-    fn get_date(day: u32) -> NaiveDate {
-        NaiveDate::from_ymd_opt(2027, 1, day).unwrap()
-    }
-
     fn build_leaders(day: u32, score: i64, leader_ids: &[Uuid]) -> DailyLeaders {
         DailyLeaders {
-            date: get_date(day),
+            date: build_date(day),
             score: score.into(),
             leader_ids: leader_ids.to_vec(),
         }
@@ -82,13 +79,13 @@ mod tests {
     #[test]
     fn one_date_can_reach_several_milestones() {
         let scores = [(1, 24), (2, 26), (3, 24)].map(|(day, score)| DailyScore {
-            date: get_date(day),
+            date: build_date(day),
             score: score.into(),
         });
 
         let milestones = find_milestones(&scores, 100.into());
 
-        assert_eq!(milestones, [(get_date(2), 25), (get_date(2), 50)]);
+        assert_eq!(milestones, [(build_date(2), 25), (build_date(2), 50)]);
     }
 
     #[test]
@@ -98,17 +95,17 @@ mod tests {
             build_leaders(2, 20, &[SALES]),
         ];
 
-        assert_eq!(find_lead_changes(&days), [(get_date(1), SALES)]);
+        assert_eq!(find_lead_changes(&days), [(build_date(1), SALES)]);
     }
 
     #[test]
-    fn drawing_level_is_not_a_change() {
+    fn tying_with_the_leader_is_not_a_change() {
         let days = [
             build_leaders(1, 10, &[SALES]),
             build_leaders(2, 10, &[SUPPORT]),
         ];
 
-        assert_eq!(find_lead_changes(&days), [(get_date(1), SALES)]);
+        assert_eq!(find_lead_changes(&days), [(build_date(1), SALES)]);
     }
 
     #[test]
@@ -118,6 +115,6 @@ mod tests {
             build_leaders(2, 11, &[SUPPORT]),
         ];
 
-        assert_eq!(find_lead_changes(&days), [(get_date(2), SUPPORT)]);
+        assert_eq!(find_lead_changes(&days), [(build_date(2), SUPPORT)]);
     }
 }

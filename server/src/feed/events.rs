@@ -27,8 +27,8 @@ pub async fn list_events(
     // One more, since the sources include the event at `start`.
     let mut events = list_stored_events(state, caller, challenge, start, limit + 1).await?;
     events.extend(list_collective_events(state, caller, challenge).await?);
-    events.retain(|event| event.sort_key() < start);
-    events.sort_unstable_by_key(|event| Reverse(event.sort_key()));
+    events.retain(|event| event.get_sort_key() < start);
+    events.sort_unstable_by_key(|event| Reverse(event.get_sort_key()));
     Ok(events)
 }
 

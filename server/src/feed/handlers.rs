@@ -34,7 +34,7 @@ pub async fn get_feed(
         page.get_fetch_limit(),
     )
     .await?;
-    let events = page.build_page(events, FeedEvent::sort_key);
+    let events = page.build_page(events, FeedEvent::get_sort_key);
 
     let item_ids: Vec<_> = events.items.iter().map(|event| event.id).collect();
     let mut summaries = cheers::summarize_cheers(&state.pool, caller.member_id, &item_ids).await?;

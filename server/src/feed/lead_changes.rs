@@ -24,7 +24,7 @@ pub async fn list_lead_changes(
     challenge: &Challenge,
     standings: &Standings,
 ) -> sqlx::Result<Vec<LeadChange>> {
-    if standings.teams().nth(1).is_some() {
+    if standings.iter_teams().nth(1).is_some() {
         list_team_lead_changes(pool, challenge, standings).await
     } else {
         list_member_lead_changes(pool, challenge, standings).await
@@ -41,7 +41,7 @@ async fn list_team_lead_changes(
         _ => 1,
     };
     let (team_ids, divisors): (Vec<_>, Vec<_>) = standings
-        .teams()
+        .iter_teams()
         .map(|team| (team.id, get_divisor(team.id)))
         .unzip();
     let days = queries::list_daily_team_leaders(pool, challenge.id, &team_ids, &divisors).await?;
@@ -60,7 +60,7 @@ async fn list_member_lead_changes(
     standings: &Standings,
 ) -> sqlx::Result<Vec<LeadChange>> {
     let member_ids: Vec<_> = standings
-        .individuals()
+        .iter_individuals()
         .take(MAX_COMPARED_MEMBER_COUNT + 1)
         .map(|member| member.id)
         .collect();

@@ -59,7 +59,7 @@ pub struct FeedEvent {
 }
 
 impl FeedEvent {
-    pub fn sort_key(&self) -> SortKey {
+    pub fn get_sort_key(&self) -> SortKey {
         (self.sort_time, self.id)
     }
 }

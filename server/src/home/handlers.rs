@@ -129,7 +129,7 @@ fn build_week_day(date: NaiveDate, boards: &[Board<'_>], daily_values: &[DailyVa
         let value = find_value(daily_values, board, date)?;
         Some(get_day_progress(
             board.challenge,
-            board.view().participant_count,
+            board.get_view().participant_count,
             value,
         ))
     });

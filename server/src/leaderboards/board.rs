@@ -114,10 +114,10 @@ impl<'a> Board<'a> {
 
     /// Progress towards a shared goal, or `None` under any other goal type.
     pub fn get_shared_total(&self) -> Option<Decimal> {
-        (self.challenge.goal_type == GoalType::Shared).then(|| self.view().shared_total)
+        (self.challenge.goal_type == GoalType::Shared).then(|| self.get_view().shared_total)
     }
 
-    pub fn view(&self) -> StandingsView<'_> {
+    pub fn get_view(&self) -> StandingsView<'_> {
         self.snapshot
             .standings
             .view_as(self.own.as_ref().map(|own| own.participant))
@@ -125,12 +125,13 @@ impl<'a> Board<'a> {
 
     /// The caller's rank, unless they are excluded or not a participant.
     pub fn get_own_rank(&self) -> Option<usize> {
-        self.view().rank_participant(self.own.as_ref()?.participant)
+        self.get_view()
+            .rank_participant(self.own.as_ref()?.participant)
     }
 
     pub fn get_own_team(&self) -> Option<TeamStanding> {
         let own = self.own.as_ref()?;
-        let view = self.view();
+        let view = self.get_view();
         let row = view.rank_team(own.participant.team_id)?;
         Some(build_team_standing(
             &view,
@@ -144,7 +145,7 @@ impl<'a> Board<'a> {
         pool: &PgPool,
         request: &PageRequest,
     ) -> ApiResult<Page<IndividualStanding>> {
-        let Page { items, next_cursor } = get_ranked_page(self.view().individuals, request)?;
+        let Page { items, next_cursor } = get_ranked_page(self.get_view().individuals, request)?;
         Ok(Page {
             items: self.label_individuals(pool, &items).await?,
             next_cursor,
@@ -158,7 +159,7 @@ impl<'a> Board<'a> {
         rows: &[Ranked],
     ) -> sqlx::Result<Vec<IndividualStanding>> {
         let load_top_profiles = || async {
-            let member_ids = list_labelled_ids(self.snapshot.standings.individuals());
+            let member_ids = list_labelled_ids(self.snapshot.standings.iter_individuals());
             queries::load_profiles(pool, self.challenge.id, &member_ids).await
         };
         let top_profiles = self
@@ -192,14 +193,17 @@ impl<'a> Board<'a> {
         pool: &PgPool,
         request: &PageRequest,
     ) -> ApiResult<Page<TeamStanding>> {
-        let view = self.view();
+        let view = self.get_view();
         let Page {
             items: rows,
             next_cursor,
         } = get_ranked_page(view.teams, request)?;
         let load_top_names = || async {
-            queries::load_team_names(pool, &list_labelled_ids(self.snapshot.standings.teams()))
-                .await
+            queries::load_team_names(
+                pool,
+                &list_labelled_ids(self.snapshot.standings.iter_teams()),
+            )
+            .await
         };
         let top_names = self
             .snapshot

@@ -117,7 +117,7 @@ pub async fn list_team_standings(
 fn build_current_member(board: &Board<'_>) -> Option<CurrentMemberStanding> {
     let own = board.own.as_ref()?;
     let total = own.participant.total;
-    let individuals = board.view().individuals;
+    let individuals = board.get_view().individuals;
     Some(CurrentMemberStanding {
         standing: IndividualStanding::new(board.get_own_rank()?, total, own.profile.clone()),
         is_hidden: own.participant.is_hidden,

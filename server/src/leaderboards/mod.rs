@@ -14,7 +14,7 @@ mod standings;
 
 pub use board::Board;
 pub use cache::{StandingsCache, get_snapshot, publish_member_change, publish_standings_change};
-pub use overview::{ChallengeOverview, ParticipationResponse, get_overviews};
+pub use overview::{ChallengeOverview, get_overviews};
 pub use queries::load_team_names;
 pub use ranking::Ranked;
 pub use snapshot::load_standings;

@@ -58,7 +58,7 @@ pub async fn get_overviews(
 ) -> ApiResult<Vec<ChallengeOverview>> {
     let mut overviews = Vec::with_capacity(challenges.len());
     for board in Board::load_all(state, caller, challenges).await? {
-        let view = board.view();
+        let view = board.get_view();
         let top_rows: Vec<_> = view
             .individuals
             .iter_after(None)

@@ -148,11 +148,11 @@ impl Standings {
     }
 
     /// The members in order of rank, without hidden and excluded ones.
-    pub fn individuals(&self) -> impl Iterator<Item = Ranked> {
+    pub fn iter_individuals(&self) -> impl Iterator<Item = Ranked> {
         Ranking::new(&self.individuals).iter_after(None)
     }
 
-    pub fn teams(&self) -> impl Iterator<Item = Ranked> {
+    pub fn iter_teams(&self) -> impl Iterator<Item = Ranked> {
         Ranking::new(&self.teams).iter_after(None)
     }
 
@@ -313,7 +313,7 @@ mod tests {
             id: BLUE_TEAM,
             score: 25.into(),
         };
-        assert_eq!(standings.teams().collect::<Vec<_>>(), [expected]);
+        assert_eq!(standings.iter_teams().collect::<Vec<_>>(), [expected]);
     }
 
     #[test]

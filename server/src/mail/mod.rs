@@ -6,7 +6,8 @@ use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-pub use self::mailer::{Mailer, SendError};
+pub use self::mailer::Mailer;
+use self::mailer::SendError;
 pub use crate::web_page::Link;
 use crate::{
     auth::{self, EmailAddress},

@@ -40,7 +40,9 @@ pub async fn join_challenge(
     let join_date = get_join_date(&challenge, today);
     let mut after = before.clone();
     match after.find_participation_mut(challenge_id) {
-        Some(participation) => queries::rejoin(&mut transaction, participation, join_date).await?,
+        Some(participation) => {
+            queries::resume_participation(&mut transaction, participation, join_date).await?;
+        }
         None => {
             queries::insert_participation(&mut transaction, &before, challenge_id, join_date, now)
                 .await?;
@@ -79,7 +81,7 @@ pub async fn leave_challenge(
 
     let mut after = before.clone();
     if let Some(participation) = after.find_participation_mut(challenge_id) {
-        queries::leave(&mut transaction, participation, today, now).await?;
+        queries::end_participation(&mut transaction, participation, today, now).await?;
     }
     totals::save_activity(&mut transaction, &before, &after, now).await?;
     transaction.commit().await?;
@@ -129,7 +131,7 @@ async fn get_open_challenge(
     now: DateTime<Utc>,
 ) -> ApiResult<Challenge> {
     let challenge = challenges::get_visible_challenge(connection, caller, challenge_id).await?;
-    let detail = match challenge.get_state(caller.organization_time_zone.to_date(now)) {
+    let detail = match challenges::get_current_state(&challenge, caller, now) {
         ChallengeState::Scheduled | ChallengeState::Active => return Ok(challenge),
         ChallengeState::Draft => "This challenge hasn't been published yet.",
         ChallengeState::Ended => "This challenge has ended.",

@@ -5,8 +5,8 @@ mod handlers;
 mod joined_spans;
 mod queries;
 
-pub use joined_spans::{JoinedSpan, JoinedSpans};
-pub use queries::leave;
+pub use joined_spans::JoinedSpans;
+pub use queries::end_participation;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::state::AppState;

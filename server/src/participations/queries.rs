@@ -38,7 +38,7 @@ pub async fn insert_participation(
 }
 
 /// Resumes `participation` from `today`, in memory and in the database.
-pub async fn rejoin(
+pub async fn resume_participation(
     connection: &mut PgConnection,
     participation: &mut Participation,
     today: NaiveDate,
@@ -48,7 +48,7 @@ pub async fn rejoin(
 }
 
 /// Ends `participation` on `today`, in memory and in the database, unless it has already ended.
-pub async fn leave(
+pub async fn end_participation(
     connection: &mut PgConnection,
     participation: &mut Participation,
     today: NaiveDate,

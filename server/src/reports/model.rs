@@ -47,7 +47,7 @@ pub enum ReportFormat {
 }
 
 impl ReportFormat {
-    pub const fn extension(self) -> &'static str {
+    const fn extension(self) -> &'static str {
         match self {
             Self::Csv => "csv",
             Self::Pdf => "pdf",

@@ -45,7 +45,7 @@ pub async fn load_results(
         drawn_winner_count: counts.drawn_winners,
         draw_candidate_count,
         top_teams,
-        team_count: standings.teams().count(),
+        team_count: standings.iter_teams().count(),
         own_team,
         recap,
         own_prize: prizes::find_own_prize(pool, id, member_id).await?,
@@ -59,11 +59,11 @@ async fn load_team_results(
     own_team_id: Uuid,
 ) -> sqlx::Result<(Vec<TeamResult>, Option<TeamResult>)> {
     let top_teams: Vec<_> = standings
-        .teams()
+        .iter_teams()
         .take_while(|&team| is_winning(team))
         .take(MAX_LISTED_TEAM_COUNT)
         .collect();
-    let own_team = standings.teams().find(|team| team.id == own_team_id);
+    let own_team = standings.iter_teams().find(|team| team.id == own_team_id);
 
     let team_ids: Vec<_> = top_teams
         .iter()

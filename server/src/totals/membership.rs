@@ -135,7 +135,7 @@ pub async fn remove_member(
     for participation in &mut after.participations {
         // Leaving a challenge that has ended would change its team averages.
         if participation.end_date >= today {
-            participations::leave(connection, participation, today, now).await?;
+            participations::end_participation(connection, participation, today, now).await?;
         }
     }
     sqlx::query!(

@@ -177,12 +177,7 @@ async fn no_table_holds_an_address_after_sending_and_unsubscribing() {
 
     app.unsubscribe_from(&app.take_only_mail().await).await;
 
-    let dump: String = sqlx::query_scalar("SELECT database_to_xml(true, false, '')::text")
-        .fetch_one(&app.pool)
-        .await
-        .unwrap();
-    assert!(dump.contains(&hr.account.email));
-    assert!(!dump.contains(ADDRESS));
+    assert_eq!(app.find_tables_containing(ADDRESS).await, [] as [&str; 0]);
 }
 
 #[tokio::test]
@@ -243,8 +238,7 @@ async fn invites_are_deleted_after_thirty_days_and_their_batch_stays() {
     app.clock.advance(TimeDelta::days(30));
     app.run_due_jobs().await;
 
-    let query = sqlx::query_scalar::<_, i64>("SELECT count(*) FROM invites");
-    assert_eq!(query.fetch_one(&app.pool).await.unwrap(), 0);
+    assert_eq!(app.count_table_rows("invites").await, 0);
     assert_eq!(
         hr.get_json("/invitations").await["items"][0]["invitationCount"],
         1
@@ -327,8 +321,7 @@ async fn subscriber_sends_ten_thousand_rows_of_a_wide_export() {
     let batch = send_list(&organization.hr, &text).await.expect_status(202);
 
     assert_eq!(batch["invitationCount"], 10_000);
-    let query = sqlx::query_scalar::<_, i64>("SELECT count(*) FROM apalis.jobs");
-    assert_eq!(query.fetch_one(&app.pool).await.unwrap(), 10_000);
+    assert_eq!(app.count_table_rows("apalis.jobs").await, 10_000);
 }
 
 #[tokio::test]

@@ -23,7 +23,7 @@ async fn sync_connects_only_its_provider_and_records_the_time() {
 
     sync_health_store(&member).await;
 
-    let connections = member.get("/connections").await.expect_status(200);
+    let connections = member.get_json("/connections").await;
     assert_eq!(
         connections["healthStore"],
         json!({ "status": "connected", "lastSyncAt": app.now() })

@@ -13,7 +13,7 @@ async fn export_holds_the_callers_entries_and_no_one_elses() {
         app.log_entry(participant, challenge_id, value).await;
     }
 
-    let export = member.get("/me/export").await.expect_status(200);
+    let export = member.get_json("/me/export").await;
 
     let membership = &export["memberships"][0];
     assert_eq!(membership["alias"], member.alias);

@@ -1,10 +1,7 @@
 use chrono::TimeDelta;
 use reqwest::Method;
 use serde_json::json;
-use tallywell_server::{
-    auth::Role,
-    event_stream::{Audience, Event},
-};
+use tallywell_server::event_stream::{Audience, Event};
 use uuid::Uuid;
 
 use crate::support::{EventStream, TestApp, wait_until};
@@ -14,9 +11,7 @@ async fn entry_on_one_server_reaches_a_stream_on_another() {
     let app = TestApp::start().await;
     let second_server = app.start_second_server().await;
     let organization = app.create_organization().await;
-    let colleague = app
-        .create_member(organization.team_id, Role::Employee)
-        .await;
+    let colleague = app.create_employee(&organization).await;
     let challenge_id = app.publish_challenge(&organization.hr, json!({})).await;
     organization.hr.join_challenge(challenge_id).await;
     let mut stream = EventStream::open(&colleague.with_base_url(&second_server.base_url)).await;
@@ -64,9 +59,7 @@ async fn stream_ends_when_its_access_token_expires() {
 async fn stream_ends_when_its_account_is_deleted() {
     let app = TestApp::start().await;
     let organization = app.create_organization().await;
-    let member = app
-        .create_member(organization.team_id, Role::Employee)
-        .await;
+    let member = app.create_employee(&organization).await;
     let mut stream = EventStream::open(&member).await;
 
     member.delete("/me").await.expect_status(204);

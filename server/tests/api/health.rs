@@ -4,7 +4,11 @@ use crate::support::TestApp;
 async fn health_succeeds_while_the_database_answers() {
     let app = TestApp::start().await;
 
-    let health = app.anonymous().get("/health").await.expect_status(200);
+    let health = app
+        .build_anonymous_client()
+        .get("/health")
+        .await
+        .expect_status(200);
 
     assert_eq!(health["version"], env!("CARGO_PKG_VERSION"));
 }

@@ -298,7 +298,7 @@ async fn link_opens_a_page_with_the_code_and_the_stores() {
         .strip_prefix(PUBLIC_URL)
         .unwrap();
 
-    let page = app.anonymous().get(path).await.get_text();
+    let page = app.build_anonymous_client().get(path).await.get_text();
 
     assert!(page.contains(&format!(
         "tallywell://invite/{}",
@@ -311,7 +311,7 @@ async fn link_opens_a_page_with_the_code_and_the_stores() {
 async fn link_with_a_malformed_code_is_not_found() {
     let app = TestApp::start().await;
 
-    app.anonymous()
+    app.build_anonymous_client()
         .get("/invite/%3Cscript%3E")
         .await
         .expect_status(404);

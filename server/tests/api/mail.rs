@@ -2,14 +2,14 @@ use tallywell_server::mail::{self, Mail, Recipient};
 
 use crate::support::{CapturedMail, TestApp};
 
-async fn deliver(app: &TestApp, mail: &Mail) -> anyhow::Result<()> {
+async fn deliver_mail(app: &TestApp, mail: &Mail) -> anyhow::Result<()> {
     let recipient = Recipient::Account(app.create_account().await.id);
     mail::deliver(&app.state, &recipient, mail).await
 }
 
 async fn capture_mail(mail: Mail) -> CapturedMail {
     let app = TestApp::start().await;
-    deliver(&app, &mail).await.unwrap();
+    deliver_mail(&app, &mail).await.unwrap();
     app.take_only_mail().await
 }
 
@@ -64,7 +64,7 @@ async fn temporary_refusal_fails_the_job_without_quoting_the_reply() {
     app.smtp
         .set_recipient_refusal(Some("451 member@staff.example is busy"));
 
-    let error = deliver(&app, &Mail::default()).await.unwrap_err();
+    let error = deliver_mail(&app, &Mail::default()).await.unwrap_err();
 
     assert_eq!(
         format!("{error:#}"),
@@ -77,5 +77,5 @@ async fn unknown_mailbox_is_not_retried() {
     let app = TestApp::start().await;
     app.smtp.set_recipient_refusal(Some("550 no such mailbox"));
 
-    assert!(deliver(&app, &Mail::default()).await.is_ok());
+    assert!(deliver_mail(&app, &Mail::default()).await.is_ok());
 }

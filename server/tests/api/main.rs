@@ -32,5 +32,5 @@ mod request_limits;
 mod results;
 mod scoring;
 mod strava;
-pub mod support;
+mod support;
 mod teams;

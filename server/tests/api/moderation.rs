@@ -6,13 +6,13 @@ use crate::support::{
     Client, TestApp, TestMember, TestOrganization, TestResponse, get_id, pluck_values,
 };
 
-struct Scenario {
+struct ModerationFixture {
     app: TestApp,
     organization: TestOrganization,
     reporter: TestMember,
 }
 
-impl Scenario {
+impl ModerationFixture {
     async fn start() -> Self {
         let app = TestApp::start().await;
         let organization = app.create_organization().await;
@@ -63,13 +63,13 @@ async fn report_content(reporter: &Client, kind: &str, target_id: Uuid) -> TestR
 
 #[tokio::test]
 async fn queue_counts_each_reporter_once_and_names_none() {
-    let scenario = Scenario::start().await;
-    let offender = scenario.create_offender().await;
+    let fixture = ModerationFixture::start().await;
+    let offender = fixture.create_offender().await;
 
     for reporter in [
-        &scenario.reporter,
-        &scenario.reporter,
-        &scenario.organization.hr,
+        &fixture.reporter,
+        &fixture.reporter,
+        &fixture.organization.hr,
     ] {
         report_content(reporter, "alias", offender.id)
             .await
@@ -81,10 +81,10 @@ async fn queue_counts_each_reporter_once_and_names_none() {
         "kind": "alias",
         "text": "RudeName",
         "reportCount": 2,
-        "firstReportedAt": scenario.app.now(),
+        "firstReportedAt": fixture.app.now(),
     }]);
-    assert_eq!(scenario.list_reports().await, expected);
-    let overview = scenario
+    assert_eq!(fixture.list_reports().await, expected);
+    let overview = fixture
         .organization
         .hr
         .get_json("/organizations/current/overview")
@@ -94,10 +94,10 @@ async fn queue_counts_each_reporter_once_and_names_none() {
 
 #[tokio::test]
 async fn removing_an_alias_replaces_it_and_tells_the_member() {
-    let scenario = Scenario::start().await;
-    let offender = scenario.create_offender().await;
+    let fixture = ModerationFixture::start().await;
+    let offender = fixture.create_offender().await;
 
-    scenario
+    fixture
         .report_and_resolve("alias", offender.id, "remove")
         .await;
 
@@ -113,10 +113,10 @@ async fn removing_an_alias_replaces_it_and_tells_the_member() {
 
 #[tokio::test]
 async fn dismissing_keeps_the_text_and_closes_the_report() {
-    let scenario = Scenario::start().await;
-    let offender = scenario.create_offender().await;
+    let fixture = ModerationFixture::start().await;
+    let offender = fixture.create_offender().await;
 
-    scenario
+    fixture
         .report_and_resolve("alias", offender.id, "dismiss")
         .await;
 
@@ -124,46 +124,46 @@ async fn dismissing_keeps_the_text_and_closes_the_report() {
         offender.get_json("/me").await["member"]["alias"],
         "RudeName"
     );
-    assert_eq!(scenario.list_reports().await, json!([]));
+    assert_eq!(fixture.list_reports().await, json!([]));
 }
 
 #[tokio::test]
 async fn unreported_content_cannot_be_removed() {
-    let scenario = Scenario::start().await;
+    let fixture = ModerationFixture::start().await;
 
-    scenario
-        .resolve_report(scenario.reporter.id, "remove")
+    fixture
+        .resolve_report(fixture.reporter.id, "remove")
         .await
         .expect_status(404);
 }
 
 #[tokio::test]
 async fn report_of_a_removed_member_is_hidden() {
-    let scenario = Scenario::start().await;
-    let offender = scenario.create_offender().await;
-    report_content(&scenario.reporter, "alias", offender.id)
+    let fixture = ModerationFixture::start().await;
+    let offender = fixture.create_offender().await;
+    report_content(&fixture.reporter, "alias", offender.id)
         .await
         .expect_status(204);
 
-    scenario
+    fixture
         .organization
         .hr
         .delete(&format!("/members/{}", offender.id))
         .await
         .expect_status(204);
 
-    assert_eq!(scenario.list_reports().await, json!([]));
+    assert_eq!(fixture.list_reports().await, json!([]));
 }
 
 #[tokio::test]
 async fn removing_a_team_name_gives_a_neutral_one() {
-    let scenario = Scenario::start().await;
+    let fixture = ModerationFixture::start().await;
 
-    scenario
-        .report_and_resolve("team", scenario.organization.team_id, "remove")
+    fixture
+        .report_and_resolve("team", fixture.organization.team_id, "remove")
         .await;
 
-    let me = scenario.reporter.get_json("/me").await;
+    let me = fixture.reporter.get_json("/me").await;
     assert!(
         me["member"]["teamName"]
             .as_str()
@@ -174,23 +174,23 @@ async fn removing_a_team_name_gives_a_neutral_one() {
 
 #[tokio::test]
 async fn removing_a_challenges_text_keeps_its_totals() {
-    let scenario = Scenario::start().await;
+    let fixture = ModerationFixture::start().await;
     let texts = json!({ "description": "Rude description", "prize": "Rude prize" });
-    let challenge_id = scenario
+    let challenge_id = fixture
         .app
-        .publish_challenge(&scenario.organization.hr, texts)
+        .publish_challenge(&fixture.organization.hr, texts)
         .await;
-    scenario.reporter.join_challenge(challenge_id).await;
-    scenario
+    fixture.reporter.join_challenge(challenge_id).await;
+    fixture
         .app
-        .log_entry(&scenario.reporter, challenge_id, 20)
+        .log_entry(&fixture.reporter, challenge_id, 20)
         .await;
 
-    scenario
+    fixture
         .report_and_resolve("challenge", challenge_id, "remove")
         .await;
 
-    let challenge = scenario.reporter.get_challenge(challenge_id).await;
+    let challenge = fixture.reporter.get_challenge(challenge_id).await;
     assert_eq!(challenge["title"], "Reading challenge");
     assert_eq!(
         (&challenge["description"], &challenge["prize"]),
@@ -200,18 +200,18 @@ async fn removing_a_challenges_text_keeps_its_totals() {
 }
 
 /// Removes the only question of a quiz that the reporter has joined. Returns the quiz's path.
-async fn remove_quiz_question(scenario: &Scenario) -> String {
+async fn remove_quiz_question(fixture: &ModerationFixture) -> String {
     let question =
         json!({ "text": "Rude question?", "options": ["Yes", "No", "Rude"], "correctIndex": 2 });
     let quiz = json!({ "kind": "quiz", "goal": 1, "questions": [question] });
-    let challenge_id = scenario
+    let challenge_id = fixture
         .app
-        .publish_challenge(&scenario.organization.hr, quiz)
+        .publish_challenge(&fixture.organization.hr, quiz)
         .await;
-    scenario.reporter.join_challenge(challenge_id).await;
+    fixture.reporter.join_challenge(challenge_id).await;
     let path = format!("/quiz/{challenge_id}");
-    let question_id = get_id(&scenario.reporter.get_json(&path).await["questions"][0]);
-    scenario
+    let question_id = get_id(&fixture.reporter.get_json(&path).await["questions"][0]);
+    fixture
         .report_and_resolve("quizQuestion", question_id, "remove")
         .await;
     path
@@ -219,11 +219,11 @@ async fn remove_quiz_question(scenario: &Scenario) -> String {
 
 #[tokio::test]
 async fn removing_a_question_keeps_its_number_of_options() {
-    let scenario = Scenario::start().await;
+    let fixture = ModerationFixture::start().await;
 
-    let path = remove_quiz_question(&scenario).await;
+    let path = remove_quiz_question(&fixture).await;
 
-    let questions = &scenario.reporter.get_json(&path).await["questions"];
+    let questions = &fixture.reporter.get_json(&path).await["questions"];
     assert_eq!(
         pluck_values(questions, "/options"),
         json!([["A", "B", "C"]])
@@ -233,38 +233,38 @@ async fn removing_a_question_keeps_its_number_of_options() {
 
 #[tokio::test]
 async fn any_answer_to_a_removed_question_is_correct() {
-    let scenario = Scenario::start().await;
-    let path = remove_quiz_question(&scenario).await;
+    let fixture = ModerationFixture::start().await;
+    let path = remove_quiz_question(&fixture).await;
 
     let attempt = json!({ "answers": [1] });
-    scenario
+    fixture
         .reporter
         .post(&format!("{path}/attempt"), attempt)
         .await
         .expect_status(201);
 
-    scenario.app.clock.advance(chrono::TimeDelta::days(7));
-    let quiz = scenario.reporter.get_json(&path).await;
+    fixture.app.clock.advance(chrono::TimeDelta::days(7));
+    let quiz = fixture.reporter.get_json(&path).await;
     assert_eq!(quiz["attempt"]["score"], 1);
     assert_eq!(quiz["questions"][0]["correctIndex"], 1);
 }
 
 #[tokio::test]
 async fn removing_an_announcement_takes_it_out_of_the_feed() {
-    let scenario = Scenario::start().await;
-    let hr = &scenario.organization.hr;
-    let challenge_id = scenario.app.publish_challenge(hr, json!({})).await;
+    let fixture = ModerationFixture::start().await;
+    let hr = &fixture.organization.hr;
+    let challenge_id = fixture.app.publish_challenge(hr, json!({})).await;
     let path = format!("/challenges/{challenge_id}/announcements");
     let announcement = hr
         .post(&path, json!({ "text": "Rude announcement" }))
         .await
         .expect_status(201);
 
-    scenario
+    fixture
         .report_and_resolve("announcement", get_id(&announcement), "remove")
         .await;
 
-    let feed = scenario
+    let feed = fixture
         .reporter
         .get_json(&format!("/challenges/{challenge_id}/feed"))
         .await;
@@ -273,38 +273,38 @@ async fn removing_an_announcement_takes_it_out_of_the_feed() {
 
 #[tokio::test]
 async fn challenge_that_the_member_cannot_open_cannot_be_reported() {
-    let scenario = Scenario::start().await;
-    let draft_id = scenario
+    let fixture = ModerationFixture::start().await;
+    let draft_id = fixture
         .app
-        .create_draft(&scenario.organization.hr, json!({}))
+        .create_draft(&fixture.organization.hr, json!({}))
         .await;
 
-    report_content(&scenario.reporter, "challenge", draft_id)
+    report_content(&fixture.reporter, "challenge", draft_id)
         .await
         .expect_status(404);
 }
 
 #[tokio::test]
 async fn alias_of_another_organization_cannot_be_reported() {
-    let scenario = Scenario::start().await;
-    let outsider = scenario.app.create_organization().await.hr;
+    let fixture = ModerationFixture::start().await;
+    let outsider = fixture.app.create_organization().await.hr;
 
-    report_content(&scenario.reporter, "alias", outsider.id)
+    report_content(&fixture.reporter, "alias", outsider.id)
         .await
         .expect_status(404);
 }
 
 #[tokio::test]
 async fn reports_are_rate_limited() {
-    let scenario = Scenario::start().await;
-    let target_id = scenario.organization.hr.id;
+    let fixture = ModerationFixture::start().await;
+    let target_id = fixture.organization.hr.id;
     for _ in 0..20 {
-        report_content(&scenario.reporter, "alias", target_id)
+        report_content(&fixture.reporter, "alias", target_id)
             .await
             .expect_status(204);
     }
 
-    report_content(&scenario.reporter, "alias", target_id)
+    report_content(&fixture.reporter, "alias", target_id)
         .await
         .expect_problem(429, "rateLimited");
 }

@@ -90,10 +90,7 @@ async fn grant_hr_role_promotes_the_member_with_that_address() {
 
     expect_success(&mut app.build_command(&["grant-hr-role", &member.account.email])).await;
 
-    assert_eq!(
-        member.get("/me").await.expect_status(200)["member"]["role"],
-        "hr"
-    );
+    assert_eq!(member.get_json("/me").await["member"]["role"], "hr");
 }
 
 #[tokio::test]
@@ -108,7 +105,7 @@ async fn extend_subscription_activates_the_plan() {
     ]))
     .await;
 
-    let me = organization.hr.get("/me").await.expect_status(200);
+    let me = organization.hr.get_json("/me").await;
     assert_eq!(me["organization"]["planStatus"], "active");
 }
 
@@ -162,9 +159,13 @@ async fn metrics_count_requests_by_route_on_their_own_address() {
     let metrics_address = server.wait_for_log("serving metrics").await["address"].take();
     let metrics_client = Client::new(&format!("http://{}", metrics_address.as_str().unwrap()));
 
-    server.anonymous().get("/metrics").await.expect_status(404);
     server
-        .anonymous()
+        .build_anonymous_client()
+        .get("/metrics")
+        .await
+        .expect_status(404);
+    server
+        .build_anonymous_client()
         .get("/sign-in/a-token")
         .await
         .expect_status(200);

@@ -59,11 +59,7 @@ async fn concurrent_creations_by_one_account_make_one_organization() {
 
     let refused = if first.status == 201 { second } else { first };
     refused.expect_problem(409, "alreadyMember");
-    let organization_count: i64 = sqlx::query_scalar("SELECT count(*) FROM organizations")
-        .fetch_one(&app.pool)
-        .await
-        .unwrap();
-    assert_eq!(organization_count, 1);
+    assert_eq!(app.count_table_rows("organizations").await, 1);
 }
 
 #[tokio::test]
@@ -265,12 +261,7 @@ async fn deletion_leaves_no_row_of_the_organization() {
     .unwrap();
     assert!(table_names.contains(&"activity_entries".to_owned()));
     for table_name in table_names {
-        let query = sqlx::AssertSqlSafe(format!("SELECT count(*) FROM {table_name}"));
-        let row_count: i64 = sqlx::query_scalar(query)
-            .fetch_one(&app.pool)
-            .await
-            .unwrap();
-        assert_eq!(row_count, 0, "{table_name}");
+        assert_eq!(app.count_table_rows(&table_name).await, 0, "{table_name}");
     }
 }
 

@@ -9,7 +9,11 @@ const ANDROID_PATH: &str = "/.well-known/assetlinks.json";
 async fn apple_association_names_the_app_and_its_link_paths() {
     let app = TestApp::start_with(&[("APPLE_TEAM_ID", "ABCDE12345")]).await;
 
-    let association = app.anonymous().get(APPLE_PATH).await.expect_status(200);
+    let association = app
+        .build_anonymous_client()
+        .get(APPLE_PATH)
+        .await
+        .expect_status(200);
 
     assert_eq!(
         association["applinks"]["details"],
@@ -24,7 +28,11 @@ async fn apple_association_names_the_app_and_its_link_paths() {
 async fn android_asset_links_list_every_fingerprint() {
     let app = TestApp::start_with(&[("ANDROID_CERTIFICATE_FINGERPRINTS", "AA:01, BB:02")]).await;
 
-    let statements = app.anonymous().get(ANDROID_PATH).await.expect_status(200);
+    let statements = app
+        .build_anonymous_client()
+        .get(ANDROID_PATH)
+        .await
+        .expect_status(200);
 
     assert_eq!(
         statements[0]["target"]["sha256_cert_fingerprints"],
@@ -37,7 +45,10 @@ async fn app_link_files_are_absent_until_configured() {
     let app = TestApp::start().await;
 
     for path in [APPLE_PATH, ANDROID_PATH] {
-        app.anonymous().get(path).await.expect_status(404);
+        app.build_anonymous_client()
+            .get(path)
+            .await
+            .expect_status(404);
     }
 }
 
@@ -45,7 +56,11 @@ async fn app_link_files_are_absent_until_configured() {
 async fn privacy_notice_names_the_operator() {
     let app = TestApp::start().await;
 
-    let page = app.anonymous().get("/privacy").await.get_text();
+    let page = app
+        .build_anonymous_client()
+        .get("/privacy")
+        .await
+        .get_text();
 
     assert!(page.contains("mailto:operator@tallywell.test"));
 }
@@ -54,7 +69,7 @@ async fn privacy_notice_names_the_operator() {
 async fn home_page_links_to_the_configured_stores() {
     let app = TestApp::start_with(&[("APP_STORE_URL", "https://store.example/tallywell")]).await;
 
-    let page = app.anonymous().get("/").await.get_text();
+    let page = app.build_anonymous_client().get("/").await.get_text();
 
     assert!(page.contains(r#"href="https://store.example/tallywell">Download on the App Store"#));
     assert!(!page.contains("Google Play"));

@@ -20,9 +20,7 @@ impl QuizFixture {
     async fn start(start_day_offset: i64) -> Self {
         let app = TestApp::start().await;
         let organization = app.create_organization().await;
-        let taker = app
-            .create_member(organization.team_id, Role::Employee)
-            .await;
+        let taker = app.create_employee(&organization).await;
         let questions = CORRECT_ANSWERS.map(
             |index| json!({ "text": "Which?", "options": ["A", "B", "C"], "correctIndex": index }),
         );
@@ -49,10 +47,7 @@ impl QuizFixture {
     }
 
     async fn get_quiz(&self, client: &Client) -> Value {
-        client
-            .get(&format!("/quiz/{}", self.id))
-            .await
-            .expect_status(200)
+        client.get_json(&format!("/quiz/{}", self.id)).await
     }
 }
 

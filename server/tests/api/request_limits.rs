@@ -5,12 +5,16 @@ use crate::support::{TestApp, TestResponse};
 
 async fn post_raw_body(body: impl Into<reqwest::Body>, content_type: &str) -> TestResponse {
     let app = TestApp::start().await;
-    let request = app.anonymous().build_request(Method::POST, "/auth/magic");
+    let request = app
+        .build_anonymous_client()
+        .build_request(Method::POST, "/auth/magic");
     TestResponse::receive(request.header("content-type", content_type).body(body)).await
 }
 
 async fn get_health_as_app(app: &TestApp, app_version: &str) -> TestResponse {
-    let request = app.anonymous().build_request(Method::GET, "/health");
+    let request = app
+        .build_anonymous_client()
+        .build_request(Method::GET, "/health");
     TestResponse::receive(request.header("app-version", app_version)).await
 }
 
@@ -18,7 +22,7 @@ async fn get_health_as_app(app: &TestApp, app_version: &str) -> TestResponse {
 async fn unknown_path_is_a_problem_document_with_a_request_id() {
     let app = TestApp::start().await;
 
-    let response = app.anonymous().get("/unknown").await;
+    let response = app.build_anonymous_client().get("/unknown").await;
 
     response.expect_problem(404, "notFound");
     assert_eq!(response.headers["content-type"], "application/problem+json");
@@ -29,7 +33,7 @@ async fn unknown_path_is_a_problem_document_with_a_request_id() {
 async fn unsupported_method_is_a_problem_document() {
     let app = TestApp::start().await;
 
-    app.anonymous()
+    app.build_anonymous_client()
         .delete("/health")
         .await
         .expect_problem(405, "methodNotAllowed");
@@ -139,7 +143,9 @@ async fn app_below_the_minimum_version_is_told_to_update() {
 async fn client_limit_follows_the_address_that_the_trusted_proxy_reports() {
     let app = TestApp::start_with(&[("TRUSTED_PROXY_COUNT", "1")]).await;
     let request_mail = async |forwarded_for: &str| {
-        let request = app.anonymous().build_request(Method::POST, "/auth/magic");
+        let request = app
+            .build_anonymous_client()
+            .build_request(Method::POST, "/auth/magic");
         let body = json!({ "email": "member@staff.example" });
         TestResponse::receive(request.header("x-forwarded-for", forwarded_for).json(&body)).await
     };

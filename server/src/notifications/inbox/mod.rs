@@ -1,4 +1,4 @@
-//! Each member's list of notifications. It holds facts; the app words them.
+//! Each member's list of notifications. They hold no text: the app renders it from their fields.
 
 mod handlers;
 mod model;

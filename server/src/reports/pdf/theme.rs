@@ -14,8 +14,8 @@ pub const CONTENT_BOTTOM: f32 = PAGE_HEIGHT - 60.0;
 #[derive(Clone, Copy)]
 pub struct Color(pub u8, pub u8, pub u8);
 
-pub const TEXT: Color = Color(0x14, 0x20, 0x2B);
-pub const TEXT_MUTED: Color = Color(0x55, 0x63, 0x6F);
+const TEXT: Color = Color(0x14, 0x20, 0x2B);
+const TEXT_MUTED: Color = Color(0x55, 0x63, 0x6F);
 pub const PRIMARY: Color = Color(0x00, 0x66, 0xCC);
 pub const PRIMARY_SOFT: Color = Color(0xE2, 0xF1, 0xFF);
 pub const FIELD: Color = Color(0xEE, 0xF3, 0xF6);

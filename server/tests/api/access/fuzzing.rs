@@ -86,7 +86,7 @@ async fn run_schemathesis(access: Access) {
     let app = TestApp::start().await;
     let scenario = app.create_scenario().await;
     let client = match access {
-        Access::Public => app.anonymous(),
+        Access::Public => app.build_anonymous_client(),
         Access::Account => app.create_account().await.client,
         Access::Member => scenario.employee.account.client.clone(),
         Access::Leader => scenario.leader.account.client.clone(),

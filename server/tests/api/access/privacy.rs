@@ -22,6 +22,12 @@ struct FullRun {
     log: String,
 }
 
+impl FullRun {
+    fn has_alias(&self, text: &str) -> bool {
+        self.aliases.iter().any(|alias| text.contains(alias))
+    }
+}
+
 async fn perform_full_run() -> FullRun {
     let app = TestApp::start_at_system_time().await;
     let scenario = app.create_scenario().await;
@@ -83,7 +89,7 @@ async fn perform_full_run() -> FullRun {
 
 /// Signs in by link, then attempts a password. Returns the secrets that this involved.
 async fn sign_in(app: &TestApp, server: &ServerProcess, email: &str) -> Vec<String> {
-    let client = server.anonymous();
+    let client = server.build_anonymous_client();
     client
         .post("/auth/magic", json!({ "email": email }))
         .await
@@ -117,9 +123,8 @@ async fn sign_in(app: &TestApp, server: &ServerProcess, email: &str) -> Vec<Stri
 }
 
 #[tokio::test]
-async fn no_response_report_event_or_mail_pairs_an_address_with_an_alias() {
+async fn no_response_or_report_pairs_an_address_with_an_alias() {
     let run = perform_full_run().await;
-    let has_alias = |text: &str| run.aliases.iter().any(|alias| text.contains(alias));
 
     for (operation_id, caller_email, body) in &run.responses {
         let is_own_account = OWN_ACCOUNT_OPERATION_IDS.contains(&operation_id.as_str());
@@ -129,30 +134,38 @@ async fn no_response_report_event_or_mail_pairs_an_address_with_an_alias() {
             body.clone()
         };
         assert!(
-            !(body.contains(EMAIL_MARKER) && has_alias(&body)),
+            !(body.contains(EMAIL_MARKER) && run.has_alias(&body)),
             "{operation_id}: {body}"
         );
     }
+    assert!(run.responses.iter().any(|(operation_id, _, body)| operation_id == "download_report" && run.has_alias(body)));
     assert!(
-        run.responses
-            .iter()
-            .any(|(operation_id, _, body)| operation_id == "download_report" && has_alias(body))
-    );
-    assert!(
-        has_alias(&run.pdf_text) && !run.pdf_text.contains(EMAIL_MARKER),
+        run.has_alias(&run.pdf_text) && !run.pdf_text.contains(EMAIL_MARKER),
         "{}",
         run.pdf_text
     );
+}
+
+#[tokio::test]
+async fn no_stream_event_holds_an_address_or_an_alias() {
+    let run = perform_full_run().await;
+
     assert!(run.events.iter().any(|event| event["type"] == "challenge"));
     for event in run.events.iter().map(Value::to_string) {
         assert!(
-            !event.contains(EMAIL_MARKER) && !has_alias(&event),
+            !event.contains(EMAIL_MARKER) && !run.has_alias(&event),
             "{event}"
         );
     }
+}
+
+#[tokio::test]
+async fn no_mail_holds_an_alias() {
+    let run = perform_full_run().await;
+
     assert!(!run.mail_texts.is_empty());
     for text in &run.mail_texts {
-        assert!(!has_alias(text), "{text}");
+        assert!(!run.has_alias(text), "{text}");
     }
 }
 

@@ -30,7 +30,7 @@ async fn request_problem_code(client: &Client, operation: &Operation) -> Option<
 /// Creates a caller in a new organization, since an operation can remove either.
 async fn create_caller(app: &TestApp, access: Access) -> Client {
     let role = match access {
-        Access::Public => return app.anonymous(),
+        Access::Public => return app.build_anonymous_client(),
         Access::Account => return app.create_account().await.client,
         Access::Member => Role::Employee,
         Access::Leader => Role::Leader,

@@ -98,9 +98,8 @@ async fn collect_ids(app: &TestApp, scenario: &Scenario) -> HashMap<&'static str
         let page = scenario
             .organization
             .hr
-            .get(&format!("/{collection}"))
-            .await
-            .expect_status(200);
+            .get_json(&format!("/{collection}"))
+            .await;
         ids.insert(
             collection,
             page["items"][0]["id"].as_str().unwrap().to_owned(),

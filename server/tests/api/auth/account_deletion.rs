@@ -9,7 +9,7 @@ use crate::{
 };
 
 async fn request_web_deletion(app: &TestApp, email: &str) -> TestResponse {
-    app.anonymous()
+    app.build_anonymous_client()
         .post_form("/delete-account", &[("email", email)])
         .await
 }
@@ -87,10 +87,16 @@ async fn web_link_deletes_on_post_and_not_on_get() {
     let account = app.create_account().await;
     let path = request_confirmation_path(&app, &account.email).await;
 
-    app.anonymous().get(&path).await.expect_status(200);
+    app.build_anonymous_client()
+        .get(&path)
+        .await
+        .expect_status(200);
     account.get("/me").await.expect_status(200);
 
-    app.anonymous().post_empty(&path).await.expect_status(200);
+    app.build_anonymous_client()
+        .post_empty(&path)
+        .await
+        .expect_status(200);
     account.get("/me").await.expect_status(401);
 }
 
@@ -101,7 +107,10 @@ async fn expired_web_link_deletes_nothing() {
     let path = request_confirmation_path(&app, &account.email).await;
     app.clock.advance(TimeDelta::minutes(10));
 
-    app.anonymous().post_empty(&path).await.expect_status(410);
+    app.build_anonymous_client()
+        .post_empty(&path)
+        .await
+        .expect_status(410);
 
     account.get("/me").await.expect_status(200);
 }

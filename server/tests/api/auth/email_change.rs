@@ -20,7 +20,7 @@ async fn verify_change(client: &Client, code: &str) -> TestResponse {
 }
 
 async fn get_email(client: &Client) -> Value {
-    client.get("/me").await.expect_status(200)["email"].take()
+    client.get_json("/me").await["email"].take()
 }
 
 #[tokio::test]

@@ -10,7 +10,7 @@ use crate::support::{CapturedMail, TestApp, TestResponse};
 
 async fn verify_link(app: &TestApp, mail: &CapturedMail) -> TestResponse {
     let token = mail.get_link_path().strip_prefix("/sign-in/").unwrap();
-    app.anonymous()
+    app.build_anonymous_client()
         .post("/auth/magic/verify", json!({ "token": token }))
         .await
 }
@@ -62,7 +62,7 @@ async fn malformed_address_is_refused_and_gets_no_mail() {
         "a b@staff.example",
         "a@staff.example\r\nBcc: b@staff.example",
     ] {
-        app.anonymous()
+        app.build_anonymous_client()
             .post("/auth/magic", json!({ "email": email }))
             .await
             .expect_field_error("email");
@@ -87,9 +87,12 @@ async fn opening_the_link_consumes_nothing() {
     let mail = request_sign_in_mail(&app, EMAIL).await;
 
     for method in [Method::HEAD, Method::GET] {
-        TestResponse::receive(app.anonymous().build_request(method, mail.get_link_path()))
-            .await
-            .expect_status(200);
+        TestResponse::receive(
+            app.build_anonymous_client()
+                .build_request(method, mail.get_link_path()),
+        )
+        .await
+        .expect_status(200);
     }
 
     verify_link(&app, &mail).await.expect_status(200);
@@ -100,7 +103,11 @@ async fn link_page_has_a_button_that_opens_the_app() {
     let app = TestApp::start().await;
     let mail = request_sign_in_mail(&app, EMAIL).await;
 
-    let page = app.anonymous().get(mail.get_link_path()).await.get_text();
+    let page = app
+        .build_anonymous_client()
+        .get(mail.get_link_path())
+        .await
+        .get_text();
 
     assert!(page.contains(&format!(
         r#"href="tallywell:/{}">Open the app"#,
@@ -209,7 +216,7 @@ async fn sixth_mail_to_an_address_waits_for_the_next_window() {
     app.clock.advance(TimeDelta::minutes(4));
 
     let response = app
-        .anonymous()
+        .build_anonymous_client()
         .post("/auth/magic", json!({ "email": EMAIL }))
         .await;
 
@@ -225,7 +232,7 @@ async fn five_hundred_colleagues_can_sign_up_from_one_ip_address() {
 
     for index in 0..500 {
         let body = json!({ "email": format!("colleague{index}@staff.example") });
-        app.anonymous()
+        app.build_anonymous_client()
             .post("/auth/magic", body)
             .await
             .expect_status(202);

@@ -12,7 +12,7 @@ const EMAIL: &str = "member@staff.example";
 const PASSWORD: &str = "plum lantern orbit";
 
 async fn request_sign_in_mail(app: &TestApp, email: &str) -> CapturedMail {
-    app.anonymous()
+    app.build_anonymous_client()
         .post("/auth/magic", json!({ "email": email }))
         .await
         .expect_status(202);
@@ -20,7 +20,7 @@ async fn request_sign_in_mail(app: &TestApp, email: &str) -> CapturedMail {
 }
 
 async fn verify_code(app: &TestApp, email: &str, code: &str) -> TestResponse {
-    app.anonymous()
+    app.build_anonymous_client()
         .post(
             "/auth/magic/verify",
             json!({ "email": email, "code": code }),
@@ -29,15 +29,15 @@ async fn verify_code(app: &TestApp, email: &str, code: &str) -> TestResponse {
 }
 
 /// Returns the tokens of a new session.
-async fn sign_in_by_email(app: &TestApp, email: &str) -> Value {
+pub async fn sign_in_by_email(app: &TestApp, email: &str) -> Value {
     let mail = request_sign_in_mail(app, email).await;
     verify_code(app, email, mail.get_code())
         .await
         .expect_status(200)
 }
 
-fn build_client(app: &TestApp, tokens: &Value) -> Client {
-    app.anonymous()
+pub fn build_client(app: &TestApp, tokens: &Value) -> Client {
+    app.build_anonymous_client()
         .with_access_token(tokens["accessToken"].as_str().unwrap())
 }
 

@@ -7,7 +7,7 @@ use crate::support::{Client, TestApp, TestResponse};
 const NEW_PASSWORD: &str = "cedar whistle harbor";
 
 async fn sign_in(app: &TestApp, email: &str, password: &str) -> TestResponse {
-    app.anonymous()
+    app.build_anonymous_client()
         .post(
             "/auth/login",
             json!({ "email": email, "password": password }),
@@ -37,10 +37,7 @@ async fn password_signs_in() {
 
     let client = start_password_session(&app).await;
 
-    assert_eq!(
-        client.get("/me").await.expect_status(200)["hasPassword"],
-        true
-    );
+    assert_eq!(client.get_json("/me").await["hasPassword"], true);
 }
 
 #[tokio::test]
@@ -127,7 +124,7 @@ async fn email_verification_stops_permitting_a_reset_after_fifteen_minutes() {
     let tokens = sign_in_by_email(&app, EMAIL).await;
     app.clock.advance(TimeDelta::minutes(15));
     let tokens = app
-        .anonymous()
+        .build_anonymous_client()
         .post("/auth/refresh", tokens)
         .await
         .expect_status(200);

@@ -5,8 +5,8 @@ use tallywell_server::auth::TokenKeys;
 use super::{EMAIL, build_client, request_sign_in_mail, sign_in_by_email};
 use crate::support::{TestApp, TestResponse};
 
-async fn refresh(app: &TestApp, tokens: &Value) -> TestResponse {
-    app.anonymous()
+async fn refresh_session(app: &TestApp, tokens: &Value) -> TestResponse {
+    app.build_anonymous_client()
         .post(
             "/auth/refresh",
             json!({ "refreshToken": tokens["refreshToken"] }),
@@ -39,7 +39,7 @@ async fn access_token_signed_with_another_key_is_refused() {
         .issue_access_token(account.id, session_id, app.now())
         .unwrap();
 
-    app.anonymous()
+    app.build_anonymous_client()
         .with_access_token(&token)
         .get("/me")
         .await
@@ -52,7 +52,7 @@ async fn refresh_rotates_the_token() {
     let tokens = sign_in_by_email(&app, EMAIL).await;
     app.clock.advance(TimeDelta::hours(1));
 
-    let successor = refresh(&app, &tokens).await.expect_status(200);
+    let successor = refresh_session(&app, &tokens).await.expect_status(200);
 
     assert_ne!(successor["refreshToken"], tokens["refreshToken"]);
     build_client(&app, &successor)
@@ -65,11 +65,11 @@ async fn refresh_rotates_the_token() {
 async fn refresh_can_be_repeated_after_a_lost_response() {
     let app = TestApp::start().await;
     let tokens = sign_in_by_email(&app, EMAIL).await;
-    refresh(&app, &tokens).await.expect_status(200);
+    refresh_session(&app, &tokens).await.expect_status(200);
 
-    let successor = refresh(&app, &tokens).await.expect_status(200);
+    let successor = refresh_session(&app, &tokens).await.expect_status(200);
 
-    refresh(&app, &successor).await.expect_status(200);
+    refresh_session(&app, &successor).await.expect_status(200);
 }
 
 #[tokio::test]
@@ -77,12 +77,15 @@ async fn concurrent_refreshes_both_yield_usable_tokens() {
     let app = TestApp::start().await;
     let tokens = sign_in_by_email(&app, EMAIL).await;
 
-    let (first, second) = tokio::join!(refresh(&app, &tokens), refresh(&app, &tokens));
+    let (first, second) = tokio::join!(
+        refresh_session(&app, &tokens),
+        refresh_session(&app, &tokens)
+    );
 
-    refresh(&app, &first.expect_status(200))
+    refresh_session(&app, &first.expect_status(200))
         .await
         .expect_status(200);
-    refresh(&app, &second.expect_status(200))
+    refresh_session(&app, &second.expect_status(200))
         .await
         .expect_status(200);
 }
@@ -91,12 +94,12 @@ async fn concurrent_refreshes_both_yield_usable_tokens() {
 async fn replay_after_a_successor_was_used_revokes_the_session() {
     let app = TestApp::start().await;
     let first = sign_in_by_email(&app, EMAIL).await;
-    let second = refresh(&app, &first).await.expect_status(200);
-    let third = refresh(&app, &second).await.expect_status(200);
+    let second = refresh_session(&app, &first).await.expect_status(200);
+    let third = refresh_session(&app, &second).await.expect_status(200);
 
-    refresh(&app, &first).await.expect_status(401);
+    refresh_session(&app, &first).await.expect_status(401);
 
-    refresh(&app, &third).await.expect_status(401);
+    refresh_session(&app, &third).await.expect_status(401);
     build_client(&app, &third)
         .get("/me")
         .await
@@ -108,13 +111,13 @@ async fn session_ends_after_ninety_days_without_a_refresh() {
     let app = TestApp::start().await;
     let tokens = sign_in_by_email(&app, EMAIL).await;
     app.clock.advance(TimeDelta::days(89));
-    let tokens = refresh(&app, &tokens).await.expect_status(200);
+    let tokens = refresh_session(&app, &tokens).await.expect_status(200);
     app.clock.advance(TimeDelta::days(89));
-    let tokens = refresh(&app, &tokens).await.expect_status(200);
+    let tokens = refresh_session(&app, &tokens).await.expect_status(200);
 
     app.clock.advance(TimeDelta::days(90));
 
-    refresh(&app, &tokens).await.expect_status(401);
+    refresh_session(&app, &tokens).await.expect_status(401);
 }
 
 #[tokio::test]
@@ -123,7 +126,7 @@ async fn sign_out_ends_only_that_session_at_once() {
     let other_tokens = sign_in_by_email(&app, EMAIL).await;
     let tokens = sign_in_by_email(&app, EMAIL).await;
 
-    app.anonymous()
+    app.build_anonymous_client()
         .post("/auth/logout", tokens.clone())
         .await
         .expect_status(204);
@@ -132,7 +135,7 @@ async fn sign_out_ends_only_that_session_at_once() {
         .get("/me")
         .await
         .expect_status(401);
-    refresh(&app, &tokens).await.expect_status(401);
+    refresh_session(&app, &tokens).await.expect_status(401);
     build_client(&app, &other_tokens)
         .get("/me")
         .await

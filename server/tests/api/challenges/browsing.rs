@@ -6,10 +6,7 @@ use tallywell_server::auth::Role;
 use crate::support::{Client, TestApp, pluck_values};
 
 async fn list_ids(client: &Client, query: &str) -> Value {
-    let page = client
-        .get(&format!("/challenges?{query}"))
-        .await
-        .expect_status(200);
+    let page = client.get_json(&format!("/challenges?{query}")).await;
     pluck_values(&page["items"], "/id")
 }
 
@@ -55,9 +52,7 @@ async fn a_team_challenge_is_visible_to_its_team_alone() {
 async fn a_participant_who_moves_keeps_access_to_a_team_challenge() {
     let app = TestApp::start().await;
     let organization = app.create_organization().await;
-    let member = app
-        .create_member(organization.team_id, Role::Employee)
-        .await;
+    let member = app.create_employee(&organization).await;
     let id = app
         .publish_challenge(&organization.hr, json!({ "scope": "team" }))
         .await;
@@ -130,10 +125,7 @@ async fn ended_challenges_are_paged_latest_first() {
     }
     app.clock.advance(TimeDelta::days(3));
 
-    let first_page = hr
-        .get("/challenges?status=ended&limit=2")
-        .await
-        .expect_status(200);
+    let first_page = hr.get_json("/challenges?status=ended&limit=2").await;
     let cursor = first_page["nextCursor"].as_str().unwrap();
 
     assert_eq!(

@@ -84,7 +84,7 @@ async fn an_ended_challenge_cannot_be_edited() {
 }
 
 #[tokio::test]
-async fn the_kind_is_fixed_once_a_member_has_joined() {
+async fn the_kind_is_read_only_once_a_member_has_joined() {
     let app = TestApp::start().await;
     let hr = app.create_organization().await.hr;
     let id = app
@@ -106,12 +106,11 @@ async fn the_kind_is_fixed_once_a_member_has_joined() {
 }
 
 #[tokio::test]
-async fn an_entry_from_an_earlier_time_zone_fixes_a_scheduled_challenges_dates() {
+async fn an_entry_from_further_east_makes_a_scheduled_challenges_dates_read_only() {
     let app = TestApp::start().await;
     let hr = app.create_organization().await.hr;
-    hr.patch("/me", json!({ "timeZone": "Pacific/Auckland" }))
-        .await
-        .expect_status(200);
+    hr.update_profile(json!({ "timeZone": "Pacific/Auckland" }))
+        .await;
     let id = app
         .publish_challenge(&hr, json!({ "startDate": app.get_date(1) }))
         .await;

@@ -16,7 +16,7 @@ async fn assert_refused(cases: &[(Value, &str, &str)]) {
             "{overrides}"
         );
     }
-    let drafts = hr.get("/challenges?status=draft").await.expect_status(200);
+    let drafts = hr.get_json("/challenges?status=draft").await;
     assert_eq!(drafts["items"], json!([]));
 }
 

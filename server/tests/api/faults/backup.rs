@@ -44,7 +44,7 @@ async fn restored_dump_gives_the_same_standings() {
         .start_process(&[("DATABASE_URL", restored_url.as_str())])
         .await;
     let path = format!("/challenges/{}/leaderboard", scenario.challenge_id);
-    let original = scenario.employee.get(&path).await.expect_status(200);
+    let original = scenario.employee.get_json(&path).await;
     let restored = scenario
         .employee
         .with_base_url(&restored_server.base_url)

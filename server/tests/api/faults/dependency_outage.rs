@@ -8,7 +8,7 @@ async fn mail_is_retried_until_the_smtp_server_is_back() {
     let app = TestApp::start_at_system_time().await;
     let (smtp_proxy, smtp_url) = start_smtp_proxy(&app, ProxyMode::Close).await;
     let server = app.start_process(&[("SMTP_URL", &smtp_url)]).await;
-    request_sign_in_mail(&server.anonymous(), "member@staff.example").await;
+    request_sign_in_mail(&server.build_anonymous_client(), "member@staff.example").await;
     server.wait_for_log("job failed").await;
 
     smtp_proxy.set_mode(ProxyMode::Forward);
@@ -24,7 +24,11 @@ async fn routes_answer_while_the_smtp_server_is_stalled() {
     let (smtp_proxy, smtp_url) = start_smtp_proxy(&app, ProxyMode::Stall).await;
     let server = app.start_process(&[("SMTP_URL", &smtp_url)]).await;
     for index in 0..MAIL_COUNT {
-        request_sign_in_mail(&server.anonymous(), &format!("member{index}@staff.example")).await;
+        request_sign_in_mail(
+            &server.build_anonymous_client(),
+            &format!("member{index}@staff.example"),
+        )
+        .await;
     }
     wait_until("a job is running", async || {
         smtp_proxy.count_connections() > 0

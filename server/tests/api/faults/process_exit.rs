@@ -7,7 +7,6 @@ use chrono::NaiveDate;
 use futures_util::future::join_all;
 use reqwest::Method;
 use serde_json::json;
-use tallywell_server::auth::Role;
 use uuid::Uuid;
 
 use super::{ProxyMode, request_sign_in_mail, start_challenge, start_smtp_proxy, wait_for_mails};
@@ -24,10 +23,7 @@ const WRITES_BEFORE_KILL: usize = 20;
 async fn acknowledged_entries_survive_sigkill_and_retries_count_once() {
     let app = TestApp::start_at_system_time().await;
     let organization = app.create_organization().await;
-    let members = join_all(
-        (0..WRITER_COUNT).map(|_| app.create_member(organization.team_id, Role::Employee)),
-    )
-    .await;
+    let members = join_all((0..WRITER_COUNT).map(|_| app.create_employee(&organization))).await;
     let challenge_id = start_challenge(&app, &organization.hr, &members).await;
     let (mut killed, survivor) = tokio::join!(app.start_process(&[]), app.start_process(&[]));
     let killed_url = killed.base_url.clone();
@@ -111,7 +107,11 @@ async fn running_and_queued_jobs_of_a_killed_server_run_once_on_another() {
     let (smtp_proxy, smtp_url) = start_smtp_proxy(&app, ProxyMode::Stall).await;
     let mut killed = app.start_process(&[("SMTP_URL", &smtp_url)]).await;
     for index in 0..JOB_COUNT {
-        request_sign_in_mail(&killed.anonymous(), &format!("member{index}@staff.example")).await;
+        request_sign_in_mail(
+            &killed.build_anonymous_client(),
+            &format!("member{index}@staff.example"),
+        )
+        .await;
     }
     wait_until("a job is running", async || {
         smtp_proxy.count_connections() > 0
@@ -201,12 +201,12 @@ async fn sigterm_lets_a_running_job_finish() {
     let app = TestApp::start_at_system_time().await;
     let (smtp_proxy, smtp_url) = start_smtp_proxy(&app, ProxyMode::Stall).await;
     let mut server = app.start_process(&[("SMTP_URL", &smtp_url)]).await;
-    request_sign_in_mail(&server.anonymous(), "member@staff.example").await;
+    request_sign_in_mail(&server.build_anonymous_client(), "member@staff.example").await;
     wait_until("the job is running", async || {
         smtp_proxy.count_connections() > 0
     })
     .await;
-    let health_request = server.anonymous();
+    let health_request = server.build_anonymous_client();
 
     let resume_smtp = async {
         wait_until("the server stops listening", async || {

@@ -33,7 +33,7 @@ async fn cheer_member(sender: &Client, member_id: Uuid) -> TestResponse {
 }
 
 async fn list_received_reactions(member: &Client) -> Value {
-    let inbox = member.get("/notifications").await.expect_status(200);
+    let inbox = member.get_json("/notifications").await;
     pluck_values(&inbox["items"], "/cheer/reaction")
 }
 
@@ -86,10 +86,7 @@ async fn a_derived_event_keeps_its_cheers_between_requests() {
 #[tokio::test]
 async fn an_event_that_the_sender_cannot_see_cannot_be_cheered() {
     let (feed, item_id) = start_with_goal_event().await;
-    feed.sales
-        .patch("/me", json!({ "isHidden": true }))
-        .await
-        .expect_status(200);
+    feed.sales.update_profile(json!({ "isHidden": true })).await;
 
     cheer_item(&feed, &feed.support, item_id, "clap")
         .await
@@ -103,7 +100,7 @@ async fn a_correction_takes_back_the_cheers_for_the_goal() {
         .await
         .expect_status(200);
     let get_cheer_count =
-        async || feed.sales.get("/me/achievements").await.expect_status(200)["cheerCount"].clone();
+        async || feed.sales.get_json("/me/achievements").await["cheerCount"].clone();
     assert_eq!(get_cheer_count().await, 1);
 
     feed.log_entry(&feed.sales, 30).await;

@@ -66,10 +66,7 @@ async fn a_hidden_members_event_is_shown_to_that_member_alone() {
     let feed = FeedFixture::start(json!({})).await;
     feed.log_entry(&feed.sales, 300).await;
 
-    feed.sales
-        .patch("/me", json!({ "isHidden": true }))
-        .await
-        .expect_status(200);
+    feed.sales.update_profile(json!({ "isHidden": true })).await;
 
     assert_eq!(
         feed.list_items(&feed.organization.hr, "goalMet").await,
@@ -99,9 +96,8 @@ async fn an_excluded_participation_earns_no_event() {
 
     let page = feed
         .support
-        .get(&format!("/challenges/{}/feed", feed.id))
-        .await
-        .expect_status(200);
+        .get_json(&format!("/challenges/{}/feed", feed.id))
+        .await;
     assert_eq!(page["items"], json!([]));
 }
 
@@ -154,32 +150,16 @@ async fn pages_hold_every_item_once_latest_first() {
         .expect_status(201);
     feed.log_entry(&feed.support, 400).await;
 
-    let first_path = format!("/challenges/{}/feed?limit=2", feed.id);
-    let mut next_path = Some(first_path.clone());
-    let mut types = Vec::new();
-    while let Some(path) = next_path {
-        let page = feed.sales.get(&path).await.expect_status(200);
-        types.extend(
-            page["items"]
-                .as_array()
-                .unwrap()
-                .iter()
-                .map(|item| item["content"]["type"].clone()),
-        );
-        next_path = page["nextCursor"]
-            .as_str()
-            .map(|cursor| format!("{first_path}&cursor={cursor}"));
-    }
+    let path = format!("/challenges/{}/feed?limit=2", feed.id);
+    let pages = feed.sales.collect_pages(&path, "/content/type").await;
 
     assert_eq!(
-        types,
-        [
-            "leadChange",
-            "goalMet",
-            "announcement",
-            "leadChange",
-            "goalMet"
-        ]
+        pages,
+        json!([
+            ["leadChange", "goalMet"],
+            ["announcement", "leadChange"],
+            ["goalMet"]
+        ])
     );
 }
 

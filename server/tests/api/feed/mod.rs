@@ -47,9 +47,8 @@ impl FeedFixture {
     /// Returns the items of `item_type` in the feed of `viewer`.
     async fn list_items(&self, viewer: &Client, item_type: &str) -> Value {
         let page = viewer
-            .get(&format!("/challenges/{}/feed", self.id))
-            .await
-            .expect_status(200);
+            .get_json(&format!("/challenges/{}/feed", self.id))
+            .await;
         let items = page["items"].as_array().unwrap().iter();
         items
             .filter(|item| item["content"]["type"] == item_type)

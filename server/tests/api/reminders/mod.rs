@@ -13,14 +13,14 @@ const END_REMINDER_TIME: &str = "2027-03-27T09:00:00Z";
 
 /// An organization with a challenge from 15 to 29 March, and one member with a push token.
 /// The HR admin has reminders off.
-struct Scenario {
+struct ReminderFixture {
     app: TestApp,
     organization: TestOrganization,
     member: TestMember,
     challenge_id: Uuid,
 }
 
-impl Scenario {
+impl ReminderFixture {
     async fn start() -> Self {
         let app = TestApp::start().await;
         let organization = app.create_organization().await;
@@ -66,14 +66,14 @@ async fn list_inbox(member: &TestMember, pointer: &str) -> Value {
 
 #[tokio::test]
 async fn each_reminder_is_created_once_across_two_servers_at_nine_local_time() {
-    let scenario = Scenario::start().await;
-    let app = &scenario.app;
+    let fixture = ReminderFixture::start().await;
+    let app = &fixture.app;
     let second_server = app.start_second_server().await;
     let zones = ["Asia/Tokyo", "Europe/London", "America/Denver"];
     let mut members = Vec::new();
     for zone in zones {
-        let member = create_member_in(app, scenario.organization.team_id, zone).await;
-        member.join_challenge(scenario.challenge_id).await;
+        let member = create_member_in(app, fixture.organization.team_id, zone).await;
+        member.join_challenge(fixture.challenge_id).await;
         members.push(member);
     }
     // Denver's 09:00 is 16:00 UTC until its clocks change, and 15:00 from then on.
@@ -111,37 +111,37 @@ async fn each_reminder_is_created_once_across_two_servers_at_nine_local_time() {
 
 #[tokio::test]
 async fn participant_has_both_upcoming_reminders() {
-    let scenario = Scenario::start().await;
-    scenario.member.join_challenge(scenario.challenge_id).await;
+    let fixture = ReminderFixture::start().await;
+    fixture.member.join_challenge(fixture.challenge_id).await;
 
     assert_eq!(
-        list_upcoming(&scenario.member, "/kind").await,
+        list_upcoming(&fixture.member, "/kind").await,
         json!(["startsTomorrow", "threeDaysLeft"])
     );
     assert_eq!(
-        list_upcoming(&scenario.member, "/deliverAt").await,
+        list_upcoming(&fixture.member, "/deliverAt").await,
         json!([START_REMINDER_TIME, END_REMINDER_TIME])
     );
 }
 
 #[tokio::test]
 async fn inbox_item_has_the_id_of_the_upcoming_reminder() {
-    let scenario = Scenario::start().await;
-    let upcoming_ids = list_upcoming(&scenario.member, "/id").await;
+    let fixture = ReminderFixture::start().await;
+    let upcoming_ids = list_upcoming(&fixture.member, "/id").await;
 
-    scenario.run_job_at(START_REMINDER_TIME).await;
+    fixture.run_job_at(START_REMINDER_TIME).await;
 
-    assert_eq!(list_inbox(&scenario.member, "/id").await, upcoming_ids);
-    assert_eq!(list_upcoming(&scenario.member, "/id").await, json!([]));
+    assert_eq!(list_inbox(&fixture.member, "/id").await, upcoming_ids);
+    assert_eq!(list_upcoming(&fixture.member, "/id").await, json!([]));
 }
 
 #[tokio::test]
 async fn delivery_reaches_the_event_stream() {
-    let scenario = Scenario::start().await;
-    scenario.app.clock.set(START_REMINDER_TIME);
-    let mut stream = EventStream::open(&scenario.member).await;
+    let fixture = ReminderFixture::start().await;
+    fixture.app.clock.set(START_REMINDER_TIME);
+    let mut stream = EventStream::open(&fixture.member).await;
 
-    scenario.run_job_at(START_REMINDER_TIME).await;
+    fixture.run_job_at(START_REMINDER_TIME).await;
 
     assert_eq!(
         stream.wait_for_event("inbox").await,
@@ -151,21 +151,21 @@ async fn delivery_reaches_the_event_stream() {
 
 #[tokio::test]
 async fn member_who_left_the_challenge_gets_no_three_days_left() {
-    let scenario = Scenario::start().await;
-    scenario.member.join_challenge(scenario.challenge_id).await;
-    let path = format!("/challenges/{}/leave", scenario.challenge_id);
-    scenario.member.post_empty(&path).await.expect_status(200);
+    let fixture = ReminderFixture::start().await;
+    fixture.member.join_challenge(fixture.challenge_id).await;
+    let path = format!("/challenges/{}/leave", fixture.challenge_id);
+    fixture.member.post_empty(&path).await.expect_status(200);
 
-    scenario.run_job_at(END_REMINDER_TIME).await;
+    fixture.run_job_at(END_REMINDER_TIME).await;
 
-    assert_eq!(list_inbox(&scenario.member, "/kind").await, json!([]));
+    assert_eq!(list_inbox(&fixture.member, "/kind").await, json!([]));
 }
 
 #[tokio::test]
 async fn each_setting_turns_off_its_own_reminder() {
-    let scenario = Scenario::start().await;
-    let member = &scenario.member;
-    member.join_challenge(scenario.challenge_id).await;
+    let fixture = ReminderFixture::start().await;
+    let member = &fixture.member;
+    member.join_challenge(fixture.challenge_id).await;
 
     member
         .update_profile(json!({ "startReminderEnabled": false }))
@@ -186,132 +186,132 @@ async fn each_setting_turns_off_its_own_reminder() {
 
 #[tokio::test]
 async fn member_without_a_push_token_gets_only_the_mail() {
-    let scenario = Scenario::start().await;
-    scenario
+    let fixture = ReminderFixture::start().await;
+    fixture
         .member
         .update_profile(json!({ "pushToken": null }))
         .await;
-    assert_eq!(list_upcoming(&scenario.member, "/kind").await, json!([]));
+    assert_eq!(list_upcoming(&fixture.member, "/kind").await, json!([]));
 
-    scenario.run_job_at(START_REMINDER_TIME).await;
+    fixture.run_job_at(START_REMINDER_TIME).await;
 
-    assert_eq!(list_inbox(&scenario.member, "/kind").await, json!([]));
+    assert_eq!(list_inbox(&fixture.member, "/kind").await, json!([]));
     assert_eq!(
-        scenario.app.take_only_mail().await.to,
-        scenario.member.account.email
+        fixture.app.take_only_mail().await.to,
+        fixture.member.account.email
     );
 }
 
 #[tokio::test]
 async fn team_challenge_reminds_only_its_team() {
-    let scenario = Scenario::start().await;
-    let app = &scenario.app;
-    let team_id = app.create_team(scenario.organization.id, "Sales").await;
+    let fixture = ReminderFixture::start().await;
+    let app = &fixture.app;
+    let team_id = app.create_team(fixture.organization.id, "Sales").await;
     let leader = app.create_member(team_id, Role::Leader).await;
     let teammate = create_member_in(app, team_id, "UTC").await;
     let overrides = json!({ "scope": "team", "startDate": "2027-03-12" });
     app.publish_challenge(&leader, overrides).await;
 
-    scenario.run_job_at("2027-03-11T09:00:00Z").await;
+    fixture.run_job_at("2027-03-11T09:00:00Z").await;
 
     assert_eq!(
         list_inbox(&teammate, "/kind").await,
         json!(["startsTomorrow"])
     );
-    assert_eq!(list_inbox(&scenario.member, "/kind").await, json!([]));
+    assert_eq!(list_inbox(&fixture.member, "/kind").await, json!([]));
 }
 
 #[tokio::test]
 async fn draft_has_no_reminder() {
-    let scenario = Scenario::start().await;
-    scenario
+    let fixture = ReminderFixture::start().await;
+    fixture
         .app
-        .create_draft(&scenario.organization.hr, build_dates())
+        .create_draft(&fixture.organization.hr, build_dates())
         .await;
 
-    scenario.run_job_at(START_REMINDER_TIME).await;
+    fixture.run_job_at(START_REMINDER_TIME).await;
 
     assert_eq!(
-        list_inbox(&scenario.member, "/challengeId").await,
-        json!([scenario.challenge_id])
+        list_inbox(&fixture.member, "/challengeId").await,
+        json!([fixture.challenge_id])
     );
 }
 
 #[tokio::test]
 async fn challenge_published_after_nine_has_no_start_reminder() {
-    let scenario = Scenario::start().await;
-    scenario
+    let fixture = ReminderFixture::start().await;
+    fixture
         .app
         .publish_challenge(
-            &scenario.organization.hr,
+            &fixture.organization.hr,
             json!({ "startDate": "2027-03-11" }),
         )
         .await;
 
-    scenario.run_job_at("2027-03-10T12:01:00Z").await;
+    fixture.run_job_at("2027-03-10T12:01:00Z").await;
 
-    assert_eq!(list_inbox(&scenario.member, "/kind").await, json!([]));
+    assert_eq!(list_inbox(&fixture.member, "/kind").await, json!([]));
 }
 
 #[tokio::test]
 async fn reminder_missed_in_an_outage_arrives_later_that_day() {
-    let scenario = Scenario::start().await;
+    let fixture = ReminderFixture::start().await;
 
-    scenario.run_job_at("2027-03-14T23:59:00Z").await;
+    fixture.run_job_at("2027-03-14T23:59:00Z").await;
 
     assert_eq!(
-        list_inbox(&scenario.member, "/kind").await,
+        list_inbox(&fixture.member, "/kind").await,
         json!(["startsTomorrow"])
     );
 }
 
 #[tokio::test]
 async fn reminder_is_dropped_once_its_date_has_ended() {
-    let scenario = Scenario::start().await;
+    let fixture = ReminderFixture::start().await;
 
-    scenario.run_job_at("2027-03-15T00:00:00Z").await;
+    fixture.run_job_at("2027-03-15T00:00:00Z").await;
 
-    assert_eq!(list_inbox(&scenario.member, "/kind").await, json!([]));
+    assert_eq!(list_inbox(&fixture.member, "/kind").await, json!([]));
 }
 
 #[tokio::test]
 async fn member_who_travels_west_is_reminded_once() {
-    let scenario = Scenario::start().await;
-    scenario.run_job_at(START_REMINDER_TIME).await;
+    let fixture = ReminderFixture::start().await;
+    fixture.run_job_at(START_REMINDER_TIME).await;
 
-    scenario
+    fixture
         .member
         .update_profile(json!({ "timeZone": "America/Denver" }))
         .await;
-    scenario.run_job_at("2027-03-14T15:00:00Z").await;
+    fixture.run_job_at("2027-03-14T15:00:00Z").await;
 
     assert_eq!(
-        list_inbox(&scenario.member, "/kind").await,
+        list_inbox(&fixture.member, "/kind").await,
         json!(["startsTomorrow"])
     );
-    scenario.app.take_only_mail().await;
+    fixture.app.take_only_mail().await;
 }
 
 #[tokio::test]
 async fn member_without_access_gets_no_mail() {
-    let scenario = Scenario::start().await;
-    let body = json!({ "email": scenario.member.account.email });
-    scenario
+    let fixture = ReminderFixture::start().await;
+    let body = json!({ "email": fixture.member.account.email });
+    fixture
         .organization
         .hr
         .post("/members/removals", body)
         .await
         .expect_status(202);
-    scenario.app.take_mails().await;
+    fixture.app.take_mails().await;
 
-    scenario.run_job_at(START_REMINDER_TIME).await;
+    fixture.run_job_at(START_REMINDER_TIME).await;
 
-    assert!(scenario.app.take_mails().await.is_empty());
+    assert!(fixture.app.take_mails().await.is_empty());
 }
 
 #[tokio::test]
 async fn members_beyond_one_batch_are_all_reminded() {
-    let scenario = Scenario::start().await;
+    let fixture = ReminderFixture::start().await;
     sqlx::query(
         "WITH accounts AS (
             INSERT INTO auth.accounts (email, created_at)
@@ -324,15 +324,14 @@ async fn members_beyond_one_batch_are_all_reminded() {
         )
         SELECT $1, $2, id, id, id, 'fox', 'employee', 'UTC', 'installation', false, $3 FROM accounts",
     )
-    .bind(scenario.organization.id)
-    .bind(scenario.organization.team_id)
-    .bind(scenario.app.now())
-    .execute(&scenario.app.pool)
+    .bind(fixture.organization.id)
+    .bind(fixture.organization.team_id)
+    .bind(fixture.app.now())
+    .execute(&fixture.app.pool)
     .await
     .unwrap();
 
-    scenario.run_job_at(START_REMINDER_TIME).await;
+    fixture.run_job_at(START_REMINDER_TIME).await;
 
-    let query = sqlx::query_scalar::<_, i64>("SELECT count(*) FROM notifications");
-    assert_eq!(query.fetch_one(&scenario.app.pool).await.unwrap(), 1501);
+    assert_eq!(fixture.app.count_table_rows("notifications").await, 1501);
 }

@@ -107,9 +107,7 @@ async fn top_members_have_whole_challenge_totals_whatever_the_range() {
 #[tokio::test]
 async fn a_hidden_member_counts_for_the_team_but_is_not_named() {
     let (app, hr, fox) = start_with_activity().await;
-    fox.patch("/me", json!({ "isHidden": true }))
-        .await
-        .expect_status(200);
+    fox.update_profile(json!({ "isHidden": true })).await;
 
     let lines = generate_lines(&hr, app.build_report_request("team", "csv")).await;
 

@@ -12,7 +12,7 @@ async fn create_report(app: &TestApp, hr: &Client) -> Value {
 }
 
 async fn list_report_ids(hr: &Client) -> Value {
-    pluck_values(&hr.get("/reports").await.expect_status(200)["items"], "/id")
+    pluck_values(&hr.get_json("/reports").await["items"], "/id")
 }
 
 fn count_files(app: &TestApp) -> usize {

@@ -13,8 +13,7 @@ async fn generate_pdf_text(app: &TestApp, hr: &Client, group_by: &str) -> String
 async fn the_first_page_has_the_title_period_and_headline_figures() {
     let app = TestApp::start().await;
     let organization = app.create_organization().await;
-    app.create_member(organization.team_id, Role::Employee)
-        .await;
+    app.create_employee(&organization).await;
     let challenge_id = app
         .publish_challenge(&organization.hr, json!({ "kind": "steps" }))
         .await;

@@ -4,7 +4,6 @@ mod winners;
 
 use chrono::TimeDelta;
 use serde_json::Value;
-use tallywell_server::auth::Role;
 use uuid::Uuid;
 
 use crate::support::{Client, TestApp, TestMember};
@@ -24,9 +23,7 @@ impl ResultsFixture {
         let id = app.publish_challenge(&organization.hr, overrides).await;
         let mut members = Vec::new();
         for &value in values {
-            let member = app
-                .create_member(organization.team_id, Role::Employee)
-                .await;
+            let member = app.create_employee(&organization).await;
             member.join_challenge(id).await;
             app.log_entry(&member, id, value).await;
             members.push(member);
@@ -53,9 +50,8 @@ impl ResultsFixture {
 
     async fn get_results(&self, viewer: &Client) -> Value {
         viewer
-            .get(&format!("/challenges/{}/results", self.id))
+            .get_json(&format!("/challenges/{}/results", self.id))
             .await
-            .expect_status(200)
     }
 
     async fn find_claim_code(&self, member_index: usize) -> Option<String> {

@@ -5,10 +5,7 @@ use super::ResultsFixture;
 use crate::support::{Client, pluck_values};
 
 async fn list_notification_kinds(member: &Client) -> Value {
-    pluck_values(
-        &member.get("/notifications").await.expect_status(200)["items"],
-        "/kind",
-    )
+    pluck_values(&member.get_json("/notifications").await["items"], "/kind")
 }
 
 #[tokio::test]
@@ -49,7 +46,7 @@ async fn a_score_of_zero_wins_nothing() {
 async fn an_excluded_participation_wins_nothing() {
     let fixture = ResultsFixture::start(json!({}), &[900, 400]).await;
     let board_path = format!("/challenges/{}/leaderboard", fixture.id);
-    let board = fixture.hr.get(&board_path).await.expect_status(200);
+    let board = fixture.hr.get_json(&board_path).await;
     let participation_id = board["individuals"]["items"][0]["participationId"]
         .as_str()
         .unwrap();
@@ -74,9 +71,8 @@ async fn an_excluded_participation_wins_nothing() {
 async fn a_hidden_member_wins_without_being_named() {
     let fixture = ResultsFixture::start(json!({}), &[500]).await;
     fixture.members[0]
-        .patch("/me", json!({ "isHidden": true }))
-        .await
-        .expect_status(200);
+        .update_profile(json!({ "isHidden": true }))
+        .await;
 
     fixture.finalize_standings().await;
 

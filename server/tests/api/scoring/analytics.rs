@@ -29,10 +29,10 @@ async fn the_change_compares_with_the_previous_period() {
     fixture
         .add_participant(fixture.organization.team_id, "CalmOwl", 10)
         .await;
-    fixture.log(0, 10).await;
+    fixture.log_entry(0, 10).await;
     fixture.advance_days(1);
 
-    fixture.log(0, 10).await;
+    fixture.log_entry(0, 10).await;
 
     assert_eq!(
         fixture.get_analytics("").await["participationRateChange"],
@@ -44,7 +44,7 @@ async fn the_change_compares_with_the_previous_period() {
 async fn without_a_challenge_the_trend_counts_a_member_once_and_has_no_value() {
     let fixture = Fixture::start(json!({})).await;
     let other_id = fixture.add_challenge(json!({ "kind": "steps" })).await;
-    fixture.log(0, 10).await;
+    fixture.log_entry(0, 10).await;
     fixture
         .app
         .log_entry(&fixture.member, other_id, 5_000)
@@ -120,7 +120,7 @@ async fn a_leader_sees_their_own_team_only() {
         .app
         .create_member(fixture.add_team("Sales").await, Role::Leader)
         .await;
-    fixture.log(0, 10).await;
+    fixture.log_entry(0, 10).await;
 
     let analytics = fixture
         .request_analytics(&leader, "")
@@ -170,7 +170,7 @@ async fn the_challenge_filter_offers_other_teams_challenges_to_hr_alone() {
         ),
         (&leader, json!([sales_challenge_id])),
     ] {
-        let page = caller.get("/analytics/challenges").await.expect_status(200);
+        let page = caller.get_json("/analytics/challenges").await;
         assert_eq!(pluck_values(&page["items"], "/id"), expected_ids);
     }
 }

@@ -68,12 +68,7 @@ fn sum_within_challenge<'a>(days: impl Iterator<Item = &'a CountedDay>) -> Decim
 
 async fn get_analytics(simulation: &Simulation, range: DateRange, filter: &str) -> Value {
     let path = format!("/analytics?from={}&to={}{filter}", range.from, range.to);
-    simulation
-        .fixture
-        .member
-        .get(&path)
-        .await
-        .expect_status(200)
+    simulation.fixture.member.get_json(&path).await
 }
 
 #[tokio::test]

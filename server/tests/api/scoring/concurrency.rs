@@ -1,6 +1,5 @@
 use futures_util::future::join_all;
 use serde_json::{Value, json};
-use tallywell_server::auth::Role;
 
 use super::fixture::{Fixture, build_item, sync_items};
 use super::recomputation::assert_totals_are_exact;
@@ -14,10 +13,7 @@ async fn start_with_teammates() -> (Fixture, Vec<TestMember>) {
     let other_id = fixture.add_challenge(json!({ "kind": "steps" })).await;
     let mut teammates = Vec::new();
     for _ in 0..TEAMMATE_COUNT {
-        let teammate = fixture
-            .app
-            .create_member(fixture.organization.team_id, Role::Employee)
-            .await;
+        let teammate = fixture.app.create_employee(&fixture.organization).await;
         teammate.join_challenge(fixture.challenge_id).await;
         teammate.join_challenge(other_id).await;
         teammates.push(teammate);
@@ -67,7 +63,7 @@ async fn team_moves_and_exclusions_during_syncs_leave_exact_totals() {
     let administer = async {
         for teammate in teammates.iter().step_by(3) {
             fixture.move_member(teammate, sales_id).await;
-            fixture.exclude(teammate).await;
+            fixture.exclude_member(teammate).await;
         }
     };
 

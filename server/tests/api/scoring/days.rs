@@ -4,25 +4,21 @@ use super::fixture::{Fixture, build_item, build_run};
 use crate::support::pluck_values;
 
 async fn get_days(fixture: &Fixture) -> Value {
-    fixture
-        .member
-        .get(&fixture.get_path("days"))
-        .await
-        .expect_status(200)
+    fixture.member.get_json(&fixture.get_path("days")).await
 }
 
 #[tokio::test]
 async fn a_day_shows_which_of_its_values_counted() {
     let fixture = Fixture::start_with_kind("steps").await;
     fixture
-        .sync(json!([build_item(
+        .sync_items(json!([build_item(
             "phone",
             "steps",
             fixture.app.get_date(0),
             6_840
         )]))
         .await;
-    fixture.log(0, 5_000).await;
+    fixture.log_entry(0, 5_000).await;
 
     let day = &get_days(&fixture).await["items"][0];
 
@@ -39,7 +35,7 @@ async fn a_day_marks_a_duplicate_workout() {
     let fixture = Fixture::start_with_kind("running").await;
     let today = fixture.app.get_date(0);
     fixture
-        .sync(json!([
+        .sync_items(json!([
             build_run("watch", today, 7, 5.0),
             build_run("phone", today, 7, 4.9)
         ]))
@@ -56,7 +52,7 @@ async fn a_day_marks_a_duplicate_workout() {
 #[tokio::test]
 async fn a_day_shows_that_it_was_capped() {
     let fixture = Fixture::start(json!({ "dailyCap": 60 })).await;
-    fixture.log(0, 90).await;
+    fixture.log_entry(0, 90).await;
 
     let day = &get_days(&fixture).await["items"][0];
 
@@ -72,8 +68,8 @@ async fn days_omit_removed_entries_and_other_members() {
     fixture
         .add_participant(fixture.organization.team_id, "CalmOwl", 30)
         .await;
-    fixture.log(0, 20).await;
-    fixture.log(0, 0).await;
+    fixture.log_entry(0, 20).await;
+    fixture.log_entry(0, 0).await;
 
     assert_eq!(get_days(&fixture).await["items"], json!([]));
 }

@@ -1,13 +1,12 @@
 use chrono::TimeDelta;
 use serde_json::json;
-use tallywell_server::auth::Role;
 
 use super::fixture::Fixture;
 
 #[tokio::test]
 async fn a_second_entry_for_a_date_replaces_the_first() {
     let fixture = Fixture::start_with_kind("meditation").await;
-    fixture.log(0, 20).await;
+    fixture.log_entry(0, 20).await;
 
     let entry = fixture
         .put_entry(json!({ "value": 30 }))
@@ -22,7 +21,7 @@ async fn a_second_entry_for_a_date_replaces_the_first() {
 async fn a_delayed_retry_does_not_overwrite_a_correction() {
     let fixture = Fixture::start(json!({})).await;
     let original = fixture.build_entry(&json!({ "value": 200 }));
-    fixture.log(0, 20).await;
+    fixture.log_entry(0, 20).await;
 
     let entry = fixture
         .member
@@ -37,9 +36,9 @@ async fn a_delayed_retry_does_not_overwrite_a_correction() {
 #[tokio::test]
 async fn a_value_of_zero_removes_the_entry() {
     let fixture = Fixture::start(json!({})).await;
-    fixture.log(0, 20).await;
+    fixture.log_entry(0, 20).await;
 
-    fixture.log(0, 0).await;
+    fixture.log_entry(0, 0).await;
 
     assert_eq!(fixture.get_total().await, 0.0);
 }
@@ -49,8 +48,8 @@ async fn decimal_values_add_up_exactly() {
     let fixture = Fixture::start_with_kind("running").await;
     fixture.advance_days(1);
 
-    fixture.log(-1, 0.1).await;
-    fixture.log(0, 0.2).await;
+    fixture.log_entry(-1, 0.1).await;
+    fixture.log_entry(0, 0.2).await;
 
     assert_eq!(fixture.get_total().await, 0.3);
 }
@@ -88,7 +87,7 @@ async fn each_kind_accepts_its_limit_and_names_it_when_exceeded() {
 #[tokio::test]
 async fn a_refused_value_saves_nothing() {
     let fixture = Fixture::start_with_kind("sleep").await;
-    fixture.log(0, 7.5).await;
+    fixture.log_entry(0, 7.5).await;
 
     fixture
         .put_entry(json!({ "value": 20 }))
@@ -190,10 +189,7 @@ async fn logging_continues_after_the_plan_expires() {
 #[tokio::test]
 async fn an_entry_needs_a_participation() {
     let fixture = Fixture::start(json!({})).await;
-    let member = fixture
-        .app
-        .create_member(fixture.organization.team_id, Role::Employee)
-        .await;
+    let member = fixture.app.create_employee(&fixture.organization).await;
 
     let response = member
         .put("/entries", fixture.build_entry(&json!({})))

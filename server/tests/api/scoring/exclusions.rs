@@ -9,8 +9,8 @@ async fn start_with_exclusion() -> (Fixture, TestMember) {
     let excluded = fixture
         .add_participant(fixture.organization.team_id, "RedOtter", 900)
         .await;
-    fixture.log(0, 10).await;
-    fixture.exclude(&excluded).await;
+    fixture.log_entry(0, 10).await;
+    fixture.exclude_member(&excluded).await;
     (fixture, excluded)
 }
 
@@ -43,7 +43,7 @@ async fn the_excluded_member_sees_the_reason_and_their_total() {
 async fn leaving_and_rejoining_keeps_the_exclusion() {
     let (fixture, excluded) = start_with_exclusion().await;
 
-    fixture.leave(&excluded).await;
+    fixture.leave_challenge(&excluded).await;
     excluded.join_challenge(fixture.challenge_id).await;
 
     assert_eq!(fixture.get_leaderboard().await["sharedTotal"], 10.0);
@@ -55,9 +55,8 @@ async fn exclusions_are_listed_for_hr() {
 
     let page = fixture
         .member
-        .get(&fixture.get_path("exclusions"))
-        .await
-        .expect_status(200);
+        .get_json(&fixture.get_path("exclusions"))
+        .await;
 
     assert_eq!(pluck_values(&page["items"], "/alias"), json!(["RedOtter"]));
 }
@@ -107,7 +106,7 @@ async fn start_with_hidden_member() -> (Fixture, TestMember) {
         .add_participant(fixture.organization.team_id, "RedOtter", 900)
         .await;
     hidden.update_profile(json!({ "isHidden": true })).await;
-    fixture.log(0, 10).await;
+    fixture.log_entry(0, 10).await;
     (fixture, hidden)
 }
 
@@ -131,7 +130,7 @@ async fn hr_sees_a_hidden_members_total_without_their_alias() {
 async fn excluding_a_hidden_member_does_not_name_them() {
     let (fixture, hidden) = start_with_hidden_member().await;
 
-    fixture.exclude(&hidden).await;
+    fixture.exclude_member(&hidden).await;
 
     let page = fixture
         .member

@@ -66,7 +66,7 @@ impl Fixture {
     }
 
     /// Logs `value` for `day_offset` days from today.
-    pub async fn log(&self, day_offset: i64, value: impl Into<Value>) {
+    pub async fn log_entry(&self, day_offset: i64, value: impl Into<Value>) {
         let date = self.app.get_date(day_offset);
         self.app
             .log_dated_entry(&self.member, self.challenge_id, date, value)
@@ -95,7 +95,7 @@ impl Fixture {
             .await
     }
 
-    pub async fn sync(&self, items: Value) -> Value {
+    pub async fn sync_items(&self, items: Value) -> Value {
         sync_items(&self.member, items).await
     }
 
@@ -103,7 +103,7 @@ impl Fixture {
         format!("/challenges/{}/{suffix}", self.challenge_id)
     }
 
-    pub async fn leave(&self, member: &Client) -> Value {
+    pub async fn leave_challenge(&self, member: &Client) -> Value {
         member
             .post_empty(&self.get_path("leave"))
             .await
@@ -119,10 +119,7 @@ impl Fixture {
     }
 
     pub async fn get_leaderboard(&self) -> Value {
-        self.member
-            .get(&self.get_path("leaderboard"))
-            .await
-            .expect_status(200)
+        self.member.get_json(&self.get_path("leaderboard")).await
     }
 
     pub async fn get_exclusion_path(&self, member: &Client) -> String {
@@ -133,7 +130,7 @@ impl Fixture {
         )
     }
 
-    pub async fn exclude(&self, member: &Client) {
+    pub async fn exclude_member(&self, member: &Client) {
         let path = self.get_exclusion_path(member).await;
         self.member
             .put(&path, json!({ "reason": "Implausible values" }))

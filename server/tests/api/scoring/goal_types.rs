@@ -14,7 +14,7 @@ async fn under_a_daily_goal_a_steady_walker_ties_a_marathoner() {
         .add_participant(fixture.organization.team_id, "AlmostThere", 7_999)
         .await;
 
-    fixture.log(0, 8_000).await;
+    fixture.log_entry(0, 8_000).await;
 
     let individuals = &fixture.get_leaderboard().await["individuals"]["items"];
     assert_eq!(pluck_values(individuals, "/total"), json!([1.0, 1.0, 0.0]));
@@ -27,7 +27,7 @@ async fn a_shared_goal_adds_up_everyones_totals() {
         .add_participant(fixture.add_team("Sales").await, "CalmOwl", 30)
         .await;
 
-    fixture.log(0, 400).await;
+    fixture.log_entry(0, 400).await;
 
     assert_eq!(fixture.get_leaderboard().await["sharedTotal"], 430.0);
 }
@@ -37,8 +37,8 @@ async fn the_daily_cap_applies_to_each_date() {
     let fixture = Fixture::start(json!({ "dailyCap": 60 })).await;
     fixture.advance_days(1);
 
-    fixture.log(-1, 90).await;
-    fixture.log(0, 45).await;
+    fixture.log_entry(-1, 90).await;
+    fixture.log_entry(0, 45).await;
 
     assert_eq!(fixture.get_total().await, 105.0);
 }
@@ -46,13 +46,13 @@ async fn the_daily_cap_applies_to_each_date() {
 #[tokio::test]
 async fn a_correction_below_the_goal_withdraws_it() {
     let fixture = Fixture::start(json!({ "kind": "steps", "goal": 50_000 })).await;
-    fixture.log(0, 90_000).await;
+    fixture.log_entry(0, 90_000).await;
     assert_eq!(
         fixture.get_participation(&fixture.member).await["goalMetAt"],
         json!(fixture.app.now())
     );
 
-    fixture.log(0, 9_000).await;
+    fixture.log_entry(0, 9_000).await;
 
     assert_eq!(
         fixture.get_participation(&fixture.member).await["goalMetAt"],
@@ -63,7 +63,7 @@ async fn a_correction_below_the_goal_withdraws_it() {
 #[tokio::test]
 async fn lowering_the_goal_marks_it_as_met() {
     let fixture = Fixture::start(json!({ "goal": 300 })).await;
-    fixture.log(0, 200).await;
+    fixture.log_entry(0, 200).await;
 
     let path = format!("/challenges/{}", fixture.challenge_id);
     let challenge = fixture

@@ -4,15 +4,15 @@ use super::fixture::Fixture;
 use crate::support::pluck_values;
 
 async fn get_home(fixture: &Fixture) -> Value {
-    fixture.member.get("/home").await.expect_status(200)
+    fixture.member.get_json("/home").await
 }
 
 #[tokio::test]
 async fn a_card_shows_the_total_todays_value_and_ranks() {
     let fixture = Fixture::start(json!({})).await;
-    fixture.log(0, 40).await;
+    fixture.log_entry(0, 40).await;
     fixture.advance_days(1);
-    fixture.log(0, 25).await;
+    fixture.log_entry(0, 25).await;
     fixture
         .add_participant(fixture.add_team("Sales").await, "CalmOwl", 100)
         .await;
@@ -48,7 +48,7 @@ async fn cards_list_active_then_scheduled_then_ended_challenges() {
 async fn a_left_challenge_has_no_card() {
     let fixture = Fixture::start(json!({})).await;
 
-    fixture.leave(&fixture.member).await;
+    fixture.leave_challenge(&fixture.member).await;
 
     assert_eq!(get_home(&fixture).await["challenges"], json!([]));
 }
@@ -67,8 +67,8 @@ async fn rings_fill_by_one_days_share_of_the_goal() {
     let fixture = Fixture::start(json!({ "goal": 280 })).await;
     fixture.advance_days(1);
 
-    fixture.log(-1, 90).await;
-    fixture.log(0, 10).await;
+    fixture.log_entry(-1, 90).await;
+    fixture.log_entry(0, 10).await;
 
     let progress = pluck_values(&get_home(&fixture).await["week"], "/progress");
     assert_eq!(progress, json!([0.0, 0.0, 1.0, 0.25, 0.0, 0.0, 0.0]));
@@ -81,7 +81,7 @@ async fn a_ring_divides_a_shared_goal_among_its_participants() {
         .add_participant(fixture.organization.team_id, "CalmOwl", 0)
         .await;
 
-    fixture.log(0, 10).await;
+    fixture.log_entry(0, 10).await;
 
     assert_eq!(get_home(&fixture).await["week"][2]["progress"], 0.5);
 }
@@ -90,7 +90,7 @@ async fn a_ring_divides_a_shared_goal_among_its_participants() {
 async fn the_streak_spans_challenges() {
     let fixture = Fixture::start(json!({})).await;
     let other_id = fixture.add_challenge(json!({ "kind": "meditation" })).await;
-    fixture.log(0, 10).await;
+    fixture.log_entry(0, 10).await;
     fixture.advance_days(1);
 
     fixture.app.log_entry(&fixture.member, other_id, 10).await;
@@ -103,10 +103,10 @@ async fn removing_an_entry_shortens_the_streak() {
     let fixture = Fixture::start(json!({})).await;
     fixture.advance_days(2);
     for day_offset in -2..=0 {
-        fixture.log(day_offset, 10).await;
+        fixture.log_entry(day_offset, 10).await;
     }
 
-    fixture.log(-1, 0).await;
+    fixture.log_entry(-1, 0).await;
 
     assert_eq!(get_home(&fixture).await["streakDays"], 1);
 }

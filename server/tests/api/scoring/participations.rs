@@ -7,10 +7,7 @@ use super::fixture::Fixture;
 #[tokio::test]
 async fn concurrent_joins_create_one_participation() {
     let fixture = Fixture::start(json!({})).await;
-    let member = fixture
-        .app
-        .create_member(fixture.organization.team_id, Role::Employee)
-        .await;
+    let member = fixture.app.create_employee(&fixture.organization).await;
 
     join_all((0..5).map(|_| member.join_challenge(fixture.challenge_id))).await;
 
@@ -23,10 +20,7 @@ async fn concurrent_joins_create_one_participation() {
 #[tokio::test]
 async fn an_expired_plan_blocks_joining() {
     let fixture = Fixture::start(json!({ "endDate": "2027-04-30" })).await;
-    let member = fixture
-        .app
-        .create_member(fixture.organization.team_id, Role::Employee)
-        .await;
+    let member = fixture.app.create_employee(&fixture.organization).await;
     fixture.advance_days(15);
 
     let problem = member
@@ -65,9 +59,9 @@ async fn another_teams_challenge_cannot_be_joined() {
 #[tokio::test]
 async fn leaving_keeps_past_entries() {
     let fixture = Fixture::start(json!({})).await;
-    fixture.log(0, 20).await;
+    fixture.log_entry(0, 20).await;
 
-    let challenge = fixture.leave(&fixture.member).await;
+    let challenge = fixture.leave_challenge(&fixture.member).await;
 
     assert_eq!(challenge["participation"]["isJoined"], false);
     assert_eq!(challenge["participation"]["total"], 20.0);
@@ -76,9 +70,9 @@ async fn leaving_keeps_past_entries() {
 #[tokio::test]
 async fn the_date_of_leaving_still_accepts_an_entry() {
     let fixture = Fixture::start(json!({})).await;
-    fixture.leave(&fixture.member).await;
+    fixture.leave_challenge(&fixture.member).await;
 
-    fixture.log(0, 20).await;
+    fixture.log_entry(0, 20).await;
 
     assert_eq!(fixture.get_total().await, 20.0);
 }
@@ -86,7 +80,7 @@ async fn the_date_of_leaving_still_accepts_an_entry() {
 #[tokio::test]
 async fn rejoining_resumes_the_participation_without_the_dates_in_between() {
     let fixture = Fixture::start(json!({})).await;
-    let before = fixture.leave(&fixture.member).await;
+    let before = fixture.leave_challenge(&fixture.member).await;
     fixture.advance_days(3);
 
     fixture.member.join_challenge(fixture.challenge_id).await;
@@ -107,13 +101,13 @@ async fn an_entry_dated_after_leaving_stops_counting() {
         .member
         .update_profile(json!({ "timeZone": "Pacific/Auckland" }))
         .await;
-    fixture.log(1, 20).await;
+    fixture.log_entry(1, 20).await;
     fixture
         .member
         .update_profile(json!({ "timeZone": "Europe/London" }))
         .await;
 
-    let challenge = fixture.leave(&fixture.member).await;
+    let challenge = fixture.leave_challenge(&fixture.member).await;
 
     assert_eq!(challenge["participation"]["total"], 0.0);
 }

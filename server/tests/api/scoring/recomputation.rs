@@ -121,7 +121,7 @@ pub async fn assert_totals_are_exact(app: &TestApp) {
 #[tokio::test]
 async fn recomputing_repairs_damaged_totals() {
     let fixture = Fixture::start(json!({})).await;
-    fixture.log(0, 20).await;
+    fixture.log_entry(0, 20).await;
     let expected = dump_totals(&fixture.app).await;
     sqlx::raw_sql(
         "UPDATE participations SET total = 999, goal_met_at = now(), current_team_id = NULL,

@@ -1,7 +1,6 @@
 //! A challenge large enough for its standings to be shared between requests.
 
 use serde_json::json;
-use tallywell_server::auth::Role;
 
 use super::fixture::Fixture;
 use crate::support::{EventStream, TestMember};
@@ -9,10 +8,7 @@ use crate::support::{EventStream, TestMember};
 /// Adds 3,000 participants with a total of 100 each, which gives the longest cache lifetime.
 /// Returns one more teammate, who has a total of 0. SQL publishes no event for any of them.
 async fn add_many_participants(fixture: &Fixture) -> TestMember {
-    let teammate = fixture
-        .app
-        .create_member(fixture.organization.team_id, Role::Employee)
-        .await;
+    let teammate = fixture.app.create_employee(&fixture.organization).await;
     sqlx::query(
         "WITH accounts AS (
              INSERT INTO auth.accounts (email, created_at)
@@ -66,7 +62,7 @@ async fn a_member_sees_their_own_entry_at_once() {
     add_many_participants(&fixture).await;
     fixture.get_leaderboard().await;
 
-    fixture.log(0, 500).await;
+    fixture.log_entry(0, 500).await;
 
     let leaderboard = fixture.get_leaderboard().await;
     assert_eq!(
@@ -82,7 +78,7 @@ async fn a_later_page_has_its_aliases() {
     add_many_participants(&fixture).await;
 
     let path = fixture.get_path("leaderboard/individuals?limit=200");
-    let page = fixture.member.get(&path).await.expect_status(200);
+    let page = fixture.member.get_json(&path).await;
 
     assert!(
         page["items"][199]["alias"].is_string(),
@@ -107,7 +103,7 @@ async fn a_refetch_on_the_standings_event_shows_the_change_on_another_server() {
         .await;
     stream.wait_for_event("standings").await;
 
-    let leaderboard = viewer.get(&path).await.expect_status(200);
+    let leaderboard = viewer.get_json(&path).await;
     assert_eq!(
         leaderboard["individuals"]["items"][0]["alias"],
         teammate.alias

@@ -1,7 +1,6 @@
 //! Standings that the server has already loaded follow each kind of change.
 
 use serde_json::{Value, json};
-use tallywell_server::auth::Role;
 
 use super::fixture::Fixture;
 use crate::support::{TestMember, pluck_values};
@@ -45,7 +44,7 @@ async fn a_write_that_commits_after_a_load_is_shown() {
         .execute(&mut *transaction)
         .await
         .unwrap();
-    fixture.log(0, 10).await;
+    fixture.log_entry(0, 10).await;
     assert_eq!(list_totals(&fixture).await, json!([30.0, 10.0]));
 
     transaction.commit().await.unwrap();
@@ -83,10 +82,7 @@ async fn a_deletion_is_shown_when_a_join_restores_the_count() {
 #[tokio::test]
 async fn a_change_of_scoring_is_shown() {
     let fixture = Fixture::start(json!({ "startDate": "2027-03-11" })).await;
-    let teammate = fixture
-        .app
-        .create_member(fixture.organization.team_id, Role::Employee)
-        .await;
+    let teammate = fixture.app.create_employee(&fixture.organization).await;
     teammate.join_challenge(fixture.challenge_id).await;
     let path = format!("/challenges/{}", fixture.challenge_id);
     fixture
@@ -96,7 +92,7 @@ async fn a_change_of_scoring_is_shown() {
         .expect_status(200);
     fixture.advance_days(1);
 
-    fixture.log(0, 30).await;
+    fixture.log_entry(0, 30).await;
 
     assert_eq!(
         fixture.get_leaderboard().await["teams"]["items"][0]["score"],

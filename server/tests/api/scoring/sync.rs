@@ -10,7 +10,7 @@ async fn sync_today(
     value: impl Into<Value>,
 ) -> Value {
     fixture
-        .sync(json!([build_item(
+        .sync_items(json!([build_item(
             external_id,
             kind,
             fixture.app.get_date(0),
@@ -55,7 +55,7 @@ async fn synced_and_manual_steps_count_the_larger() {
     let fixture = Fixture::start_with_kind("steps").await;
 
     sync_today(&fixture, "phone", "steps", 8_000).await;
-    fixture.log(0, 5_000).await;
+    fixture.log_entry(0, 5_000).await;
 
     assert_eq!(fixture.get_total().await, 8_000.0);
 }
@@ -64,9 +64,9 @@ async fn synced_and_manual_steps_count_the_larger() {
 async fn a_repeated_sync_changes_nothing() {
     let fixture = Fixture::start_with_kind("running").await;
     let items = json!([build_run("run", fixture.app.get_date(0), 7, 5.2)]);
-    fixture.sync(items.clone()).await;
+    fixture.sync_items(items.clone()).await;
 
-    let outcome = fixture.sync(items).await;
+    let outcome = fixture.sync_items(items).await;
 
     assert_eq!(
         (&outcome["storedCount"], &outcome["unchangedCount"]),
@@ -81,7 +81,7 @@ async fn one_run_from_two_apps_counts_once() {
     let today = fixture.app.get_date(0);
 
     fixture
-        .sync(json!([
+        .sync_items(json!([
             build_run("watch", today, 7, 20.0),
             build_run("phone", today, 7, 19.8)
         ]))
@@ -96,11 +96,11 @@ async fn start_with_run_on_two_dates() -> Fixture {
     fixture.advance_days(1);
     let yesterday = fixture.app.get_date(-1);
     fixture
-        .sync(json!([build_run("phone", yesterday, 23, 19.8)]))
+        .sync_items(json!([build_run("phone", yesterday, 23, 19.8)]))
         .await;
     let mut longer_run = build_run("watch", yesterday, 23, 20.0);
     longer_run["date"] = json!(fixture.app.get_date(0));
-    fixture.sync(json!([longer_run])).await;
+    fixture.sync_items(json!([longer_run])).await;
     fixture
 }
 
@@ -108,7 +108,7 @@ async fn start_with_run_on_two_dates() -> Fixture {
 async fn a_manual_entry_adds_to_a_date_whose_run_counts_on_another_date() {
     let fixture = start_with_run_on_two_dates().await;
 
-    fixture.log(-1, 3).await;
+    fixture.log_entry(-1, 3).await;
 
     let days = fixture.member.get_json(&fixture.get_path("days")).await;
     assert_eq!(
@@ -133,11 +133,11 @@ async fn a_workout_uploaded_days_late_counts() {
     let fixture = Fixture::start_with_kind("running").await;
     fixture.advance_days(3);
     fixture
-        .sync(json!([build_run("later", fixture.app.get_date(0), 7, 3.0)]))
+        .sync_items(json!([build_run("later", fixture.app.get_date(0), 7, 3.0)]))
         .await;
 
     fixture
-        .sync(json!([build_run(
+        .sync_items(json!([build_run(
             "earlier",
             fixture.app.get_date(-3),
             7,
@@ -153,11 +153,11 @@ async fn a_workout_moved_to_another_date_counts_once() {
     let fixture = Fixture::start_with_kind("running").await;
     fixture.advance_days(1);
     fixture
-        .sync(json!([build_run("run", fixture.app.get_date(0), 7, 5.0)]))
+        .sync_items(json!([build_run("run", fixture.app.get_date(0), 7, 5.0)]))
         .await;
 
     fixture
-        .sync(json!([build_run("run", fixture.app.get_date(-1), 7, 6.0)]))
+        .sync_items(json!([build_run("run", fixture.app.get_date(-1), 7, 6.0)]))
         .await;
 
     assert_eq!(fixture.get_total().await, 6.0);
@@ -205,7 +205,7 @@ async fn skipped_items_are_reported_and_the_rest_are_stored() {
     let today = fixture.app.get_date(0);
 
     let outcome = fixture
-        .sync(json!([
+        .sync_items(json!([
             build_item("unknown-kind", "swimming", today, 1),
             build_item("huge", "steps", today, 1e20),
             build_item("future", "steps", fixture.app.get_date(1), 1),
@@ -229,7 +229,7 @@ async fn a_date_holds_a_limited_number_of_entries() {
     let today = fixture.app.get_date(0);
     let items = (0..51).map(|index| build_item(&index.to_string(), "running", today, 1));
 
-    let outcome = fixture.sync(items.collect()).await;
+    let outcome = fixture.sync_items(items.collect()).await;
 
     assert_eq!(
         pluck_values(&outcome["skipped"], "/reason"),
@@ -272,7 +272,7 @@ async fn windows_cover_the_joined_dates_of_synced_kinds() {
     let fixture = Fixture::start(json!({ "kind": "steps", "startDate": "2027-03-01" })).await;
     fixture.add_challenge(json!({ "kind": "reading" })).await;
 
-    let windows = fixture.member.get("/sync/windows").await.expect_status(200);
+    let windows = fixture.member.get_json("/sync/windows").await;
 
     let expected = json!([
         { "challengeId": fixture.challenge_id, "kind": "steps", "from": "2027-03-10", "to": "2027-03-16" },

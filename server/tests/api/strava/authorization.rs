@@ -7,7 +7,7 @@ use wiremock::ResponseTemplate;
 use super::{ACCESS_TOKEN, StravaFixture, build_fault, build_token_response};
 use crate::support::{TestApp, TestResponse};
 
-async fn refresh(fixture: &StravaFixture, response: ResponseTemplate) -> TestResponse {
+async fn refresh_tokens(fixture: &StravaFixture, response: ResponseTemplate) -> TestResponse {
     fixture.mock_response("/oauth/token", response).await;
     fixture
         .member
@@ -24,7 +24,7 @@ async fn strava_is_not_offered_unless_it_is_configured() {
     let member = app.create_organization().await.hr;
 
     assert_eq!(
-        member.get("/connections").await.expect_status(200)["isStravaAvailable"],
+        member.get_json("/connections").await["isStravaAvailable"],
         false
     );
     member
@@ -128,7 +128,7 @@ async fn missing_scope_sets_the_connection_to_error() {
 async fn refresh_returns_the_new_tokens() {
     let fixture = StravaFixture::start().await;
 
-    let tokens = refresh(&fixture, build_token_response())
+    let tokens = refresh_tokens(&fixture, build_token_response())
         .await
         .expect_status(200);
 
@@ -147,7 +147,7 @@ async fn refused_refresh_token_sets_the_connection_to_error() {
     let fixture = StravaFixture::start().await;
     fixture.connect().await;
 
-    let response = refresh(
+    let response = refresh_tokens(
         &fixture,
         build_fault(400, "RefreshToken", "refresh_token", "invalid"),
     )
@@ -182,7 +182,7 @@ async fn outage_rate_limit_and_misconfiguration_leave_the_connection_as_it_is() 
     ];
 
     for (response, expected_status, expected_code) in cases {
-        refresh(&fixture, response)
+        refresh_tokens(&fixture, response)
             .await
             .expect_problem(expected_status, expected_code);
         assert_eq!(fixture.get_status().await, "connected");

@@ -49,7 +49,7 @@ async fn evening_run_in_denver_counts_on_its_local_date() {
 
     fixture.sync_activities(&[run]).await;
 
-    let export = fixture.member.get("/me/export").await.expect_status(200);
+    let export = fixture.member.get_json("/me/export").await;
     assert_eq!(
         export["memberships"][0]["participations"][0]["entries"][0]["date"],
         "2027-03-09"

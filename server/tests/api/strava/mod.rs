@@ -132,7 +132,7 @@ impl StravaFixture {
     }
 
     async fn get_status(&self) -> Value {
-        self.member.get("/connections").await.expect_status(200)["strava"]["status"].take()
+        self.member.get_json("/connections").await["strava"]["status"].take()
     }
 
     async fn get_total(&self, challenge_id: Uuid) -> Value {

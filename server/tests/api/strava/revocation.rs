@@ -20,7 +20,7 @@ async fn start_with_entries() -> (StravaFixture, Uuid) {
     (fixture, challenge_id)
 }
 
-async fn disconnect(fixture: &StravaFixture, revoke_status: u16) -> TestResponse {
+async fn disconnect_strava(fixture: &StravaFixture, revoke_status: u16) -> TestResponse {
     fixture
         .mock_response("/oauth/revoke", ResponseTemplate::new(revoke_status))
         .await;
@@ -50,7 +50,7 @@ async fn send_event(
     });
     let response = fixture
         .app
-        .anonymous()
+        .build_anonymous_client()
         .post(&format!("/strava/webhook/{secret}"), event)
         .await;
     fixture.app.run_queued_jobs().await;
@@ -61,7 +61,7 @@ async fn send_event(
 async fn disconnecting_revokes_the_grant() {
     let fixture = StravaFixture::start().await;
 
-    disconnect(&fixture, 200).await.expect_status(204);
+    disconnect_strava(&fixture, 200).await.expect_status(204);
 
     let request = fixture.get_last_request().await;
     assert_eq!(
@@ -78,7 +78,7 @@ async fn disconnecting_revokes_the_grant() {
 async fn disconnecting_erases_only_strava_entries() {
     let (fixture, challenge_id) = start_with_entries().await;
 
-    disconnect(&fixture, 200).await.expect_status(204);
+    disconnect_strava(&fixture, 200).await.expect_status(204);
 
     assert_eq!(fixture.get_total(challenge_id).await, 2.0);
     assert_eq!(fixture.get_status().await, "disconnected");
@@ -88,7 +88,7 @@ async fn disconnecting_erases_only_strava_entries() {
 async fn failed_revocation_changes_nothing() {
     let (fixture, challenge_id) = start_with_entries().await;
 
-    disconnect(&fixture, 503)
+    disconnect_strava(&fixture, 503)
         .await
         .expect_problem(503, "stravaUnavailable");
 
@@ -103,7 +103,12 @@ async fn webhook_echoes_the_subscription_challenge() {
         "/strava/webhook/{WEBHOOK_SECRET}?hub.mode=subscribe&hub.verify_token={WEBHOOK_SECRET}&hub.challenge=15f7d1"
     );
 
-    let confirmation = fixture.app.anonymous().get(&path).await.expect_status(200);
+    let confirmation = fixture
+        .app
+        .build_anonymous_client()
+        .get(&path)
+        .await
+        .expect_status(200);
 
     assert_eq!(confirmation, json!({ "hub.challenge": "15f7d1" }));
 }

@@ -112,7 +112,7 @@ impl TestApp {
         }
     }
 
-    pub fn anonymous(&self) -> Client {
+    pub fn build_anonymous_client(&self) -> Client {
         Client::new(&self.base_url)
     }
 
@@ -140,7 +140,7 @@ impl TestApp {
         }
     }
 
-    pub async fn take_queued_job(&self) -> Option<Job> {
+    async fn take_queued_job(&self) -> Option<Job> {
         let payload: Option<Vec<u8>> = sqlx::query_scalar(
             "DELETE FROM apalis.jobs
             WHERE id = (SELECT id FROM apalis.jobs ORDER BY id LIMIT 1 FOR UPDATE SKIP LOCKED)

@@ -108,18 +108,6 @@ impl Client {
     }
 
     pub async fn get_challenge(&self, challenge_id: Uuid) -> Value {
-        self.get(&format!("/challenges/{challenge_id}"))
-            .await
-            .expect_status(200)
+        self.get_json(&format!("/challenges/{challenge_id}")).await
     }
-}
-
-/// Returns the value at the JSON `pointer` in each element of `array`.
-#[track_caller]
-pub fn pluck_values(array: &Value, pointer: &str) -> Value {
-    let elements = array.as_array().expect("the value is not an array");
-    elements
-        .iter()
-        .map(|element| element.pointer(pointer).cloned().unwrap_or_default())
-        .collect()
 }

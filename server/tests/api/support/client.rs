@@ -75,6 +75,22 @@ impl Client {
         TestResponse::receive(self.build_request(Method::GET, path)).await
     }
 
+    pub async fn get_json(&self, path: &str) -> Value {
+        self.get(path).await.expect_status(200)
+    }
+
+    /// Follows `nextCursor` from `path`, which has a query string. Returns one array for each
+    /// page, of the values at the JSON `pointer` in its items.
+    pub async fn collect_pages(&self, path: &str, pointer: &str) -> Value {
+        let mut page = self.get_json(path).await;
+        let mut pages = vec![pluck_values(&page["items"], pointer)];
+        while let Some(cursor) = page["nextCursor"].as_str() {
+            page = self.get_json(&format!("{path}&cursor={cursor}")).await;
+            pages.push(pluck_values(&page["items"], pointer));
+        }
+        pages.into()
+    }
+
     pub async fn post(&self, path: &str, body: Value) -> TestResponse {
         TestResponse::receive(self.build_request(Method::POST, path).json(&body)).await
     }
@@ -175,4 +191,14 @@ pub fn get_id(object: &Value) -> Uuid {
         .expect("the object has no id")
         .parse()
         .unwrap()
+}
+
+/// Returns the value at the JSON `pointer` in each element of `array`.
+#[track_caller]
+pub fn pluck_values(array: &Value, pointer: &str) -> Value {
+    let elements = array.as_array().expect("the value is not an array");
+    elements
+        .iter()
+        .map(|element| element.pointer(pointer).cloned().unwrap_or_default())
+        .collect()
 }

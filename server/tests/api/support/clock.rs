@@ -4,7 +4,7 @@ use chrono::{DateTime, TimeDelta, Utc};
 use tallywell_server::clock::Clock;
 
 /// A Wednesday.
-pub const START_TIME: &str = "2027-03-10T12:00:00Z";
+const START_TIME: &str = "2027-03-10T12:00:00Z";
 
 /// A clock that moves only when a test moves it.
 pub struct TestClock(Mutex<DateTime<Utc>>);

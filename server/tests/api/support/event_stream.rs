@@ -27,7 +27,7 @@ impl EventStream {
     }
 
     /// Returns the next event, or `None` once the stream has ended.
-    pub async fn read_event(&mut self) -> Option<Value> {
+    async fn read_event(&mut self) -> Option<Value> {
         loop {
             while let Some(length) = self.buffer.find("\n\n") {
                 let message: String = self.buffer.drain(..length + 2).collect();

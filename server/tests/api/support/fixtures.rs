@@ -66,7 +66,7 @@ impl TestApp {
         .await
         .unwrap();
         let client = self
-            .anonymous()
+            .build_anonymous_client()
             .with_session(self.state.clone(), id, session_id);
         TestAccount { id, email, client }
     }
@@ -96,6 +96,12 @@ impl TestApp {
         .fetch_one(&self.pool)
         .await
         .unwrap()
+    }
+
+    /// Creates an employee in the organization's first team.
+    pub async fn create_employee(&self, organization: &TestOrganization) -> TestMember {
+        self.create_member(organization.team_id, Role::Employee)
+            .await
     }
 
     /// Creates a member in UTC with a random alias.

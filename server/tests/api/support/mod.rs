@@ -19,12 +19,11 @@ use std::time::Duration;
 
 pub use self::{
     app::{PUBLIC_URL, TestApp, build_environment},
-    challenges::pluck_values,
-    client::{Client, TestResponse, get_id},
-    clock::{START_TIME, TestClock},
+    client::{Client, TestResponse, get_id, pluck_values},
+    clock::TestClock,
     database::TestDatabase,
     event_stream::EventStream,
-    fixtures::{TestAccount, TestMember, TestOrganization},
+    fixtures::{TestMember, TestOrganization},
     process::{ServerProcess, build_s3_variables},
     reports::get_file_path,
     scenario::Scenario,

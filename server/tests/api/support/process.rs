@@ -100,7 +100,7 @@ impl TestApp {
 }
 
 impl ServerProcess {
-    pub fn anonymous(&self) -> Client {
+    pub fn build_anonymous_client(&self) -> Client {
         Client::new(&self.base_url)
     }
 

@@ -30,9 +30,7 @@ impl TestApp {
         let organization = self.create_organization().await;
         let hr = &organization.hr;
         let leader = self.create_member(organization.team_id, Role::Leader).await;
-        let employee = self
-            .create_member(organization.team_id, Role::Employee)
-            .await;
+        let employee = self.create_employee(&organization).await;
         let final_challenge = json!({ "endDate": self.get_date(0), "prize": "A book" });
         let final_challenge_id = self.publish_challenge(hr, final_challenge).await;
         let challenge_id = self
@@ -81,9 +79,7 @@ impl TestApp {
         hr.post("/reports", self.build_report_request("challenge", "csv"))
             .await
             .expect_status(201);
-        let removed = self
-            .create_member(scenario.organization.team_id, Role::Employee)
-            .await;
+        let removed = self.create_employee(&scenario.organization).await;
         hr.delete(&format!("/members/{}", removed.id))
             .await
             .expect_status(204);

@@ -18,7 +18,7 @@ impl TestApp {
         let header = mail.find_header("List-Unsubscribe-Post").unwrap();
         assert_eq!(header, "List-Unsubscribe=One-Click");
         let fields = [("List-Unsubscribe", "One-Click")];
-        self.anonymous()
+        self.build_anonymous_client()
             .post_form(&mail.get_unsubscribe_path(), &fields)
             .await
             .expect_status(200);
