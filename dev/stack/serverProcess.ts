@@ -7,7 +7,7 @@ export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
 const START_TIMEOUT_MS = 60_000;
 
-const RUST_LOG = process.env.RUST_LOG ?? 'warn';
+const DEFAULT_ENVIRONMENT = { RUST_LOG: 'warn' };
 
 type Environment = Record<string, string>;
 
@@ -23,7 +23,7 @@ async function runCommand(
 ): Promise<void> {
   const child = spawn(command, commandArguments, {
     cwd: SERVER_DIRECTORY,
-    env: { ...process.env, RUST_LOG, ...environment },
+    env: { ...DEFAULT_ENVIRONMENT, ...process.env, ...environment },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const [exitCode] = await once(child, 'exit');
@@ -81,7 +81,7 @@ export async function startServerProcess(
   stdio: StdioOptions = ['ignore', 'inherit', 'inherit'],
 ): Promise<ServerProcess> {
   const child = spawn(binaryPath, ['serve'], {
-    env: { ...process.env, RUST_LOG, ...environment },
+    env: { ...DEFAULT_ENVIRONMENT, ...process.env, ...environment },
     stdio,
   });
   await once(child, 'spawn');
