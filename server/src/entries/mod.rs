@@ -6,6 +6,7 @@ mod manual_handlers;
 mod sync;
 mod sync_handlers;
 mod sync_items;
+mod sync_windows;
 
 pub use manual_handlers::record_quiz_score;
 pub use sync_handlers::erase_strava_entries;
@@ -18,6 +19,6 @@ pub fn routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(manual_handlers::put_entry))
         .routes(routes!(sync_handlers::sync_activity))
-        .routes(routes!(sync_handlers::list_sync_windows))
+        .routes(routes!(sync_windows::list_sync_windows))
         .routes(routes!(days::list_days))
 }

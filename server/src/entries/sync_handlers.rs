@@ -5,9 +5,9 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::sync::{Deletion, SyncBatch, SyncOutcome};
-use super::sync_items::{SyncItem, is_synced_kind};
+use super::sync_items::SyncItem;
+use super::sync_windows::load_sync_windows;
 use crate::auth::Caller;
-use crate::challenges::ChallengeKind;
 use crate::connections::{self, Provider};
 use crate::dates::DateRange;
 use crate::error::{ApiResult, FieldErrors};
@@ -42,37 +42,6 @@ pub struct SyncResponse {
     #[serde(flatten)]
     outcome: SyncOutcome,
     synced_at: DateTime<Utc>,
-}
-
-/// The dates, in the member's time zone, on which a challenge accepts synced items of `kind`.
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct SyncWindow {
-    challenge_id: Uuid,
-    kind: ChallengeKind,
-    from: NaiveDate,
-    to: NaiveDate,
-}
-
-#[derive(Serialize, ToSchema)]
-pub struct SyncWindowList {
-    items: Vec<SyncWindow>,
-}
-
-/// Lists the kinds and dates that the phone should upload.
-#[utoipa::path(
-    get,
-    path = "/sync/windows",
-    tag = "entries",
-    responses((status = 200, description = "The windows", body = SyncWindowList)),
-)]
-pub async fn list_sync_windows(
-    State(state): State<AppState>,
-    caller: Caller,
-) -> ApiResult<Json<SyncWindowList>> {
-    Ok(Json(SyncWindowList {
-        items: load_sync_windows(&state, &caller).await?,
-    }))
 }
 
 /// Stores synced activity in every joined challenge that counts it. An invalid item is skipped
@@ -220,24 +189,4 @@ async fn fetch_strava_batch(
         Deletion::Unlisted(dates),
         today,
     ))
-}
-
-async fn load_sync_windows(state: &AppState, caller: &Caller) -> sqlx::Result<Vec<SyncWindow>> {
-    let now = state.clock.now();
-    let participations = totals::list_participations(&state.pool, caller.member_id).await?;
-    let mut windows: Vec<_> = participations
-        .iter()
-        .filter(|participation| is_synced_kind(participation.kind))
-        .filter(|participation| !participation.is_final(&caller.organization_time_zone, now))
-        .flat_map(|participation| {
-            participation.get_counted_ranges().map(|range| SyncWindow {
-                challenge_id: participation.challenge_id,
-                kind: participation.kind,
-                from: range.from,
-                to: range.to,
-            })
-        })
-        .collect();
-    windows.sort_by_key(|window| (window.from, window.challenge_id));
-    Ok(windows)
 }
