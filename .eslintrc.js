@@ -65,6 +65,15 @@ module.exports = {
   },
   overrides: [
     {
+      files: testFiles,
+      rules: {
+        'jest/consistent-test-it': [
+          'error',
+          { fn: 'test', withinDescribe: 'test' },
+        ],
+      },
+    },
+    {
       files: ['*.ts', '*.tsx'],
       excludedFiles: [...testFiles, '**/*.spec.ts'],
       rules: {

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../test/renderApp';
 import { createProblem } from '../test/server/Router';
 
-test('a server that needs a newer app says so', async () => {
+test('a server that requires a newer app causes the update screen', async () => {
   await renderApp({
     prepare: ({ server }) =>
       server.addGuard(() => {
@@ -24,7 +24,7 @@ test('an account that failed to load can be retried', async () => {
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeVisible();
 });
 
-test('a screen that fails to render offers a way back', async () => {
+test('a screen that fails to render offers a recovery action', async () => {
   const logError = jest.spyOn(console, 'error').mockImplementation();
   const app = await renderApp();
   app.server.route('get', '/me/achievements', () => ({}) as never);

@@ -35,7 +35,7 @@ function DateInput({
   });
 }
 
-/** The browser's date input in place of the phone's calendar. */
+/** The browser's date input, which replaces the phone's calendar. */
 export const previewDatePicker: DatePicker = {
   Picker: DateInput,
   isDialog: false,

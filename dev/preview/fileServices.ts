@@ -32,7 +32,7 @@ function saveBlob(blob: Blob, fileName: string): void {
   URL.revokeObjectURL(anchor.href);
 }
 
-/** A browser download stands in for the share sheet. */
+/** A browser download replaces the share sheet. */
 export const previewFileSharing: FileSharing = {
   async shareRemoteFile({ url, accessToken, fileName }) {
     const response = await fetch(url, {
@@ -52,7 +52,7 @@ export const previewFileSharing: FileSharing = {
   deleteSharedFiles: async () => undefined,
 };
 
-/** The clipboard stands in for the share sheet. */
+/** The clipboard replaces the share sheet. */
 export const previewTextSharing: TextSharing = {
   copyText: text => page.navigator.clipboard.writeText(text),
   shareText: text => page.navigator.clipboard.writeText(text),

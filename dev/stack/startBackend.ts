@@ -33,7 +33,7 @@ export interface Backend {
   stop(): Promise<void>;
 }
 
-/** Starts the server, pointed at stand-ins for SMTP and Strava on loopback. */
+/** Starts the server, configured with fake SMTP and Strava servers on loopback. */
 export async function startBackend({
   binaryPath,
   databaseUrl,

@@ -52,7 +52,7 @@ async function routeRequest(
   return handleRequest({ parameters, authorization, body });
 }
 
-/** Starts a stand-in for Strava's OAuth and activity routes on loopback. */
+/** Starts a fake of Strava's OAuth and activity routes on loopback. */
 export async function startFakeStrava({
   port,
   webhookUrl,

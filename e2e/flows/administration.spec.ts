@@ -109,7 +109,7 @@ test('acceptance check 10: CSV report', async ({ page }) => {
   for (const name of ['CSV', 'Team', 'Last 7 days']) {
     await page.getByRole('radio', { name, exact: true }).click();
   }
-  // In the preview, a download stands in for the share sheet.
+  // In the preview, a download replaces the share sheet.
   const download = page.waitForEvent('download');
   await tapButton(page, 'Generate report');
 

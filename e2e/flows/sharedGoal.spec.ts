@@ -14,7 +14,7 @@ async function endChallenge(challengeId: string) {
   );
 }
 
-test('a shared goal is played through to a verified claim code', async ({
+test('a shared goal runs through to a verified claim code', async ({
   page,
   browser,
 }) => {

@@ -30,7 +30,7 @@ export class ApiError extends Error {
     if (!response) {
       return new ApiError(null, { detail: message });
     }
-    // A proxy can answer with HTML or an empty body.
+    // A proxy can respond with HTML or an empty body.
     const { status, data } = response;
     return new ApiError(status, data && typeof data === 'object' ? data : {});
   }

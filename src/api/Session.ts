@@ -28,7 +28,7 @@ function createSessionEndedError(): ApiError {
   return new ApiError(401, { detail: 'The session ended during the request' });
 }
 
-/** Owns the tokens, and keeps the store's `session` state in step with them. */
+/** Owns the tokens, and keeps the store's `session` state consistent with them. */
 export class Session {
   private tokens: Tokens | null = null;
   private pendingRefresh: Promise<string> | null = null;
@@ -57,7 +57,7 @@ export class Session {
     }
   }
 
-  /** Starts a session, in place of the active one if there is one. */
+  /** Starts a session, replacing the active one if there is one. */
   async start(tokens: Tokens): Promise<void> {
     const { accountId } = this;
     if (accountId && accountId !== decodeClaims(tokens.accessToken).sub) {

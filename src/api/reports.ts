@@ -6,7 +6,7 @@ export type Report = Schema<'Report'>;
 export type ReportPage = ResponseData<'get', '/reports'>;
 export type ReportRequest = Schema<'CreateReportRequest'>;
 
-/** The server renders the file before it answers. */
+/** The server renders the file before it responds. */
 const CREATION_TIMEOUT_MS = 60_000;
 
 const MIME_TYPES: Record<Report['format'], string> = {

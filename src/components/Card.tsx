@@ -25,7 +25,7 @@ export function Card({ title, className, children }: CardProps): ReactElement {
 }
 
 interface PressableCardProps extends Omit<CardProps, 'title'> {
-  /** What a screen reader says in place of the card's content. */
+  /** The accessibility label, which replaces the card's content. */
   label: string;
   onPress: () => void;
 }

@@ -51,7 +51,7 @@ function ConfettiPiece({
   );
 }
 
-/** One burst from the center of its parent, on mount. It draws nothing under Reduce Motion. */
+/** One burst from the center of its parent, on mount. It renders nothing under Reduce Motion. */
 export function Confetti(): ReactElement | null {
   const progress = useSharedValue(0);
   useEffect(

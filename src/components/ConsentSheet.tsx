@@ -26,7 +26,7 @@ interface ConsentSheetProps extends SheetControlProps {
   onAgree: () => void;
 }
 
-/** Says who sees what, before a member's first join or connection. */
+/** Explains who can see which data, before a member's first join or connection. */
 export function ConsentSheet({
   isSaving,
   error,

@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
-/** Asks for confirmation before the screen is removed while `isDirty` is true. */
+/** Requests confirmation before the screen is removed while `isDirty` is true. */
 export function DiscardGuard({ isDirty }: { isDirty: boolean }): ReactElement {
   const { t } = useTranslation('components');
   const navigation = useNavigation();

@@ -11,7 +11,7 @@ interface EmptyStateProps {
   action?: { label: string; onPress: () => void; isLoading?: boolean };
 }
 
-/** A card that says why there is nothing to show, and what to do next. */
+/** A card that explains why there is nothing to show, and what to do next. */
 export function EmptyState({
   illustration,
   title,

@@ -18,7 +18,7 @@ interface IconButtonProps {
   /** `surface` on the gradient; `field` or `plain` on a card. */
   variant?: keyof typeof BACKGROUND_CLASSES;
   color?: ColorToken;
-  /** Draws an attention dot. `label` must say what the dot means. */
+  /** Renders an attention dot. `label` must describe what the dot means. */
   hasDot?: boolean;
   isDisabled?: boolean;
 }

@@ -24,7 +24,7 @@ interface ListProps<Item> {
   empty: ReactElement | null;
   header?: ReactNode;
   footer?: ReactNode;
-  /** Draws the items as rows of one card, not as separate cards. */
+  /** Renders the items as rows of one card, not as separate cards. */
   isGrouped?: boolean;
   /** Replaces the query's refetch on pull to refresh. */
   onRefresh?: RefreshHandler;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMembership } from '../hooks/me';
 import { Notice } from './Notice';
 
-/** Says that the plan has ended and who can renew it. Empty while it runs. */
+/** Shows that the plan has expired and who can renew it. Renders nothing otherwise. */
 export function PlanExpiredNotice(): ReactElement | null {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();

@@ -113,7 +113,7 @@ interface QueryStateProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Draws a query's loading, error and offline states, and `children` once it has data. */
+/** Renders a query's loading, error and offline states, and `children` once it has data. */
 export function QueryState<Data>({
   query,
   skeleton,

@@ -31,7 +31,7 @@ test('search ignores case and surrounding spaces', async () => {
   expect(onChange).toHaveBeenCalledWith(37);
 });
 
-test('a search without matches says so', async () => {
+test('a search without matches shows an empty state', async () => {
   await searchTeams('Finance');
 
   expect(screen.getByText('Nothing matches that search.')).toBeVisible();

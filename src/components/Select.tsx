@@ -125,7 +125,7 @@ export function SelectField<Value>({
   );
 }
 
-/** A filter chip that shows the chosen option, or `valueText` in its place. */
+/** A filter chip that shows `valueText`, or else the selected option. */
 export function SelectChip<Value>({
   valueText,
   ...select

@@ -22,6 +22,7 @@ import { KeyboardScrollView } from './KeyboardScrollView';
 import { SCREEN_MARGIN } from './Screen';
 import { useSheetDismissal } from './sheetDismissal';
 import { Text } from './Text';
+import { useIsScreenFocused } from './useIsScreenFocused';
 import { useSheetMotion } from './useSheetMotion';
 
 export interface SheetControlProps {
@@ -41,7 +42,7 @@ interface SheetProps extends SheetControlProps {
   children?: ReactNode;
 }
 
-/** A bottom sheet. Its children are mounted only while it shows. */
+/** A bottom sheet. Its children are mounted only while it is visible. */
 export function Sheet({
   isOpen,
   onClose,
@@ -54,17 +55,21 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation('components');
   const insets = useSafeAreaInsets();
+  // A modal covers every screen, including one that a link opens. The sheet is
+  // hidden rather than closed, so that its form keeps the typed text.
+  const isScreenFocused = useIsScreenFocused();
+  const isPresented = isOpen && isScreenFocused;
   const { isVisible, panGesture, panelStyle, scrimStyle } = useSheetMotion(
-    isOpen,
+    isPresented,
     onClose,
   );
   useSheetDismissal(isVisible);
   // `KeyboardAvoidingView` does not avoid a keyboard that opened before it mounted.
   useEffect(() => {
-    if (isOpen) {
+    if (isPresented) {
       Keyboard.dismiss();
     }
-  }, [isOpen]);
+  }, [isPresented]);
 
   if (!isVisible) {
     return null;

@@ -28,7 +28,7 @@ interface TextPromptSheetProps extends SheetControlProps {
   onSubmit: (text: string) => Promise<void>;
 }
 
-/** A sheet with one text field. Closing it with unsaved text asks first. */
+/** A sheet with one text field. Closing it with unsaved text requires confirmation. */
 export function TextPromptSheet({
   message,
   label,

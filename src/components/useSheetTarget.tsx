@@ -10,7 +10,7 @@ import type { SheetControlProps } from './Sheet';
 
 interface SheetTarget<Target> {
   open(target: Target): void;
-  /** Renders nothing before the first `open`. Each `open` mounts the sheet with fresh state. */
+  /** Renders nothing before the first `open`. Each `open` mounts the sheet with its initial state. */
   render(
     renderSheet: (target: Target, sheet: SheetControlProps) => ReactNode,
   ): ReactElement | null;

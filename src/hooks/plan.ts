@@ -28,7 +28,7 @@ function useBillingMutation<Result>(
   return useMutation({
     mutationFn: () =>
       limitDuration(runOperation(services.createBilling(createPlanApi(api)))),
-    // The screens show the server's plan, whatever `Billing` answers.
+    // The screens show the server's plan, whatever `Billing` returns.
     onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.me }),
   });
 }

@@ -5,7 +5,7 @@ import { formatMoment } from '../i18n/formatters';
 
 const TICK_INTERVAL_MS = 30_000;
 
-/** Returns a function that words a past time ("2 min ago"), and keeps it current. */
+/** Returns a function that formats a past time ("2 min ago"), and keeps it current. */
 export function useAgeText(): (timestamp: string | number) => string {
   const { t } = useTranslation('sync');
   const [, setTickCount] = useState(0);

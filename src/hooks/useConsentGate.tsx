@@ -4,7 +4,7 @@ import { runAfterSheetCloses } from '../components/sheetDismissal';
 import { useMembership, useUpdateMeMutation } from './me';
 
 interface ConsentGate {
-  /** Runs `action` once the member has agreed to what others see, asking first if necessary. */
+  /** Runs `action` once the member has agreed to what others see, requesting consent first if necessary. */
   requireConsent: (action: () => void) => void;
   consentSheet: ReactElement;
 }

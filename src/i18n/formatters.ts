@@ -31,7 +31,7 @@ export function formatMoment(timestamp: string | number): string {
   return i18n.t('units:moment.earlier', { date, time });
 }
 
-/** A leaderboard row as a screen reader says it: "4th, BoldPenguin, 131,045 steps". */
+/** A leaderboard row as an accessibility label: "4th, BoldPenguin, 131,045 steps". */
 export function describeStanding(
   rank: number,
   name: string,

@@ -1,4 +1,4 @@
-/** Spreads out the phones that received the same event at the same time. */
+/** Staggers the requests of phones that receive the same event. */
 const MAX_JITTER_MS = 400;
 
 /** Coalesces calls by key, so that each key runs at most once per interval. */

@@ -10,7 +10,7 @@ export interface Goal {
   metric: Metric;
 }
 
-export function getScoreUnit({ goalType, metric }: Goal): Unit {
+export function getScoreUnit({ goalType, metric }: Omit<Goal, 'goal'>): Unit {
   return goalType === 'daily' ? 'days' : metric;
 }
 
@@ -65,7 +65,7 @@ export function getPace({
   };
 }
 
-/** Drops the decimals of a large team score, where they are noise. */
+/** Drops the decimals of a large team score, where they are insignificant. */
 export function roundScore(score: number): number {
   return score >= 1000 ? Math.round(score) : score;
 }

@@ -20,7 +20,7 @@ test('dates stop at the end date', () => {
   expect(listLoggableDates(CHALLENGE, '2027-03-18').at(-1)).toBe('2027-03-16');
 });
 
-test('dates between leaving and rejoining are left out', () => {
+test('dates between leaving and rejoining are omitted', () => {
   const joinedSpans = [
     { from: '2027-03-12', to: '2027-03-13' },
     { from: '2027-03-16', to: null },

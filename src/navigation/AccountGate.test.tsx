@@ -21,6 +21,21 @@ describe('the end of a membership', () => {
     expect(app.runtime.queryClient.getQueryData(queryKey)).toBeUndefined();
   });
 
+  test('revokes the Strava grant', async () => {
+    const app = await renderApp();
+    await act(() =>
+      app.runtime.sync.account!.activity.connectStrava({
+        code: 'code',
+        scope: 'activity:read',
+        state: 'state',
+      }),
+    );
+
+    await endMembership(app);
+
+    await waitFor(() => expect(app.server.sync.stravaTokens).toBeNull());
+  });
+
   test('cancels the scheduled reminders', async () => {
     const app = await renderApp({
       prepare: ({ server }) =>

@@ -4,18 +4,23 @@ import { useAccountSync } from '../hooks/accountSync';
 import { MeContext, removeOrganizationQueries, useMeQuery } from '../hooks/me';
 import { AccountLoadingScreen } from '../screens/system/AccountLoadingScreen';
 
-/** Removes an organization's data and reminders from the phone when the membership ends. */
+/** Removes the organization's data, the reminders and the Strava grant when the membership ends. */
 function useMembershipCleanup(hasNoMembership: boolean): void {
   const queryClient = useQueryClient();
-  const { reminders } = useAccountSync();
+  const { activity, reminders } = useAccountSync();
   useEffect(() => {
     if (hasNoMembership) {
       removeOrganizationQueries(queryClient);
       reminders
         .clear()
         .catch(error => console.warn('Clearing the reminders failed', error));
+      activity
+        .discardStravaGrant()
+        .catch(error =>
+          console.warn('Revoking the Strava grant failed', error),
+        );
     }
-  }, [hasNoMembership, queryClient, reminders]);
+  }, [activity, hasNoMembership, queryClient, reminders]);
 }
 
 /** Renders `children` once the signed-in account is known. */

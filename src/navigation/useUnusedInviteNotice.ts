@@ -5,7 +5,7 @@ import { useMembership } from '../hooks/me';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
 import { inviteCodeChanged } from '../store/onboardingSlice';
 
-/** Tells a member who opens an invite link why nothing happens. */
+/** Shows a toast when an account that is already a member opens an invite link. */
 export function useUnusedInviteNotice(): void {
   const { t } = useTranslation('onboarding');
   const dispatch = useAppDispatch();

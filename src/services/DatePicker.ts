@@ -15,6 +15,6 @@ export interface DatePickerProps {
 
 export interface DatePicker {
   Picker: ComponentType<DatePickerProps>;
-  /** Whether mounting `Picker` opens a dialog, rather than drawing a calendar in place. */
+  /** Whether mounting `Picker` opens a dialog, rather than rendering an inline calendar. */
   isDialog: boolean;
 }

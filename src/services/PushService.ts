@@ -12,7 +12,7 @@ export interface ScheduledPushMessage extends PushMessage {
 
 /** Notifications that the operating system shows, even with the app closed. */
 export interface PushService {
-  /** Asks for permission. Resolves to a token, or to `null` if refused. */
+  /** Requests permission. Resolves to a token, or to `null` if refused. */
   register(): Promise<string | null>;
   /** Reads the current permission without showing a dialog. */
   isPermitted(): Promise<boolean>;

@@ -49,7 +49,7 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-test('passes on messages but not pings', () => {
+test('forwards messages but not pings', () => {
   const { listener, request } = connect();
 
   request.respond(200, 'event: ping\ndata: {}\n\ndata: {"type":"inbox"}\n\n');

@@ -1,7 +1,7 @@
 import EventSource from 'react-native-sse';
 import type { EventStreamTransport } from './EventStreamTransport';
 
-/** The server pings more often than this, so silence means a dead connection. */
+/** The server pings more often than this, so a longer interval without data means that the connection is lost. */
 const IDLE_TIMEOUT_MS = 60_000;
 const MIN_REOPEN_DELAY_MS = 500;
 const REOPEN_JITTER_MS = 2_000;

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionExpired, signedOut } from './sessionSlice';
 
-/** What the user set out to do before signing in, and resumes afterwards. */
+/** The state of flows that start before sign-in and resume after it. */
 interface OnboardingState {
   /** The code of an opened invite link, until the user joins. */
   inviteCode: string | null;

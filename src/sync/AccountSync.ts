@@ -8,7 +8,7 @@ import { QueryCacheStorage } from './QueryCacheStorage';
 import { Reminders } from './Reminders';
 import { updateTimeZone } from './timeZone';
 
-/** Everything that keeps one account's phone and the server in step. */
+/** Synchronizes one account's local data with the server. */
 export class AccountSync {
   readonly activity: ActivitySync;
   readonly entryQueue: EntryQueue;

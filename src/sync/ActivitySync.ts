@@ -100,6 +100,14 @@ export class ActivitySync {
     });
   }
 
+  /** Ends the Strava connection of an account whose membership has ended. */
+  discardStravaGrant(): Promise<void> {
+    return this.tasks.run(async () => {
+      await this.update('strava', NO_CONNECTION);
+      await this.strava.discardGrant();
+    });
+  }
+
   /** Waits for a sync in progress, which can replace the token. */
   readStravaRefreshToken(): Promise<string | undefined> {
     return this.tasks.run(() => this.strava.readRefreshToken());

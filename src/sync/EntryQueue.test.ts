@@ -105,7 +105,7 @@ test.each([408, 429, 500, 503])(
   },
 );
 
-test('retries without being asked', async () => {
+test('retries automatically', async () => {
   const account = await startMember();
   jest.useFakeTimers();
   await queueWhileUnreachable(account, {});

@@ -41,7 +41,7 @@ function keepFirstPage(data: unknown): unknown {
     : data;
 }
 
-/** No screen draws without the account, so it precedes the newest data. */
+/** No screen renders without the account, so it precedes the newest data. */
 function getPriority({ queryHash, state }: StoredQuery): number {
   return queryHash === hashKey(queryKeys.me) ? Infinity : state.dataUpdatedAt;
 }

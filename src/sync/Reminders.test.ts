@@ -35,7 +35,7 @@ test('registers a token and schedules the upcoming reminders', async () => {
   ]);
 });
 
-test('asks for permission once, even if it is refused', async () => {
+test('requests permission once, even if it is refused', async () => {
   const account = await startWithReminder();
   account.push.hasPermission = false;
 

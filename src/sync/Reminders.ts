@@ -36,21 +36,21 @@ export class Reminders {
     this.storedRegistration = scope.createDocument('pushRegistration', 1);
   }
 
-  /** Asks for permission, and resolves to whether it was given. */
+  /** Requests permission, and resolves to whether it was given. */
   async requestPermission(): Promise<boolean> {
     const token = await this.register();
     await this.refresh();
     return token !== null;
   }
 
-  /** Asks for permission unless the account has already been asked. */
+  /** Requests permission once per account. */
   async requestPermissionOnce(): Promise<void> {
     if (!(await this.storedRegistration.read())) {
       await this.requestPermission();
     }
   }
 
-  /** Shows no dialog. After a failure the previous schedule stays in place. */
+  /** Shows no dialog. After a failure the previous schedule is kept. */
   refresh(): Promise<void> {
     return this.refreshes
       .run(async () => this.replaceSchedule(await this.listReminders()))

@@ -144,3 +144,55 @@ test('keeps the tokens when revoking fails', async () => {
     'strava-refresh-1',
   );
 });
+
+describe('discarding the grant', () => {
+  test('removes the tokens', async () => {
+    const { services, sync } = await connectStrava();
+
+    await sync.activity.discardStravaGrant();
+
+    expect(joinValues(services.secureStorage.items)).not.toContain(
+      'strava-refresh',
+    );
+  });
+
+  test('resets the connection', async () => {
+    const account = await connectStrava();
+
+    await account.sync.activity.discardStravaGrant();
+
+    expect(getConnection(account).status).toBe('disconnected');
+  });
+
+  test('removes the tokens when the server refuses the request', async () => {
+    const { server, services, sync } = await connectStrava();
+    server.route('post', '/strava/disconnect', () => {
+      throw createProblem(403, 'forbidden');
+    });
+
+    await sync.activity.discardStravaGrant();
+
+    expect(joinValues(services.secureStorage.items)).not.toContain(
+      'strava-refresh',
+    );
+  });
+
+  test('can be retried after an outage', async () => {
+    const { server, sync } = await connectStrava();
+    server.isReachable = false;
+    await expect(sync.activity.discardStravaGrant()).rejects.toThrow();
+    server.isReachable = true;
+
+    await sync.activity.discardStravaGrant();
+
+    expect(server.sync.stravaTokens).toBeNull();
+  });
+
+  test('sends no request without tokens', async () => {
+    const account = await startAccount();
+
+    await account.sync.activity.discardStravaGrant();
+
+    expect(listStravaRequests(account)).toEqual([]);
+  });
+});

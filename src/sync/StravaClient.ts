@@ -1,4 +1,4 @@
-import { hasCode } from '../api/ApiError';
+import { ApiError, hasCode } from '../api/ApiError';
 import {
   disconnectStrava,
   exchangeStravaCode,
@@ -43,6 +43,24 @@ export class StravaClient {
     const refreshToken = await this.readRefreshToken();
     await disconnectStrava(api, refreshToken ?? null, signal);
     await this.storedTokens.remove();
+  }
+
+  /**
+   * Revokes the grant of an account without a membership. The tokens are kept
+   * only after a failure that a later call can retry.
+   */
+  async discardGrant(): Promise<void> {
+    if ((await this.readRefreshToken()) === undefined) {
+      return;
+    }
+    try {
+      await this.disconnect();
+    } catch (error) {
+      if (!(error instanceof ApiError) || error.isRetryable) {
+        throw error;
+      }
+      await this.storedTokens.remove();
+    }
   }
 
   async readRefreshToken(): Promise<string | undefined> {

@@ -47,7 +47,7 @@ test('classes resolve to native styles in the colors of the theme', async () => 
   });
 });
 
-test('the app uses no class that a phone cannot draw', () => {
+test('the app uses no class without a native style', () => {
   const { rules = {} } = cssToReactNativeRuntime(stylesheet, COMPILER_OPTIONS);
 
   // Tailwind also takes plain words in the source, such as "table", for classes.

@@ -31,7 +31,7 @@ interface Route {
   handler: (request: never) => unknown;
 }
 
-/** Returns the error that a handler throws to answer with a problem document. */
+/** Returns the error that a handler throws to respond with a problem document. */
 export function createProblem(
   status: number,
   code: string,
@@ -60,7 +60,7 @@ function recordRequest(config: InternalAxiosRequestConfig): RecordedRequest {
   };
 }
 
-/** Answers the app's HTTP requests in memory, as an axios adapter. */
+/** Handles the app's HTTP requests in memory, as an axios adapter. */
 export class Router {
   /** When false, requests fail as they do without a network. */
   isReachable = true;

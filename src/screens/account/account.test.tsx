@@ -48,7 +48,7 @@ test('hiding invalidates the cached leaderboards', async () => {
   );
 });
 
-test('the switch goes back when saving fails', async () => {
+test('the switch reverts when saving fails', async () => {
   const app = await openAccount();
   app.server.isReachable = false;
 
@@ -119,7 +119,7 @@ test('deleting the account leaves no session on the phone', async () => {
   expect(app.services.secureStorage.items.size).toBe(0);
 });
 
-test('a refused deletion says why', async () => {
+test('a refused deletion shows the reason', async () => {
   const app = await openAccount();
   app.server.route('delete', '/me', () => {
     throw createProblem(409, 'lastHrAdmin', {

@@ -90,17 +90,20 @@ test('an ended challenge is shown over its own dates', async () => {
 test.each([
   ['inverted', /^To:/, -20],
   ['oversized', /^From:/, -400],
-])('an %s range is refused in place', async (_name, field, dayOffset) => {
-  const app = await openAnalytics();
-  await app.press('Period: 14 days');
-  await app.press('Custom dates', 'radio');
+])(
+  'an %s range is refused with an inline error',
+  async (_name, field, dayOffset) => {
+    const app = await openAnalytics();
+    await app.press('Period: 14 days');
+    await app.press('Custom dates', 'radio');
 
-  await app.press(field);
-  await pickDate(getRelativeDate(dayOffset));
+    await app.press(field);
+    await pickDate(getRelativeDate(dayOffset));
 
-  expect(screen.getByRole('alert')).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
-});
+    expect(screen.getByRole('alert')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
+  },
+);
 
 test('a touch on the chart selects the nearest date', async () => {
   await openAnalytics();

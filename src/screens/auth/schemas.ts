@@ -7,7 +7,7 @@ export const emailSchema = z
   .string()
   .trim()
   .min(1, i18n.t('auth:fields.emailRequired'))
-  // The server applies the full rules; this catches typing errors in place.
+  // The server applies the full rules; this catches typing errors before a request.
   .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, i18n.t('auth:fields.emailInvalid'));
 
 export const currentPasswordSchema = z

@@ -28,7 +28,7 @@ async function requestEmail(buttonName: string) {
 }
 
 describe('with a password', () => {
-  test('the right password opens Home', async () => {
+  test('the correct password opens Home', async () => {
     const app = await renderApp({ isSignedIn: false });
 
     await signIn(app, ` ${EMAIL} `, TEST_PASSWORD);
@@ -140,7 +140,7 @@ describe('a new account', () => {
     expect(await screen.findByText('Join your colleagues')).toBeVisible();
   });
 
-  test('is told the allowed length of a password', async () => {
+  test('sees the allowed length of a password', async () => {
     const app = await createAccount();
 
     await app.fill('New password', 'short');

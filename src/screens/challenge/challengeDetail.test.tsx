@@ -84,7 +84,7 @@ test('final standings offer no entry', async () => {
   expect(screen.queryByRole('button', { name: 'Log entry' })).toBeNull();
 });
 
-test('a challenge that is gone says so', async () => {
+test('a deleted challenge shows an error state', async () => {
   const app = await renderApp({
     prepare: ({ server }) => server.challenges.addJoined(),
   });

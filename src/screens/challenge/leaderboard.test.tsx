@@ -47,7 +47,7 @@ test('the own row is shown however far down it is', async () => {
   ).toBeVisible();
 });
 
-test('a hidden member is told that others do not see their row', async () => {
+test('a hidden member sees a notice that others do not see their row', async () => {
   await openWithStandings({
     currentMember: { ...OWN_STANDING, isHidden: true },
   });
@@ -131,7 +131,7 @@ test('a live update renders only the row that changed', async () => {
 });
 
 describe('exclusion', () => {
-  test('HR takes a member out of the ranking with a reason', async () => {
+  test('HR excludes a member from the ranking with a reason', async () => {
     const app = await openWithStandings(
       { individuals: createStandings(2) },
       {},

@@ -56,7 +56,7 @@ test.each([
   ['running', '5.2345', 'Use at most 3 decimal places.'],
   ['running', '5,250', /thousands or decimals/],
 ] as const)(
-  '%s typed as %j is refused in place',
+  '%s typed as %j is refused with an inline error',
   async (kind, text, message) => {
     const app = await openSheet({ kind });
 
@@ -99,7 +99,7 @@ test('a date outside the participation is refused', async () => {
   );
 });
 
-test('the sheet says what the date already has', async () => {
+test('the sheet shows the existing value of the date', async () => {
   await openSheet(
     { kind: 'steps' },
     {

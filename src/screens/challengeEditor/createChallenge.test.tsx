@@ -22,7 +22,7 @@ async function publishChallenge(app: TestApp) {
 }
 
 describe('a new challenge', () => {
-  it('is published from a template, starting tomorrow', async () => {
+  test('is published from a template, starting tomorrow', async () => {
     const app = await openEditor(/Lights Out/);
 
     expect(await publishChallenge(app)).toMatchObject({
@@ -37,7 +37,7 @@ describe('a new challenge', () => {
     });
   });
 
-  it('opens on its detail screen once it is saved', async () => {
+  test('opens on its detail screen once it is saved', async () => {
     const app = await openEditor(/Lights Out/);
 
     await publishChallenge(app);
@@ -47,7 +47,7 @@ describe('a new challenge', () => {
     ).toBeOnTheScreen();
   });
 
-  it('can be saved as a draft', async () => {
+  test('can be saved as a draft', async () => {
     const app = await openEditor(/Lights Out/);
 
     await app.press('Save draft');
@@ -56,7 +56,7 @@ describe('a new challenge', () => {
     expect(app.server.challenges.items).toMatchObject([{ state: 'draft' }]);
   });
 
-  it('belongs to a leader’s own team', async () => {
+  test('belongs to a leader’s own team', async () => {
     const app = await openEditor(/Lights Out/, 'leader');
 
     expect(
@@ -65,7 +65,7 @@ describe('a new challenge', () => {
     expect(await publishChallenge(app)).toMatchObject({ scope: 'team' });
   });
 
-  it('shows the metric of the chosen kind', async () => {
+  test('shows the metric of the chosen kind', async () => {
     const app = await openEditor(/Start from scratch/);
 
     await app.press('Cycling', 'radio');
@@ -73,7 +73,7 @@ describe('a new challenge', () => {
     expect(screen.getByText('Measured in kilometres')).toBeOnTheScreen();
   });
 
-  it('keeps its duration when the start date moves', async () => {
+  test('keeps its duration when the start date moves', async () => {
     const app = await openEditor(/One Calm Week/);
 
     await app.press(/^Start date/);
@@ -85,7 +85,7 @@ describe('a new challenge', () => {
     });
   });
 
-  it('warns when it outlasts the plan', async () => {
+  test('warns when it outlasts the plan', async () => {
     const app = await openEditor(/One Calm Week/);
     expect(screen.queryByText(/ends after your plan/)).not.toBeOnTheScreen();
 
@@ -96,7 +96,7 @@ describe('a new challenge', () => {
 });
 
 describe('bad input', () => {
-  it('is marked in place, and nothing is sent', async () => {
+  test('shows inline errors instead of being sent', async () => {
     const app = await openEditor(/Start from scratch/);
 
     await app.press('Publish');
@@ -110,7 +110,7 @@ describe('bad input', () => {
     expect(app.server.challenges.items).toEqual([]);
   });
 
-  it('loses the unreachable-goal error when the cap is raised', async () => {
+  test('loses the unreachable-goal error when the cap is raised', async () => {
     const app = await openEditor(/One Calm Week/);
     await app.fill('Daily cap (optional)', '5');
     await app.press('Publish');
@@ -123,7 +123,7 @@ describe('bad input', () => {
     ).not.toBeOnTheScreen();
   });
 
-  it('shows the server’s refusal', async () => {
+  test('shows the server’s refusal', async () => {
     const app = await openEditor(/Lights Out/);
     app.server.route('post', '/challenges', () => {
       throw createFieldProblem('title', 'Title must have something visible.');
@@ -138,7 +138,7 @@ describe('bad input', () => {
 });
 
 describe('typed text', () => {
-  it('survives a failed save', async () => {
+  test('survives a failed save', async () => {
     const app = await openEditor(/Lights Out/);
     await app.fill('Title', 'Early Nights');
     app.server.isReachable = false;
@@ -151,7 +151,7 @@ describe('typed text', () => {
     });
   });
 
-  it('is kept when the user decides not to leave', async () => {
+  test('is kept when the user decides not to leave', async () => {
     const app = await openEditor(/Lights Out/);
     await app.fill('Title', 'Early Nights');
 
@@ -161,7 +161,7 @@ describe('typed text', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Early Nights');
   });
 
-  it('is discarded on confirmation', async () => {
+  test('is discarded on confirmation', async () => {
     const app = await openEditor(/Lights Out/);
     await app.fill('Title', 'Early Nights');
 
@@ -183,7 +183,7 @@ describe('the quiz editor', () => {
     }[];
   }
 
-  it('adds a question', async () => {
+  test('adds a question', async () => {
     const app = await openEditor(/Sleep Myths Quiz/);
 
     await app.press('Add question');
@@ -199,7 +199,7 @@ describe('the quiz editor', () => {
     });
   });
 
-  it('moves a question with its answers', async () => {
+  test('moves a question with its answers', async () => {
     const app = await openEditor(/Sleep Myths Quiz/);
 
     await app.press('Move question 4 up');
@@ -213,7 +213,7 @@ describe('the quiz editor', () => {
     });
   });
 
-  it('removes a question on confirmation', async () => {
+  test('removes a question on confirmation', async () => {
     const app = await openEditor(/Sleep Myths Quiz/);
 
     await app.press('Remove question 1');
@@ -224,7 +224,7 @@ describe('the quiz editor', () => {
     ).toEqual([0, 3, 1, 1]);
   });
 
-  it('keeps the correct answer when an earlier one is removed', async () => {
+  test('keeps the correct answer when an earlier one is removed', async () => {
     const app = await openEditor(/Sleep Myths Quiz/);
 
     await app.press('Remove answer A from question 1');
@@ -235,7 +235,7 @@ describe('the quiz editor', () => {
     });
   });
 
-  it('asks for a new correct answer when the marked one is removed', async () => {
+  test('requires a new correct answer when the marked one is removed', async () => {
     const app = await openEditor(/Sleep Myths Quiz/);
 
     await app.press('Remove answer C from question 1');
@@ -246,7 +246,7 @@ describe('the quiz editor', () => {
     ).toBeOnTheScreen();
   });
 
-  it('shows the server’s refusal of an answer', async () => {
+  test('shows the server’s refusal of an answer', async () => {
     const app = await openEditor(/Sleep Myths Quiz/);
     app.server.route('post', '/challenges', () => {
       throw createFieldProblem(
@@ -262,7 +262,7 @@ describe('the quiz editor', () => {
     ).toHaveDisplayValue('Insulin');
   });
 
-  it('allows two to four answers', async () => {
+  test('allows two to four answers', async () => {
     await openEditor(/Sleep Myths Quiz/);
 
     expect(

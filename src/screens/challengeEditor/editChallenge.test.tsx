@@ -28,7 +28,7 @@ async function openEditor(
 }
 
 describe('an active challenge', () => {
-  it('offers only its title and goal', async () => {
+  test('offers only its title and goal', async () => {
     await openEditor('Edit');
 
     expect(screen.getByLabelText('Goal per person')).toHaveDisplayValue('300');
@@ -37,7 +37,7 @@ describe('an active challenge', () => {
     ).not.toBeOnTheScreen();
   });
 
-  it('sends only its title and goal', async () => {
+  test('sends only its title and goal', async () => {
     const app = await openEditor('Edit');
 
     await app.fill('Goal per person', '450');
@@ -53,7 +53,7 @@ describe('an active challenge', () => {
 });
 
 describe('a draft', () => {
-  it('is published with its changes', async () => {
+  test('is published with its changes', async () => {
     const app = await openEditor('Edit', DRAFT);
 
     await app.fill('Title', 'Twenty Pages');
@@ -65,7 +65,7 @@ describe('a draft', () => {
     ]);
   });
 
-  it('is deleted on confirmation', async () => {
+  test('is deleted on confirmation', async () => {
     const app = await openEditor('Edit', DRAFT);
 
     await app.press('Delete draft');
@@ -77,7 +77,7 @@ describe('a draft', () => {
 });
 
 describe('a duplicate', () => {
-  it('starts tomorrow and lasts as long as its source', async () => {
+  test('starts tomorrow and lasts as long as its source', async () => {
     const app = await openEditor('Duplicate');
 
     await app.press('Publish');
@@ -91,13 +91,13 @@ describe('a duplicate', () => {
     });
   });
 
-  it('is narrowed to a leader’s team', async () => {
+  test('is narrowed to a leader’s team', async () => {
     await openEditor('Duplicate', { scope: 'org' }, 'leader');
 
     expect(screen.getByRole('radio', { name: 'My team' })).toBeChecked();
   });
 
-  it('asks for the correct answers of a quiz that hides them', async () => {
+  test('requires the correct answers of a quiz that hides them', async () => {
     const app = await openEditor('Duplicate', { kind: 'quiz', goal: 2 });
 
     await app.press('Publish');

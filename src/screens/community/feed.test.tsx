@@ -30,7 +30,7 @@ async function openNewAnnouncement() {
   return app;
 }
 
-test('words each kind of event', async () => {
+test('describes each kind of event', async () => {
   await openFeed(feed => {
     feed.add(goalMet);
     feed.add({ type: 'milestone', percent: 50 });
@@ -66,7 +66,7 @@ test('counts a cheer', async () => {
   ).toBeOnTheScreen();
 });
 
-test('says why a cheer was refused', async () => {
+test('explains why a cheer was refused', async () => {
   const app = await openFeed(feed => feed.add(goalMet));
   app.server.route('post', '/challenges/{id}/feed/{itemId}/cheers', () => {
     throw createProblem(429, 'rateLimited', {
@@ -129,7 +129,7 @@ describe('an announcement', () => {
     });
   });
 
-  test('is refused in place when it is too long', async () => {
+  test('is refused with an inline error when it is too long', async () => {
     const app = await openNewAnnouncement();
 
     await app.fill('Message', 'a'.repeat(501));

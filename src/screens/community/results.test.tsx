@@ -60,7 +60,7 @@ test("lists the member's team however far down it finished", async () => {
   ).toBeOnTheScreen();
 });
 
-test('says what claiming reveals before it shows the claim code', async () => {
+test('explains what claiming reveals before it shows the claim code', async () => {
   const app = await openResults({ ownPrize });
   await screen.findByText(
     /shows your HR admin that the alias BlueFox is yours/,

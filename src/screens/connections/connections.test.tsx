@@ -43,7 +43,7 @@ describe('the health store', () => {
     expect(await screen.findByText('just now')).toBeOnTheScreen();
   });
 
-  test('is not asked for access before the member has consented', async () => {
+  test('receives no access request before the member has consented', async () => {
     const app = await openConnections(({ server }) => {
       server.accounts.me.member!.hasConsented = false;
     });
@@ -169,7 +169,7 @@ describe('Strava', () => {
       'code=code&scope=read',
       'Allow Tallywell to view your activities.',
     ],
-  ])('says so when the member %s', async (_, query, message) => {
+  ])('shows a message when the member %s', async (_, query, message) => {
     const app = await openConnections();
 
     await authorizeStrava(app, query);
@@ -177,7 +177,7 @@ describe('Strava', () => {
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
-  test('asks to be reconnected after its grant is revoked', async () => {
+  test('prompts for reconnection after its grant is revoked', async () => {
     const app = await openConnections();
     await authorizeStrava(app);
     await screen.findByText('just now');
@@ -224,7 +224,7 @@ describe('Strava', () => {
     );
   });
 
-  test('says when only another phone is connected', async () => {
+  test('shows that only another phone is connected', async () => {
     await openConnections(({ server }) => {
       server.sync.connections.strava.status = 'connected';
     });

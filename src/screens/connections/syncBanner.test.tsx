@@ -88,7 +88,7 @@ test('clears the Pending badge when the connection returns', async () => {
   await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
 });
 
-test('says why a queued entry was refused, until that is dismissed', async () => {
+test('explains why a queued entry was refused, until that is dismissed', async () => {
   const app = await openHome();
   setOnline(app, false);
   await logSteps(app);

@@ -6,7 +6,7 @@ import { useAppSelector } from '../../hooks/store';
 import { formatDate, formatNumber } from '../../lib/format';
 import { selectRefusedEntries } from '../../store/entryQueueSlice';
 
-/** Says why queued entries were dropped: those of `challengeId`, or all of them. */
+/** Explains why queued entries were dropped: those of `challengeId`, or all of them. */
 export function RefusedEntries({
   challengeId,
 }: {

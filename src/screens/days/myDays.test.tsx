@@ -133,7 +133,7 @@ test('offers no correction once the standings are final', async () => {
   expect(screen.queryByRole('button', { name: /^Correct entry/ })).toBeNull();
 });
 
-test('says that nothing has counted yet', async () => {
+test('shows an empty state without entries', async () => {
   await openMyDays(steps);
 
   expect(await screen.findByText('Nothing counted yet')).toBeOnTheScreen();

@@ -28,7 +28,7 @@ async function pickFile(app: TestApp, fields: Partial<PickedFile> = {}) {
 }
 
 describe('pasted addresses', () => {
-  it('are previewed with errors by row and the teams to create', async () => {
+  test('are previewed with errors by row and the teams to create', async () => {
     await reviewText(await openScreen(), LIST);
 
     await screen.findByRole('heading', { name: '2 invitations ready' });
@@ -41,7 +41,7 @@ describe('pasted addresses', () => {
     ).toBeOnTheScreen();
   });
 
-  it('are sent from the preview', async () => {
+  test('are sent from the preview', async () => {
     const app = await openScreen();
     await reviewText(app, LIST);
 
@@ -53,7 +53,7 @@ describe('pasted addresses', () => {
     ]);
   });
 
-  it('are still there after going back from the preview', async () => {
+  test('are still there after going back from the preview', async () => {
     const app = await openScreen();
     await reviewText(app, 'not an address');
     await screen.findByRole('heading', { name: 'Nobody to invite yet' });
@@ -65,7 +65,7 @@ describe('pasted addresses', () => {
     );
   });
 
-  it('are required', async () => {
+  test('are required', async () => {
     await reviewText(await openScreen(), '  ');
 
     expect(
@@ -73,7 +73,7 @@ describe('pasted addresses', () => {
     ).toBeOnTheScreen();
   });
 
-  it('cannot be sent above the plan’s daily limit', async () => {
+  test('cannot be sent above the plan’s daily limit', async () => {
     const addresses = Array.from(
       { length: 501 },
       (_, index) => `person${index}@example.com`,
@@ -87,7 +87,7 @@ describe('pasted addresses', () => {
     ).not.toBeOnTheScreen();
   });
 
-  it('can be sent again after a failure', async () => {
+  test('can be sent again after a failure', async () => {
     const app = await openScreen();
     await reviewText(app, LIST);
     await screen.findByRole('heading', { name: '2 invitations ready' });
@@ -105,7 +105,7 @@ describe('pasted addresses', () => {
 });
 
 describe('a file', () => {
-  it('is previewed once it is picked', async () => {
+  test('is previewed once it is picked', async () => {
     await pickFile(await openScreen());
 
     expect(
@@ -113,7 +113,7 @@ describe('a file', () => {
     ).toBeOnTheScreen();
   });
 
-  it('is refused when it is too large', async () => {
+  test('is refused when it is too large', async () => {
     await pickFile(await openScreen(), { sizeInBytes: 5_000_000 });
 
     expect(
@@ -121,7 +121,7 @@ describe('a file', () => {
     ).toBeOnTheScreen();
   });
 
-  it('that cannot be read says so', async () => {
+  test('that cannot be read shows an error', async () => {
     await pickFile(await openScreen(), {
       readText: () => Promise.reject(new Error('ENOENT')),
     });
@@ -131,7 +131,7 @@ describe('a file', () => {
     ).toBeOnTheScreen();
   });
 
-  it('that the server refuses shows the cause', async () => {
+  test('that the server refuses shows the cause', async () => {
     const app = await openScreen();
     app.server.route('post', '/invitations/preview', () => {
       throw createFieldProblem('text', 'Save the file as CSV UTF-8.');
@@ -145,7 +145,7 @@ describe('a file', () => {
   });
 });
 
-it('revokes sent invitations on confirmation', async () => {
+test('revokes sent invitations on confirmation', async () => {
   const app = await openScreen();
   app.server.administration.invitationBatches.add({ invitationCount: 50 });
 

@@ -14,7 +14,7 @@ async function openInvite() {
   return app;
 }
 
-it('creates an invite with a lifetime, a limit and a team', async () => {
+test('creates an invite with a lifetime, a limit and a team', async () => {
   const app = await openOrganization('Invites');
 
   await app.press('New invite code');
@@ -32,7 +32,7 @@ it('creates an invite with a lifetime, a limit and a team', async () => {
   );
 });
 
-it('names the range of uses', async () => {
+test('names the range of uses', async () => {
   const app = await openOrganization('Invites');
 
   await app.press('New invite code');
@@ -44,7 +44,7 @@ it('names the range of uses', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shares the link and the code', async () => {
+test('shares the link and the code', async () => {
   const app = await openInvite();
 
   await app.press('Share invite');
@@ -54,7 +54,7 @@ it('shares the link and the code', async () => {
   );
 });
 
-it('copies the link', async () => {
+test('copies the link', async () => {
   const app = await openInvite();
 
   await app.press('Copy link');
@@ -63,7 +63,7 @@ it('copies the link', async () => {
   expect(app.services.textSharing.copyText).toHaveBeenCalledWith(INVITE_URL);
 });
 
-it('revokes an invite on confirmation', async () => {
+test('revokes an invite on confirmation', async () => {
   const app = await openInvite();
 
   await app.press('Revoke code');

@@ -9,7 +9,7 @@ function openQueue() {
   );
 }
 
-it('shows the number of open reports on the Organization screen', async () => {
+test('shows the number of open reports on the Organization screen', async () => {
   await openOrganization(undefined, ({ server }) =>
     server.administration.contentReports.add(),
   );
@@ -19,7 +19,7 @@ it('shows the number of open reports on the Organization screen', async () => {
   ).toHaveTextContent(/^Reported content/);
 });
 
-it('resets an alias on confirmation', async () => {
+test('resets an alias on confirmation', async () => {
   const app = await openQueue();
 
   await app.press('Reset: RudeOtter');
@@ -31,7 +31,7 @@ it('resets an alias on confirmation', async () => {
   ]);
 });
 
-it('dismisses the report of a text that is kept', async () => {
+test('dismisses the report of a text that is kept', async () => {
   const app = await openQueue();
 
   await app.press('Keep: RudeOtter');

@@ -50,7 +50,7 @@ describe('the inbox', () => {
     ).toBeOnTheScreen();
   });
 
-  test('says when it is empty', async () => {
+  test('shows an empty state', async () => {
     await openInbox();
 
     expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
@@ -114,7 +114,7 @@ test('a tapped system notification opens its challenge', async () => {
 });
 
 describe('the settings', () => {
-  test('take a reminder out of the schedule when it is turned off', async () => {
+  test('remove a reminder from the schedule when it is turned off', async () => {
     const app = await openSettings();
     const { pushService } = app.services;
     await waitFor(() => expect(pushService.scheduledMessages).toHaveLength(1));

@@ -77,7 +77,7 @@ test('an invite link fills in the code', async () => {
   expect(await screen.findByDisplayValue(INVITE_CODE)).toBeVisible();
 });
 
-test('an invite link tells a member that they already belong', async () => {
+test('an invite link shows a notice to an existing member', async () => {
   setLaunchUrl(`tallywell://invite/${INVITE_CODE}`);
 
   await renderApp();

@@ -14,13 +14,13 @@ function openHome() {
   });
 }
 
-it('counts the completed steps', async () => {
+test('counts the completed steps', async () => {
   await openHome();
 
   expect(await screen.findByText('1 of 3 steps done')).toBeOnTheScreen();
 });
 
-it('opens the screen of a step', async () => {
+test('opens the screen of a step', async () => {
   const app = await openHome();
 
   await app.press(/^Invite colleagues/);
@@ -30,7 +30,7 @@ it('opens the screen of a step', async () => {
   ).toBeOnTheScreen();
 });
 
-it('is dismissed for the organization', async () => {
+test('dismisses the checklist for the organization', async () => {
   const app = await openHome();
 
   await app.press('Hide the checklist');

@@ -1,8 +1,18 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { openOrganization } from '../../../test/openOrganization';
 
+function openMemberList(memberCount: number) {
+  return openOrganization('Members', ({ server }) => {
+    const { members } = server.administration;
+    while (members.items.length < memberCount) {
+      members.add({ alias: `Walker${members.items.length}` });
+    }
+  });
+}
+
 describe('the list', () => {
-  it('is searched by alias', async () => {
+  test('is searched by alias', async () => {
     const app = await openOrganization('Members');
 
     await app.fill('Search by alias', 'owl');
@@ -11,7 +21,7 @@ describe('the list', () => {
     expect(screen.getByText('CalmOwl')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['Team: All teams', 'Sales'],
     ['Role: All roles', 'HR admin'],
   ])('is filtered by "%s"', async (filterName, optionName) => {
@@ -24,7 +34,7 @@ describe('the list', () => {
     expect(screen.getByText('BlueFox (you)')).toBeOnTheScreen();
   });
 
-  it('offers to clear filters that match nobody', async () => {
+  test('offers to clear filters that match nobody', async () => {
     const app = await openOrganization('Members');
     await app.fill('Search by alias', 'nobody');
 
@@ -33,27 +43,27 @@ describe('the list', () => {
     expect(await screen.findByText('CalmOwl')).toBeOnTheScreen();
   });
 
-  it('mounts only the first rows of 10,000 members', async () => {
-    await openOrganization(
-      'Members',
-      ({
-        server: {
-          administration: { members },
-        },
-      }) => {
-        while (members.items.length < 10_000) {
-          members.add({ alias: `Walker${members.items.length}` });
-        }
-      },
-    );
+  test('mounts only the first rows of 10,000 members', async () => {
+    await openMemberList(10_000);
 
     await screen.findByRole('heading', { name: '10,000 members' });
     expect(screen.getAllByText(/^Walker/).length).toBeLessThan(50);
   });
+
+  test('loads the next page when it is scrolled to its end', async () => {
+    await openMemberList(60);
+    await screen.findByRole('heading', { name: '60 members' });
+    const list = screen.UNSAFE_getAllByType(FlatList).at(-1)!;
+    expect(list.props.data).toHaveLength(50);
+
+    fireEvent(list, 'endReached');
+
+    await waitFor(() => expect(list.props.data).toHaveLength(60));
+  });
 });
 
 describe('a member', () => {
-  it('gets a new role and team', async () => {
+  test('gets a new role and team', async () => {
     const app = await openOrganization('Members');
 
     await app.press(/^CalmOwl/);
@@ -67,7 +77,7 @@ describe('a member', () => {
     ).toHaveTextContent(/^CalmOwl\s*Sales/);
   });
 
-  it('is removed on confirmation', async () => {
+  test('is removed on confirmation', async () => {
     const app = await openOrganization('Members');
 
     await app.press(/^CalmOwl/);
@@ -82,7 +92,7 @@ describe('a member', () => {
 });
 
 describe('the caller', () => {
-  it('cannot be removed', async () => {
+  test('cannot be removed', async () => {
     const app = await openOrganization('Members');
 
     await app.press(/^BlueFox/);
@@ -93,7 +103,7 @@ describe('the caller', () => {
     ).not.toBeOnTheScreen();
   });
 
-  it('is told why the last HR admin cannot step down', async () => {
+  test('sees why the last HR admin cannot change role', async () => {
     const app = await openOrganization('Members');
 
     await app.press(/^BlueFox/);

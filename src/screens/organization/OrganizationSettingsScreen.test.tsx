@@ -4,7 +4,7 @@ import { openOrganization } from '../../../test/openOrganization';
 const HEADCOUNT_LABEL = 'Number of staff (optional)';
 const CONFIRMATION_LABEL = 'Type the organization’s name to confirm';
 
-it('saves the name, time zone and headcount', async () => {
+test('saves the name, time zone and headcount', async () => {
   const app = await openOrganization('Organization settings');
 
   await app.fill('Organization name', 'Acme Labs');
@@ -21,7 +21,7 @@ it('saves the name, time zone and headcount', async () => {
   });
 });
 
-it('clears the headcount when its field is emptied', async () => {
+test('clears the headcount when its field is emptied', async () => {
   const app = await openOrganization('Organization settings', ({ server }) => {
     server.accounts.me.organization!.headcount = 200;
   });
@@ -33,7 +33,7 @@ it('clears the headcount when its field is emptied', async () => {
   expect(app.server.accounts.me.organization?.headcount).toBeNull();
 });
 
-it('names the range of the headcount', async () => {
+test('names the range of the headcount', async () => {
   const app = await openOrganization('Organization settings');
 
   await app.fill(HEADCOUNT_LABEL, '0');
@@ -44,7 +44,7 @@ it('names the range of the headcount', async () => {
   ).toBeOnTheScreen();
 });
 
-it('keeps the organization when the typed name differs', async () => {
+test('keeps the organization when the typed name differs', async () => {
   const app = await openOrganization('Organization settings');
 
   await app.press(/^Delete organization/);
@@ -57,7 +57,7 @@ it('keeps the organization when the typed name differs', async () => {
   expect(app.server.accounts.me.organization).not.toBeNull();
 });
 
-it('deletes the organization and returns to onboarding', async () => {
+test('deletes the organization and returns to onboarding', async () => {
   const app = await openOrganization('Organization settings');
 
   await app.press(/^Delete organization/);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openOrganization } from '../../../test/openOrganization';
 
-it('lists a removal by e-mail without its address', async () => {
+test('lists a removal by e-mail without its address', async () => {
   const app = await openOrganization('Removed people');
 
   await app.press(/^Remove by e-mail/);
@@ -14,7 +14,7 @@ it('lists a removal by e-mail without its address', async () => {
   ]);
 });
 
-it('refuses a malformed address in place', async () => {
+test('refuses a malformed address with an inline error', async () => {
   const app = await openOrganization('Removed people');
 
   await app.press(/^Remove by e-mail/);
@@ -25,7 +25,7 @@ it('refuses a malformed address in place', async () => {
   expect(app.server.administration.blocks.items).toEqual([]);
 });
 
-it('lifts a block from the list', async () => {
+test('lifts a block from the list', async () => {
   const app = await openOrganization('Removed people', ({ server }) =>
     server.administration.blocks.add({ alias: 'RedOtter' }),
   );
@@ -36,7 +36,7 @@ it('lifts a block from the list', async () => {
   expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
 });
 
-it('lifts a block by address', async () => {
+test('lifts a block by address', async () => {
   const app = await openOrganization('Removed people');
 
   await app.press(/^Allow an address back/);

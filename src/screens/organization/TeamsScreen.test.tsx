@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openOrganization } from '../../../test/openOrganization';
 
-it('adds a team to the list', async () => {
+test('adds a team to the list', async () => {
   const app = await openOrganization('Teams');
 
   await app.press('Add team');
@@ -13,7 +13,7 @@ it('adds a team to the list', async () => {
   ).toHaveTextContent(/0 members/);
 });
 
-it('keeps a refused name in its field, beside the reason', async () => {
+test('keeps a refused name in its field, beside the reason', async () => {
   const app = await openOrganization('Teams');
 
   await app.press('Add team');
@@ -26,7 +26,7 @@ it('keeps a refused name in its field, beside the reason', async () => {
   expect(screen.getByLabelText('Team name')).toHaveDisplayValue('Sales');
 });
 
-it('asks before a typed name is discarded', async () => {
+test('requires confirmation to discard a typed name', async () => {
   const app = await openOrganization('Teams');
   await app.press('Add team');
   await app.fill('Team name', 'Finance');
@@ -37,7 +37,7 @@ it('asks before a typed name is discarded', async () => {
   expect(screen.getByLabelText('Team name')).toHaveDisplayValue('Finance');
 });
 
-it('renames a team', async () => {
+test('renames a team', async () => {
   const app = await openOrganization('Teams');
 
   await app.press(/^Support/);
@@ -50,7 +50,7 @@ it('renames a team', async () => {
   ).toBeOnTheScreen();
 });
 
-it('moves a deleted team’s members to the chosen team', async () => {
+test('moves a deleted team’s members to the chosen team', async () => {
   const app = await openOrganization('Teams');
 
   await app.press(/^Support/);
@@ -64,7 +64,7 @@ it('moves a deleted team’s members to the chosen team', async () => {
   ).toHaveTextContent(/Sales/);
 });
 
-it('does not offer to delete the last team', async () => {
+test('does not offer to delete the last team', async () => {
   const app = await openOrganization('Teams', ({ server }) =>
     server.administration.teams.remove('team-2'),
   );

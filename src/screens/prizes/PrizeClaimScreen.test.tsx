@@ -10,7 +10,7 @@ async function checkCode(code: string, redeemedAt: string | null = null) {
   return app;
 }
 
-it('shows the winner and the prize of a valid code', async () => {
+test('shows the winner and the prize of a valid code', async () => {
   await checkCode(CLAIM_CODE);
 
   await screen.findByRole('heading', { name: 'CalmOwl' });
@@ -18,14 +18,14 @@ it('shows the winner and the prize of a valid code', async () => {
   expect(screen.getByText('A book token')).toBeOnTheScreen();
 });
 
-it('keeps an unknown code in its field, beside the reason', async () => {
+test('keeps an unknown code in its field, beside the reason', async () => {
   await checkCode('AAAAAAAA');
 
   expect(await screen.findByText('No prize has that code.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Claim code')).toHaveDisplayValue('AAAAAAAA');
 });
 
-it('marks a prize as redeemed on confirmation', async () => {
+test('marks a prize as redeemed on confirmation', async () => {
   const app = await checkCode(CLAIM_CODE);
 
   await app.press('Mark as redeemed');
@@ -34,7 +34,7 @@ it('marks a prize as redeemed on confirmation', async () => {
   expect(await screen.findByText(/^Redeemed /)).toBeOnTheScreen();
 });
 
-it('does not offer to redeem a prize twice', async () => {
+test('does not offer to redeem a prize twice', async () => {
   await checkCode(CLAIM_CODE, '2026-03-04T19:00:00Z');
 
   await screen.findByText('Redeemed Mar 4, 2026');

@@ -26,7 +26,7 @@ async function openDraw({ isFinal = true, drawCandidateCount = 3 } = {}) {
   return app;
 }
 
-it('lists the winner after a confirmed draw', async () => {
+test('lists the winner after a confirmed draw', async () => {
   const app = await openDraw();
 
   await app.press('Draw winners');
@@ -35,7 +35,7 @@ it('lists the winner after a confirmed draw', async () => {
   expect(await screen.findByText('CalmOwl')).toBeOnTheScreen();
 });
 
-it('refuses more winners than candidates', async () => {
+test('refuses more winners than candidates', async () => {
   const app = await openDraw();
 
   await app.fill('Number of winners', '4');
@@ -46,7 +46,7 @@ it('refuses more winners than candidates', async () => {
   ).toBeOnTheScreen();
 });
 
-it('offers no draw without candidates', async () => {
+test('offers no draw without candidates', async () => {
   await openDraw({ drawCandidateCount: 0 });
 
   await screen.findByText('Nobody left to draw');
@@ -55,7 +55,7 @@ it('offers no draw without candidates', async () => {
   ).not.toBeOnTheScreen();
 });
 
-it('waits until the standings are final', async () => {
+test('waits until the standings are final', async () => {
   await openDraw({ isFinal: false });
 
   expect(

@@ -65,7 +65,7 @@ test('answers survive a failed submit', async () => {
   expect(app.server.quiz.attempt?.answers).toEqual([1, 1]);
 });
 
-test('an attempt from another phone is shown in place of a second one', async () => {
+test('an attempt from another phone is shown instead of a second one', async () => {
   const app = await startQuiz();
   await answerQuestions(app);
   app.server.quiz.attempt = { ...ATTEMPT, score: 2 };
@@ -75,7 +75,7 @@ test('an attempt from another phone is shown in place of a second one', async ()
   expect(await screen.findByText('2 of 2 correct')).toBeVisible();
 });
 
-test('leaving with answers asks first', async () => {
+test('leaving with answers requires confirmation', async () => {
   const app = await startQuiz();
   await app.press('8 hours', 'radio');
 

@@ -6,7 +6,7 @@ import { getRelativeDate } from '../../../test/server/challengeFixtures';
 import { DownloadError } from '../../services/FileSharing';
 
 describe('the builder', () => {
-  it('requests the chosen metrics, period, grouping and format', async () => {
+  test('requests the chosen metrics, period, grouping and format', async () => {
     const app = await openOrganization('Reports');
 
     await app.press('CSV', 'radio');
@@ -25,7 +25,7 @@ describe('the builder', () => {
     });
   });
 
-  it('opens the file in the share sheet', async () => {
+  test('opens the file in the share sheet', async () => {
     const app = await openOrganization('Reports');
 
     await app.press('Generate report');
@@ -39,7 +39,7 @@ describe('the builder', () => {
     });
   });
 
-  it.each([
+  test.each([
     [
       'an inverted range',
       /^To:/,
@@ -52,18 +52,21 @@ describe('the builder', () => {
       -366,
       'Choose a period of at most 366 days.',
     ],
-  ])('refuses %s in place', async (_name, field, dayOffset, expected) => {
-    const app = await openOrganization('Reports');
+  ])(
+    'refuses %s with an inline error',
+    async (_name, field, dayOffset, expected) => {
+      const app = await openOrganization('Reports');
 
-    await app.press(field);
-    await pickDate(getRelativeDate(dayOffset));
-    await app.press('Generate report');
+      await app.press(field);
+      await pickDate(getRelativeDate(dayOffset));
+      await app.press('Generate report');
 
-    expect(await screen.findByText(expected)).toBeOnTheScreen();
-    expect(app.server.administration.reports.items).toEqual([]);
-  });
+      expect(await screen.findByText(expected)).toBeOnTheScreen();
+      expect(app.server.administration.reports.items).toEqual([]);
+    },
+  );
 
-  it('requires a metric', async () => {
+  test('requires a metric', async () => {
     const app = await openOrganization('Reports');
 
     for (const checkbox of await screen.findAllByRole('checkbox')) {
@@ -76,7 +79,7 @@ describe('the builder', () => {
     ).toBeOnTheScreen();
   });
 
-  it('can generate again after a failure', async () => {
+  test('can generate again after a failure', async () => {
     const app = await openOrganization('Reports');
     app.server.isReachable = false;
     await app.press('Generate report');
@@ -88,7 +91,7 @@ describe('the builder', () => {
     expect(await screen.findByText('Your report is ready.')).toBeOnTheScreen();
   });
 
-  it('retries a failed download without generating a second report', async () => {
+  test('retries a failed download without generating a second report', async () => {
     const app = await openOrganization('Reports');
     app.services.fileSharing.shareRemoteFile.mockRejectedValueOnce(
       new DownloadError(503),
@@ -102,7 +105,7 @@ describe('the builder', () => {
   });
 });
 
-it('deletes shared reports from the phone at sign-out', async () => {
+test('deletes shared reports from the phone at sign-out', async () => {
   const { runtime, services } = await renderApp({ role: 'hr' });
 
   await act(() => runtime.session.signOut());
@@ -119,7 +122,7 @@ describe('the history', () => {
     return app;
   }
 
-  it('shares an earlier report', async () => {
+  test('shares an earlier report', async () => {
     const app = await openHistory();
 
     await app.press(/^Share PDF by team/);
@@ -131,7 +134,7 @@ describe('the history', () => {
     );
   });
 
-  it('says when a report has expired', async () => {
+  test('shows an error for an expired report', async () => {
     const app = await openHistory();
     app.services.fileSharing.shareRemoteFile.mockRejectedValue(
       new DownloadError(404),

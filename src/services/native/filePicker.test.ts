@@ -33,19 +33,19 @@ beforeEach(() => {
     ]);
 });
 
-it('resolves to null when the user cancels', async () => {
+test('resolves to null when the user cancels', async () => {
   jest.mocked(pick).mockRejectedValue({ code: 'OPERATION_CANCELED' });
 
   expect(await nativeFilePicker.pickCsvFile()).toBeNull();
 });
 
-it('reads the local copy as UTF-8', async () => {
+test('reads the local copy as UTF-8', async () => {
   await readPickedFile();
 
   expect(readFile).toHaveBeenCalledWith(LOCAL_URI, 'utf8');
 });
 
-it('deletes the local copy even if reading fails', async () => {
+test('deletes the local copy even if reading fails', async () => {
   jest.mocked(readFile).mockRejectedValueOnce(new Error('EIO'));
 
   await expect(readPickedFile()).rejects.toThrow('EIO');
@@ -53,7 +53,7 @@ it('deletes the local copy even if reading fails', async () => {
   expect(unlink).toHaveBeenCalledWith(LOCAL_URI);
 });
 
-it('rejects when the document cannot be copied', async () => {
+test('rejects when the document cannot be copied', async () => {
   jest
     .mocked(keepLocalCopy)
     .mockResolvedValue([

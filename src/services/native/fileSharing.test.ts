@@ -1,4 +1,4 @@
-import { unlink, writeFile } from '@dr.pogodin/react-native-fs';
+import { exists, unlink, writeFile } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import { DownloadError } from '../FileSharing';
 import { nativeFileSharing } from './fileSharing';
@@ -7,6 +7,7 @@ const mockFetch = jest.fn();
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
+  exists: jest.fn(),
   mkdir: jest.fn(),
   unlink: jest.fn(),
   writeFile: jest.fn(),
@@ -29,7 +30,7 @@ function respondWithStatus(status: number) {
 
 beforeEach(() => jest.clearAllMocks());
 
-it('downloads with the access token', async () => {
+test('downloads with the access token', async () => {
   respondWithStatus(200);
 
   await nativeFileSharing.shareRemoteFile(REPORT);
@@ -39,7 +40,7 @@ it('downloads with the access token', async () => {
   });
 });
 
-it('opens the download in the share sheet', async () => {
+test('opens the download in the share sheet', async () => {
   respondWithStatus(200);
 
   await nativeFileSharing.shareRemoteFile(REPORT);
@@ -51,7 +52,7 @@ it('opens the download in the share sheet', async () => {
   });
 });
 
-it('deletes an error response instead of sharing it', async () => {
+test('deletes an error response instead of sharing it', async () => {
   respondWithStatus(404);
 
   await expect(nativeFileSharing.shareRemoteFile(REPORT)).rejects.toEqual(
@@ -62,7 +63,7 @@ it('deletes an error response instead of sharing it', async () => {
   expect(Share.open).not.toHaveBeenCalled();
 });
 
-it('writes a text file as UTF-8', async () => {
+test('writes a text file as UTF-8', async () => {
   await nativeFileSharing.shareTextFile({
     text: '{}',
     fileName: 'data.json',
@@ -74,4 +75,20 @@ it('writes a text file as UTF-8', async () => {
     '{}',
     'utf8',
   );
+});
+
+test('deletes the directory of downloads and exports', async () => {
+  jest.mocked(exists).mockResolvedValue(true);
+
+  await nativeFileSharing.deleteSharedFiles();
+
+  expect(unlink).toHaveBeenCalledWith('/cache/shared');
+});
+
+test('deletes nothing if no file was shared', async () => {
+  jest.mocked(exists).mockResolvedValue(false);
+
+  await nativeFileSharing.deleteSharedFiles();
+
+  expect(unlink).not.toHaveBeenCalled();
 });

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import type { Connectivity } from '../Connectivity';
 
-// The reachability probe calls a third-party host, and its result says nothing
+// The reachability probe calls a third-party host, and its result implies nothing
 // about a server on a company network.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { useAppSelector } from '../../../hooks/store';
 
-/** Says why the user is asked to sign in, when there is a reason. */
+/** Explains why sign-in is required, if there is a reason. */
 export function SignInNotice(): ReactElement | null {
   const { t } = useTranslation('auth');
   const hasExpired = useAppSelector(state => state.session.hasExpired);

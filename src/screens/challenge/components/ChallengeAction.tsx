@@ -15,7 +15,7 @@ import { LogEntrySheet } from './LogEntrySheet';
 
 type MainAction = 'edit' | 'join' | 'awaitStart' | 'quiz' | 'log';
 
-/** The one thing that the caller can do next in `challenge`, if any. */
+/** The caller's next action in `challenge`, if any. */
 export function getMainAction(challenge: Challenge): MainAction | null {
   const { state, kind, participation } = challenge;
   if (state === 'draft') {

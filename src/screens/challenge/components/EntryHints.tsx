@@ -6,7 +6,7 @@ import { useMyDaysQuery, usePendingEntries } from '../../../hooks/entries';
 import { formatQuantity } from '../../../i18n/formatters';
 import type { IsoDate } from '../../../lib/dates';
 
-/** Says how a new entry combines with what `date` already has. */
+/** Explains how a new entry combines with what `date` already has. */
 export function EntryHints({
   challenge,
   date,

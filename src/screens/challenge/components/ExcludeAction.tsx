@@ -11,7 +11,7 @@ interface ExcludeActionProps {
   onExcluded: () => void;
 }
 
-/** HR's row for excluding a participation from the ranking, and the sheet that asks why. */
+/** HR's row for excluding a participation from the ranking, and the sheet for the reason. */
 export function ExcludeAction({
   standing,
   onExcluded,

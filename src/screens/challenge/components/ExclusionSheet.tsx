@@ -15,7 +15,7 @@ interface ExclusionSheetProps {
   onExcluded?: () => void;
 }
 
-/** Asks HR for a reason, and excludes a participation from the ranking. */
+/** Prompts HR for a reason, and excludes a participation from the ranking. */
 export function ExclusionSheet({
   participationId,
   alias,

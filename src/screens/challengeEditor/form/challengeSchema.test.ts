@@ -27,7 +27,7 @@ function listErrors(fields: Partial<ChallengeFormValues>) {
 }
 
 describe('errors', () => {
-  it.each<[string, Partial<ChallengeFormValues>, Record<string, string>]>([
+  test.each<[string, Partial<ChallengeFormValues>, Record<string, string>]>([
     [
       'a title of spaces',
       { title: '     ' },
@@ -94,7 +94,7 @@ describe('errors', () => {
     expect(listErrors(fields)).toEqual(expected);
   });
 
-  it.each<[string, Partial<ChallengeFormValues>]>([
+  test.each<[string, Partial<ChallengeFormValues>]>([
     ['a title of 60 emoji', { title: '🚲'.repeat(60) }],
     ['a start in the past', { startDate: getRelativeDate(-3) }],
     ['366 days', { endDate: getRelativeDate(366) }],
@@ -110,7 +110,7 @@ describe('errors', () => {
     expect(listErrors(fields)).toEqual({});
   });
 
-  it('accepts an active challenge whose last day has passed in the phone’s time zone', () => {
+  test('accepts an active challenge whose last day has passed in the phone’s time zone', () => {
     const values = createValues({
       startDate: getRelativeDate(-9),
       endDate: getRelativeDate(-1),
@@ -121,14 +121,14 @@ describe('errors', () => {
 });
 
 describe('output', () => {
-  it('reads a decimal comma', () => {
+  test('reads a decimal comma', () => {
     expect(
       challengeSchema.parse(createValues({ kind: 'running', goal: '42,2' }))
         .goal,
     ).toBe(42.2);
   });
 
-  it('omits the input of hidden fields', () => {
+  test('omits the input of hidden fields', () => {
     const values = {
       ...getTemplateValues('sleepQuiz', 'org'),
       kind: 'steps',
@@ -141,7 +141,7 @@ describe('output', () => {
     });
   });
 
-  it('gives a quiz a total goal without a cap', () => {
+  test('gives a quiz a total goal without a cap', () => {
     const values = {
       ...getTemplateValues('sleepQuiz', 'org'),
       goalType: 'shared',
@@ -156,19 +156,19 @@ describe('output', () => {
 });
 
 describe('templates', () => {
-  it.each(TEMPLATE_IDS)('%s is valid as it stands', id => {
+  test.each(TEMPLATE_IDS)('%s is valid without changes', id => {
     expect(
       challengeSchema.safeParse(getTemplateValues(id, 'org')).error,
     ).toBeUndefined();
   });
 
-  it('cover every kind', () => {
+  test('cover every kind', () => {
     const kinds = Object.values(CHALLENGE_TEMPLATES).map(({ kind }) => kind);
 
     expect(new Set(kinds)).toEqual(new Set(CHALLENGE_KINDS));
   });
 
-  it.each([
+  test.each([
     [
       'sleepQuiz',
       [

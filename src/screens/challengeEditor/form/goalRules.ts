@@ -1,6 +1,7 @@
 import { i18n } from '../../../i18n';
+import { describeGoal } from '../../../i18n/challengeText';
 import { formatQuantity } from '../../../i18n/formatters';
-import type { Unit } from '../../../lib/challengeProgress';
+import { getScoreUnit, type Unit } from '../../../lib/challengeProgress';
 import { findNumberError, toNumber } from '../../../i18n/schemas';
 import {
   DAILY_LIMITS,
@@ -59,11 +60,9 @@ export function parseGoal(input: GoalInput): ParsedGoal {
   };
 }
 
-export function getGoalUnit({
-  kind,
-  goalType,
-}: Pick<GoalInput, 'kind' | 'goalType'>): Unit {
-  return kind !== 'quiz' && goalType === 'daily' ? 'days' : KIND_METRICS[kind];
+export function getGoalUnit(input: GoalInput): Unit {
+  const { goalType } = parseGoal(input);
+  return getScoreUnit({ goalType, metric: KIND_METRICS[input.kind] });
 }
 
 function findQuantityError(
@@ -134,8 +133,12 @@ export function formatGoal(
   if (!goal || (goalType === 'daily' && !dailyTarget)) {
     return null;
   }
-  return i18n.t(`editor:goalSummary.${kind === 'quiz' ? 'quiz' : goalType}`, {
-    goal: formatQuantity(goal, getGoalUnit({ kind, goalType })),
-    dailyTarget: formatQuantity(dailyTarget ?? 0, KIND_METRICS[kind]),
-  });
+  const metric = KIND_METRICS[kind];
+  const description = describeGoal({ goalType, goal, dailyTarget, metric });
+  if (kind === 'quiz') {
+    return i18n.t('editor:goalSummary.quiz', { goal: description });
+  }
+  return goalType === 'total'
+    ? i18n.t('editor:goalSummary.total', { goal: description })
+    : description;
 }
