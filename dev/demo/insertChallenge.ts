@@ -10,7 +10,7 @@ const EXTREME_TITLE_SUFFIX =
 const EXTREME_GOAL_FACTOR = 10;
 
 /** Pads the title and raises the goal. The title keeps its prefix. */
-function makeExtreme(challenge: DemoChallenge): DemoChallenge {
+function applyExtremeValues(challenge: DemoChallenge): DemoChallenge {
   const isScalable =
     !['quiz', 'sleep'].includes(challenge.kind) && !challenge.dailyTarget;
   return {
@@ -30,7 +30,7 @@ export async function insertChallenge(
   demoChallenge: DemoChallenge,
 ): Promise<string> {
   const challenge = organization.isExtreme
-    ? makeExtreme(demoChallenge)
+    ? applyExtremeValues(demoChallenge)
     : demoChallenge;
   const challengeId = randomUUID();
   const [startDayOffset, endDayOffset] = challenge.dayOffsets;

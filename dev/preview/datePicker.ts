@@ -25,6 +25,7 @@ function DateInput({
       }
     },
     style: {
+      color: 'var(--color-text)',
       colorScheme,
       padding: 16,
       border: 0,

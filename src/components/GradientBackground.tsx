@@ -4,7 +4,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../themes/ThemeProvider';
 
 const STOP_OFFSETS = [0, 0.17, 0.46, 0.75];
-/** Horizontal drift per unit of height for a 168° gradient. */
+/** Horizontal slopeOffset per unit of height for a 168° gradient. */
 const SLOPE = 0.21;
 
 export const GradientBackground = memo(
@@ -12,7 +12,7 @@ export const GradientBackground = memo(
     const { gradient } = useTheme();
     const { width, height } = useWindowDimensions();
     const gradientId = useId();
-    const drift = (height * SLOPE) / 2;
+    const slopeOffset = (height * SLOPE) / 2;
     return (
       <View aria-hidden className="absolute inset-0">
         <Svg width="100%" height="100%">
@@ -20,9 +20,9 @@ export const GradientBackground = memo(
             <LinearGradient
               id={gradientId}
               gradientUnits="userSpaceOnUse"
-              x1={width / 2 - drift}
+              x1={width / 2 - slopeOffset}
               y1={0}
-              x2={width / 2 + drift}
+              x2={width / 2 + slopeOffset}
               y2={height}
             >
               {gradient.map((color, index) => (

@@ -10,7 +10,7 @@ async function openLinkOverSheet() {
   );
   await app.press('Add team');
   await app.fill(FIELD_LABEL, 'Finance');
-  act(() => {
+  await act(async () => {
     app.runtime.store.dispatch(linkedChallengeChanged('challenge-1'));
   });
   await screen.findByRole('heading', { name: 'Winter Wheels' });

@@ -195,9 +195,17 @@ describe('Strava', () => {
     await authorizeStrava(app);
 
     await app.press('Disconnect Strava');
+
     expect(
       await screen.findByText(/erases every run and ride/),
     ).toBeOnTheScreen();
+  });
+
+  test('is disconnected on confirmation', async () => {
+    const app = await openConnections();
+    await authorizeStrava(app);
+
+    await app.press('Disconnect Strava');
     await app.press('Disconnect and erase');
 
     expect(

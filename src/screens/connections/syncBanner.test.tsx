@@ -88,7 +88,7 @@ test('clears the Pending badge when the connection returns', async () => {
   await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
 });
 
-test('explains why a queued entry was refused, until that is dismissed', async () => {
+async function openHomeWithRefusal() {
   const app = await openHome();
   setOnline(app, false);
   await logSteps(app);
@@ -97,13 +97,24 @@ test('explains why a queued entry was refused, until that is dismissed', async (
       detail: 'The standings are final.',
     });
   });
-
   setOnline(app, true);
+  return app;
+}
+
+test('explains why a queued entry was refused', async () => {
+  await openHomeWithRefusal();
+
   expect(
     await screen.findByText(
       /5,000 .* wasn’t saved to New Year Steps. The standings are final./,
     ),
   ).toBeOnTheScreen();
+});
+
+test('removes a refusal that is dismissed', async () => {
+  const app = await openHomeWithRefusal();
+  await screen.findByText(/wasn’t saved/);
+
   await app.press('Dismiss');
 
   expect(screen.queryByText(/wasn’t saved/)).toBeNull();

@@ -19,7 +19,7 @@ import { ReportQuestionButton } from './ReportQuestionButton';
 
 export function QuizQuestions({ quiz }: { quiz: Quiz }): ReactElement {
   const { t } = useTranslation('quiz');
-  const submit = useSubmitQuizMutation(quiz.challengeId);
+  const submitQuiz = useSubmitQuizMutation(quiz.challengeId);
   const [questionIndex, setQuestionIndex] = useState(0);
   const [answers, setAnswers] = useState<number[]>([]);
   const question = quiz.questions[questionIndex];
@@ -43,10 +43,10 @@ export function QuizQuestions({ quiz }: { quiz: Quiz }): ReactElement {
 
   const footer = (
     <>
-      {submit.error && (
-        <Notice tone="danger" message={getErrorMessage(submit.error)} />
+      {submitQuiz.error && (
+        <Notice tone="danger" message={getErrorMessage(submitQuiz.error)} />
       )}
-      {isLast && !submit.error && (
+      {isLast && !submitQuiz.error && (
         <Text variant="caption" color="text" className="text-center">
           {t('submitOnce')}
         </Text>
@@ -64,10 +64,10 @@ export function QuizQuestions({ quiz }: { quiz: Quiz }): ReactElement {
           label={t(isLast ? 'submit' : 'next')}
           className="grow-[3]"
           isDisabled={answers[questionIndex] === undefined}
-          isLoading={submit.isPending}
+          isLoading={submitQuiz.isPending}
           onPress={() =>
             isLast
-              ? submit.mutate(answers)
+              ? submitQuiz.mutate(answers)
               : setQuestionIndex(questionIndex + 1)
           }
         />
