@@ -20,7 +20,7 @@
 <ul>
   <li>Members of your organization see your alias, avatar, team and your total for each challenge. They never see your entries or workouts.</li>
   <li>Team leaders and HR also see each team's sum by date. In a very small team, someone could work out your figures from those sums.</li>
-  <li>You can hide yourself from individual leaderboards, feeds and reports, and still count for your team.</li>
+  <li>You can hide yourself from individual leaderboards, feeds and reports, and still count for your team. HR admins may still see your total, without your alias, so that prizes stay fair.</li>
   <li>If you claim a prize, the person who checks your code learns which alias is yours.</li>
 </ul>
 

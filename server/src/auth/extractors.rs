@@ -2,7 +2,7 @@
 //! sign-out, removal and demotion apply to the next request.
 
 use axum::{
-    extract::FromRequestParts,
+    extract::{FromRequestParts, OptionalFromRequestParts},
     http::{header, request::Parts},
 };
 use chrono::{DateTime, Utc};
@@ -70,15 +70,28 @@ impl FromRequestParts<AppState> for Caller {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        Option::<Self>::from_request_parts(parts, state)
+            .await?
+            .ok_or_else(|| {
+                ApiError::forbidden(
+                    "membershipRequired",
+                    "Join or create an organization first.",
+                )
+            })
+    }
+}
+
+/// `Option<Caller>` is `None` for a signed-in account without an organization.
+impl OptionalFromRequestParts<AppState> for Caller {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Option<Self>> {
         let claims = verify_bearer_token(parts, state)?;
-        if let Some(caller) = find_caller(state, &claims).await? {
-            return Ok(caller);
+        let caller = find_caller(state, &claims).await?;
+        if caller.is_none() {
+            find_account(state, &claims).await?;
         }
-        find_account(state, &claims).await?;
-        Err(ApiError::forbidden(
-            "membershipRequired",
-            "Join or create an organization first.",
-        ))
+        Ok(caller)
     }
 }
 
@@ -99,7 +112,7 @@ impl FromRequestParts<AppState> for HrAdmin {
 }
 
 async fn require_role(parts: &mut Parts, state: &AppState, min_role: Role) -> ApiResult<Caller> {
-    let caller = Caller::from_request_parts(parts, state).await?;
+    let caller = <Caller as FromRequestParts<_>>::from_request_parts(parts, state).await?;
     if caller.role < min_role {
         return Err(ApiError::Forbidden);
     }

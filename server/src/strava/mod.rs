@@ -68,7 +68,7 @@ where
 {
     let client = get_client(state)?;
     CALLS_PER_MEMBER
-        .consume(&state.pool, caller.member_id, state.clock.now())
+        .consume(&state.pool, caller.account_id, state.clock.now())
         .await?;
     let failure = match call(client).await {
         Ok(value) => return Ok(value),

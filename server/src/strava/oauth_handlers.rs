@@ -5,9 +5,10 @@ use utoipa::ToSchema;
 
 use super::{
     call_strava, client::StravaTokens, failure::StravaFailure, get_client, queries, quota,
+    revocation,
 };
 use crate::{
-    auth::{Caller, SecretToken},
+    auth::{Account, Caller, SecretToken},
     connections::{self, ConnectionStatus, Provider},
     entries,
     error::ApiResult,
@@ -143,24 +144,28 @@ pub(super) struct StravaDisconnectRequest {
 }
 
 /// Revokes the grant and erases the caller's Strava entries. If revoking fails, nothing changes.
+///
+/// For an account whose membership has ended, it only revokes the grant.
 #[utoipa::path(
     post,
     path = "/strava/disconnect",
     tag = "strava",
+    security(("bearer" = [])),
     request_body = StravaDisconnectRequest,
     responses((status = 204), (status = 503, description = "stravaUnavailable")),
 )]
 pub(super) async fn disconnect_strava(
     State(state): State<AppState>,
-    caller: Caller,
+    account: Account,
+    caller: Option<Caller>,
     Json(request): Json<StravaDisconnectRequest>,
 ) -> ApiResult<StatusCode> {
-    if let Some(refresh_token) = request.refresh_token.filter(|_| state.strava.is_some()) {
-        call_strava(&state, &caller, |client| {
-            client.revoke_grant(&refresh_token)
-        })
-        .await?;
+    if let Some(refresh_token) = request.refresh_token {
+        revocation::revoke_grant(&state, account.id, &refresh_token).await?;
     }
+    let Some(caller) = caller else {
+        return Ok(StatusCode::NO_CONTENT);
+    };
     let set_status =
         |status| connections::set_status(&state.pool, &caller, Provider::Strava, status);
     // `Error` stops a sync in progress, and keeps Disconnect on offer if the erasure fails.

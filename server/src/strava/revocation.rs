@@ -3,7 +3,7 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::{StravaFailure, queries};
+use super::{CALLS_PER_MEMBER, StravaFailure, queries};
 use crate::{connections::ConnectionStatus, error::ApiResult, state::AppState};
 
 /// Keeps a listing that was fetched just before a revocation from being stored after the erasure.
@@ -32,6 +32,21 @@ impl RevocationGuard {
             Err(StravaFailure::RefreshTokenRefused.into())
         }
     }
+}
+
+/// Revokes the grant of `refresh_token`. Does nothing on a server that no longer offers Strava.
+pub(super) async fn revoke_grant(
+    state: &AppState,
+    account_id: Uuid,
+    refresh_token: &str,
+) -> ApiResult<()> {
+    if let Some(client) = &state.strava {
+        CALLS_PER_MEMBER
+            .consume(&state.pool, account_id, state.clock.now())
+            .await?;
+        client.revoke_grant(refresh_token).await?;
+    }
+    Ok(())
 }
 
 /// Revokes a deleted account's grant. There is no retry, because the server stores no token.

@@ -75,6 +75,24 @@ async fn disconnecting_revokes_the_grant() {
 }
 
 #[tokio::test]
+async fn member_who_has_left_the_organization_can_revoke_the_grant() {
+    let mut fixture = StravaFixture::start().await;
+    fixture.member = fixture
+        .app
+        .create_member(fixture.member.team_id, Role::Employee)
+        .await;
+    fixture
+        .member
+        .post_empty("/organizations/leave")
+        .await
+        .expect_status(204);
+
+    disconnect_strava(&fixture, 200).await.expect_status(204);
+
+    assert_eq!(fixture.get_last_request().await.url.path(), "/oauth/revoke");
+}
+
+#[tokio::test]
 async fn disconnecting_erases_only_strava_entries() {
     let (fixture, challenge_id) = start_with_entries().await;
 
