@@ -3,29 +3,19 @@ import { getRelativeTime } from '../../dev/demo/dates';
 import type { TestAccount } from '../support/accounts';
 import { openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { logAmount } from '../support/challenges';
+import { findChallengeId, logAmount } from '../support/challenges';
 import {
   connectStrava,
   openConnections,
   restartWithFake,
   TestAthlete,
 } from '../support/connections';
-import { tapButton } from '../support/steps';
+import { tapButton, tapFirstButton } from '../support/steps';
 
 const DATA_STATES = ['loading', 'error', 'offline'] as const;
 
 interface OpenContext {
   account?: TestAccount;
-}
-
-async function findChallengeId(
-  { account }: OpenContext,
-  title: string,
-  status = 'open',
-): Promise<string> {
-  const { items } = await account!.call('GET', `/challenges?status=${status}`);
-  return items.find((item: { title: string }) => item.title.startsWith(title))
-    .id;
 }
 
 /** Returns an `open` function that follows a link of the challenge named `title`. */
@@ -35,9 +25,9 @@ function openFromChallenge(
   status?: string,
 ) {
   return async (page: Page, context: OpenContext) => {
-    const id = await findChallengeId(context, title, status);
+    const id = await findChallengeId(context.account!, title, status);
     await openApp(page, undefined, `/challenge/${id}`);
-    await page.getByRole('button', { name: link }).first().click();
+    await tapFirstButton(page, link);
   };
 }
 
@@ -66,6 +56,14 @@ captureScreen('connections-connected', {
     const athlete = new TestAthlete();
     await athlete.update({ failure: 'rateLimit' });
     await connectStrava(page, athlete);
+  },
+});
+
+captureScreen('connections-disconnect', {
+  login: 'employee',
+  open: async (page, context) => {
+    await connectHealthStore(page, context, { access: 'denied' });
+    await tapButton(page, /^Disconnect/);
   },
 });
 
@@ -114,6 +112,14 @@ captureScreen('my-days-workouts', {
   open: openFromChallenge('Coast to Coast', 'My days'),
 });
 
+captureScreen('remove-entry', {
+  login: 'employee',
+  open: async (page, context) => {
+    await openFromChallenge('Ten Pages a Day', 'My days')(page, context);
+    await tapFirstButton(page, /^Remove entry/);
+  },
+});
+
 captureScreen('feed', {
   login: 'leader',
   states: [...DATA_STATES, 'extreme'],
@@ -124,7 +130,7 @@ captureScreen('feed', {
 captureScreen('feed-announcements', {
   login: 'hr',
   open: async (page, context) => {
-    const path = `/challenges/${await findChallengeId(context, 'Lights Out')}/announcements`;
+    const path = `/challenges/${await findChallengeId(context.account!, 'Lights Out')}/announcements`;
     await context.account!.call('POST', path, {
       text: 'One week in. Screens off at ten tonight?',
     });

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { getRelativeDate } from '../../dev/demo/dates';
 import { queryDatabase, type TestAccount } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import { tapButton } from '../support/steps';
+import { scrollToHeading, tapButton, tapFirstButton } from '../support/steps';
 
 const LIST_STATES = ['empty', 'loading', 'error', 'offline'] as const;
 const ADDRESS_LIST = [
@@ -50,15 +50,6 @@ function captureAdminScreen(
   });
 }
 
-function scrollToHeading(name: string) {
-  return (page: Page) =>
-    page
-      .getByRole('heading', { name, exact: true })
-      .evaluate(element =>
-        (element as unknown as { scrollIntoView(): void }).scrollIntoView(),
-      );
-}
-
 async function findClaimCode() {
   const [prize] = await queryDatabase(
     sql => sql`
@@ -104,6 +95,7 @@ captureAdminScreen('teams', ['Teams'], {
   dataPath: /^\/teams$/,
 });
 captureAdminScreen('team-add', ['Teams', 'Add team', 'Save']);
+captureAdminScreen('team-actions', ['Teams', /^Support/]);
 captureAdminScreen('team-delete', ['Teams', /^Support/, 'Delete team']);
 captureAdminScreen('members', ['Members'], {
   states: ['extreme', ...LIST_STATES],
@@ -114,7 +106,13 @@ captureAdminScreen('members-no-match', ['Members'], {
 });
 captureAdminScreen('member', ['Members'], {
   states: ['extreme'],
-  act: page => page.getByRole('button', { name: /Sales/ }).first().click(),
+  act: page => tapFirstButton(page, /Sales/),
+});
+captureAdminScreen('member-remove', ['Members'], {
+  act: async page => {
+    await tapFirstButton(page, /Engineering/);
+    await tapButton(page, 'Remove from organization');
+  },
 });
 captureAdminScreen('removals', ['Removed people'], {
   states: [...LIST_STATES],
@@ -158,14 +156,20 @@ captureAdminScreen(
 captureAdminScreen('templates', ['New challenge']);
 captureAdminScreen('editor', ['New challenge', /^Mindful Mornings/]);
 captureAdminScreen('editor-goal', ['New challenge', /^Step It Up/], {
-  act: scrollToHeading('Dates'),
+  act: page => scrollToHeading(page, 'Dates'),
 });
 captureAdminScreen('editor-audience', ['New challenge', /^Steady Steps/], {
   states: ['extreme'],
-  act: scrollToHeading('Goal'),
+  act: page => scrollToHeading(page, 'Goal'),
 });
 captureAdminScreen('editor-quiz', ['New challenge', /^Sleep Myths Quiz/], {
-  act: scrollToHeading('Questions'),
+  act: page => scrollToHeading(page, 'Questions'),
+});
+captureAdminScreen('editor-discard', ['New challenge', /^Start from scratch/], {
+  act: async page => {
+    await page.getByLabel('Title').fill('Spring Steps');
+    await tapButton(page, 'Back');
+  },
 });
 captureAdminScreen('editor-invalid', [
   'New challenge',
@@ -175,7 +179,7 @@ captureAdminScreen('editor-invalid', [
 
 captureAdminScreen('report-builder', ['Reports']);
 captureAdminScreen('report-ready', ['Reports', 'Generate report'], {
-  act: scrollToHeading('Period'),
+  act: page => scrollToHeading(page, 'Period'),
 });
 captureAdminScreen('report-history', ['Reports', 'Recent reports'], {
   states: [...LIST_STATES],

@@ -1,12 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import { publishChallenge } from '../support/accounts';
+import { openApp } from '../support/app';
+import { controlBilling } from '../support/billing';
 import { captureScreen } from '../support/captureScreen';
+import { findChallengeId } from '../support/challenges';
+import { scrollToHeading, tapButton, tapFirstButton } from '../support/steps';
 
 const DATA_STATES = ['extreme', 'loading', 'error', 'offline'] as const;
 const CARD_CORNER = { position: { x: 40, y: 40 } };
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name }).first().click();
-}
 
 async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
@@ -20,7 +22,7 @@ async function openFromBrowse(
 ) {
   await openTab(page, 'Browse');
   await page.getByRole('radio', { name: kind }).click();
-  await pressButton(page, 'Show: Open');
+  await tapFirstButton(page, 'Show: Open');
   await page.getByRole('radio', { name: status }).click();
   await page
     .getByRole('button', { name: new RegExp(`^${title}`) })
@@ -28,7 +30,12 @@ async function openFromBrowse(
 }
 
 function openSteps(page: Page) {
-  return pressButton(page, /^Step It Up/);
+  return tapFirstButton(page, /^Step It Up/);
+}
+
+async function openExclusions(page: Page) {
+  await tapFirstButton(page, 'More actions');
+  await tapFirstButton(page, 'Excluded people');
 }
 
 captureScreen('home', {
@@ -65,7 +72,7 @@ for (const tab of ['Teams', 'Rules']) {
 captureScreen('challenge-shared', {
   login: 'employee',
   states: ['extreme'],
-  open: page => pressButton(page, /^Coast to Coast/),
+  open: page => tapFirstButton(page, /^Coast to Coast/),
 });
 
 captureScreen('challenge-unjoined', {
@@ -79,11 +86,51 @@ captureScreen('challenge-ended', {
   open: page => openFromBrowse(page, 'Steps', 'Walk This Way', 'Ended'),
 });
 
+captureScreen('challenge-scheduled', {
+  login: 'employee',
+  states: ['extreme'],
+  open: page => openFromBrowse(page, 'Reading', 'Page Turners'),
+});
+
+captureScreen('challenge-draft', {
+  login: 'hr',
+  open: page => openFromBrowse(page, 'Steps', 'Park Laps', 'Drafts'),
+});
+
+captureScreen('challenge-unavailable', {
+  login: 'employee',
+  open: page => openApp(page, undefined, `/challenge/${randomUUID()}`),
+});
+
+captureScreen('challenge-leave', {
+  login: 'employee',
+  open: async page => {
+    await openSteps(page);
+    await tapFirstButton(page, 'More actions');
+    await tapFirstButton(page, 'Leave challenge');
+  },
+});
+
+captureScreen('challenge-renew', {
+  login: 'newOrganization',
+  open: async (page, { account }) => {
+    const { id } = await publishChallenge(account!, {
+      title: 'Spring Steps',
+      kind: 'steps',
+      goal: 100_000,
+    });
+    await account!.call('PATCH', '/me', { hasConsented: true });
+    await controlBilling(account!, '/plan/expired');
+    await openApp(page, undefined, `/challenge/${id}`);
+    await tapButton(page, 'Join challenge');
+  },
+});
+
 captureScreen('challenge-menu', {
   login: 'hr',
   open: async page => {
     await openSteps(page);
-    await pressButton(page, 'More actions');
+    await tapFirstButton(page, 'More actions');
   },
 });
 
@@ -93,16 +140,74 @@ captureScreen('leaderboard', {
   dataPath: /\/leaderboard\/individuals$/,
   open: async page => {
     await openSteps(page);
-    await pressButton(page, 'See everyone');
+    await tapFirstButton(page, 'See everyone');
+  },
+});
+
+captureScreen('leaderboard-teams', {
+  login: 'employee',
+  states: ['loading', 'error', 'offline'],
+  dataPath: /\/leaderboard\/teams$/,
+  open: async page => {
+    await openSteps(page);
+    await openTab(page, 'Teams');
+    await tapFirstButton(page, 'See all teams');
+  },
+});
+
+captureScreen('team-report', {
+  login: 'employee',
+  open: async page => {
+    await openSteps(page);
+    await openTab(page, 'Teams');
+    await tapFirstButton(page, /^1st.*people/);
+    await tapFirstButton(page, 'Report this team name');
+  },
+});
+
+captureScreen('exclusion-reason', {
+  login: 'hr',
+  states: ['extreme'],
+  open: async page => {
+    await openSteps(page);
+    await tapFirstButton(page, /^\d(st|nd|rd)(?!.*\(you\))/);
+    await tapFirstButton(page, 'Exclude from ranking');
   },
 });
 
 captureScreen('exclusions', {
   login: 'hr',
+  states: [...DATA_STATES],
+  dataPath: /\/exclusions$/,
+  open: async (page, { account }) => {
+    const id = await findChallengeId(account!, 'Daily Calm');
+    const { individuals } = await account!.call(
+      'GET',
+      `/challenges/${id}/leaderboard`,
+    );
+    const { participationId } = individuals.items[0];
+    await account!.call('PUT', `/participations/${participationId}/exclusion`, {
+      reason: 'Logged a whole weekend retreat as one session',
+    });
+    await openApp(page, undefined, `/challenge/${id}`);
+    await openExclusions(page);
+  },
+});
+
+captureScreen('exclusions-none', {
+  login: 'hr',
   open: async page => {
     await openSteps(page);
-    await pressButton(page, 'More actions');
-    await pressButton(page, 'Excluded people');
+    await openExclusions(page);
+  },
+});
+
+captureScreen('log-entry-date', {
+  login: 'employee',
+  open: async page => {
+    await tapFirstButton(page, /^Ten Pages a Day/);
+    await tapFirstButton(page, 'Log entry');
+    await tapFirstButton(page, 'Choose another date');
   },
 });
 
@@ -110,13 +215,13 @@ captureScreen('log-entry', {
   login: 'employee',
   states: ['extreme'],
   open: async (page, { state }) => {
-    await pressButton(page, /^Ten Pages a Day/);
-    await pressButton(page, 'Log entry');
+    await tapFirstButton(page, /^Ten Pages a Day/);
+    await tapFirstButton(page, 'Log entry');
     await page
       .getByLabel('Amount in')
       .fill(state === 'extreme' ? '1,000,000' : '40');
     if (state === 'extreme') {
-      await pressButton(page, 'Save');
+      await tapFirstButton(page, 'Save');
     }
   },
 });
@@ -137,7 +242,7 @@ captureScreen('consent', {
     );
     await page.reload();
     await openTab(page, 'Browse');
-    await pressButton(page, /^Join/);
+    await tapFirstButton(page, /^Join/);
   },
 });
 
@@ -149,7 +254,7 @@ captureScreen('quiz', {
     const { items } = await account!.call('GET', '/challenges?kind=quiz');
     await account!.call('POST', `/challenges/${items[0].id}/join`);
     await openFromBrowse(page, 'Quiz', 'Sleep Myths Quiz');
-    await pressButton(page, 'Take quiz');
+    await tapFirstButton(page, 'Take quiz');
     if (state === 'loaded') {
       await page.getByRole('radio', { name: '7 to 9 hours' }).click();
     }
@@ -160,7 +265,7 @@ captureScreen('quiz-result', {
   login: 'employee',
   open: async page => {
     await openFromBrowse(page, 'Quiz', 'Rest and Recovery Quiz', 'Ended');
-    await pressButton(page, 'See your score');
+    await tapFirstButton(page, 'See your score');
   },
 });
 
@@ -175,7 +280,27 @@ captureScreen('analytics-challenge', {
   login: 'hr',
   open: async page => {
     await openTab(page, 'Analytics');
-    await pressButton(page, 'Challenge: All challenges');
+    await tapFirstButton(page, 'Challenge: All challenges');
     await page.getByRole('radio', { name: 'Step It Up' }).click();
+  },
+});
+
+captureScreen('analytics-dates', {
+  login: 'hr',
+  open: async page => {
+    await openTab(page, 'Analytics');
+    await tapFirstButton(page, /^Period:/);
+    await page.getByRole('radio', { name: 'Custom dates' }).click();
+    await page.getByRole('button', { name: 'Apply' }).waitFor();
+  },
+});
+
+captureScreen('analytics-funnel', {
+  login: 'hr',
+  states: ['extreme'],
+  open: async page => {
+    await openTab(page, 'Analytics');
+    await page.getByText('Reached a goal').waitFor();
+    await scrollToHeading(page, 'From staff to goal');
   },
 });

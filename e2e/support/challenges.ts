@@ -26,6 +26,17 @@ export async function joinNewChallenge(
   return { challengeId: id, hrAdmin, member };
 }
 
+/** Returns the id of the first challenge whose title starts with `title`. */
+export async function findChallengeId(
+  account: TestAccount,
+  title: string,
+  status = 'open',
+): Promise<string> {
+  const { items } = await account.call('GET', `/challenges?status=${status}`);
+  return items.find((item: { title: string }) => item.title.startsWith(title))
+    .id;
+}
+
 /** Logs `amount` for today from Challenge detail. */
 export async function logAmount(page: Page, amount: string): Promise<void> {
   await tapButton(page, 'Log entry');

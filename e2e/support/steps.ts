@@ -8,6 +8,22 @@ export function tapButton(
   return scope.getByRole('button', { name, exact: true }).click();
 }
 
+/** Taps the first of the buttons whose name contains `name`. */
+export function tapFirstButton(
+  page: Page,
+  name: string | RegExp,
+): Promise<void> {
+  return page.getByRole('button', { name }).first().click();
+}
+
+export function scrollToHeading(page: Page, name: string): Promise<void> {
+  return page
+    .getByRole('heading', { name, exact: true })
+    .evaluate(element =>
+      (element as unknown as { scrollIntoView(): void }).scrollIntoView(),
+    );
+}
+
 export async function enterEmailedCode(
   page: Page,
   email: string,
