@@ -95,7 +95,7 @@ test('steps from the health store reach My days', async ({ page }) => {
   });
   await openApp(page, member);
 
-  await tapButton(page, 'Connect');
+  await tapButton(page, 'Set up sync');
   await tapButton(page, 'Connect Health Connect');
   await page.getByText('just now', { exact: true }).waitFor();
 

@@ -54,7 +54,7 @@ captureScreen('connections-connected', {
   open: async (page, context) => {
     await connectHealthStore(page, context);
     const athlete = new TestAthlete();
-    await athlete.update({ failure: 'rateLimit' });
+    await athlete.update({ failure: 'outage' });
     await connectStrava(page, athlete);
   },
 });

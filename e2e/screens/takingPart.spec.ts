@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { publishChallenge } from '../support/accounts';
+import { getRelativeDate } from '../../dev/demo/dates';
+import { addMember, publishChallenge } from '../support/accounts';
 import { openApp } from '../support/app';
 import { controlBilling } from '../support/billing';
 import { captureScreen } from '../support/captureScreen';
@@ -8,6 +9,7 @@ import { findChallengeId } from '../support/challenges';
 import { scrollToHeading, tapButton, tapFirstButton } from '../support/steps';
 
 const DATA_STATES = ['extreme', 'loading', 'error', 'offline'] as const;
+const SPRING_STEPS = { title: 'Spring Steps', kind: 'steps', goal: 100_000 };
 const CARD_CORNER = { position: { x: 40, y: 40 } };
 
 async function openTab(page: Page, name: string) {
@@ -114,11 +116,7 @@ captureScreen('challenge-leave', {
 captureScreen('challenge-renew', {
   login: 'newOrganization',
   open: async (page, { account }) => {
-    const { id } = await publishChallenge(account!, {
-      title: 'Spring Steps',
-      kind: 'steps',
-      goal: 100_000,
-    });
+    const { id } = await publishChallenge(account!, SPRING_STEPS);
     await account!.call('PATCH', '/me', { hasConsented: true });
     await controlBilling(account!, '/plan/expired');
     await openApp(page, undefined, `/challenge/${id}`);
@@ -198,6 +196,25 @@ captureScreen('exclusions-none', {
   login: 'hr',
   open: async page => {
     await openSteps(page);
+    await openExclusions(page);
+  },
+});
+
+captureScreen('exclusions-hidden', {
+  login: 'newOrganization',
+  open: async (page, { account }) => {
+    const member = await addMember(account!, { alias: 'BlueFox' });
+    const { id } = await publishChallenge(account!, SPRING_STEPS);
+    await member.call('PATCH', '/me', { hasConsented: true, isHidden: true });
+    await member.call('POST', `/challenges/${id}/join`);
+    await member.call('PUT', '/entries', {
+      clientId: randomUUID(),
+      challengeId: id,
+      date: getRelativeDate(0),
+      value: 48_200,
+      recordedAt: new Date().toISOString(),
+    });
+    await openApp(page, undefined, `/challenge/${id}`);
     await openExclusions(page);
   },
 });

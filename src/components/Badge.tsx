@@ -23,7 +23,7 @@ export function Badge({
   return (
     <View
       className={clsx(
-        'max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1',
+        'max-w-full flex-row items-center gap-1 rounded-[13px] px-2.5 py-1',
         backgroundClass,
         className,
       )}

@@ -93,6 +93,34 @@ export function Row({ trailing, onPress, ...content }: RowProps): ReactElement {
   );
 }
 
+interface ActionRowProps {
+  title: string;
+  subtitle: string;
+  leading: ReactNode;
+  /** A button or badge. It moves below the text when both do not fit on a line. */
+  action: ReactNode;
+}
+
+export function ActionRow({
+  title,
+  subtitle,
+  leading,
+  action,
+}: ActionRowProps): ReactElement {
+  return (
+    <View className={ROW_CLASSES}>
+      {leading}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
+        <View className="shrink">
+          <Text>{title}</Text>
+          <Text variant="caption">{subtitle}</Text>
+        </View>
+        {action}
+      </View>
+    </View>
+  );
+}
+
 interface SwitchRowProps extends Omit<RowContentProps, 'value'> {
   value: boolean;
   onChange: (value: boolean) => void;

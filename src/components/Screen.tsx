@@ -14,9 +14,11 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../themes/ThemeProvider';
 import { GradientBackground } from './GradientBackground';
 import { KeyboardScrollView } from './KeyboardScrollView';
 import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
+import { VerticalGradient } from './VerticalGradient';
 
 export const SCREEN_MARGIN = 16;
 
@@ -30,6 +32,16 @@ export function useContentPadding(): ViewStyle {
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: bottomClearance + SCREEN_MARGIN,
   };
+}
+
+/** Fades out the content that scrolls behind the footer. */
+function FooterFade(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View pointerEvents="none" className="absolute inset-x-0 -top-4 h-4">
+      <VerticalGradient color={colors.background} opacities={[0, 1]} />
+    </View>
+  );
 }
 
 interface ScreenFrameProps {
@@ -70,12 +82,13 @@ export function ScreenFrame({
           </BottomClearanceContext.Provider>
           {footer ? (
             <View
-              className="gap-2 px-4 pt-2"
+              className="gap-2 bg-background px-4 pt-2"
               style={{
                 paddingBottom:
                   Math.max(bottomInset, SCREEN_MARGIN / 2) + SCREEN_MARGIN / 2,
               }}
             >
+              <FooterFade />
               {footer}
             </View>
           ) : null}

@@ -1,8 +1,10 @@
+import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatNumber } from '../lib/format';
 import { Illustration, type IllustrationSource } from './Illustration';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface Stat {
   illustration: IllustrationSource;
@@ -12,13 +14,17 @@ export interface Stat {
 
 /** A row of figures inside a card. */
 export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-row flex-wrap gap-2">
       {stats.map(({ illustration, value, label }) => (
         <View
           key={label}
           accessible
-          className="min-w-[5rem] grow basis-0 items-center rounded-field bg-field px-1 py-2.5"
+          className={clsx(
+            'grow items-center rounded-field bg-field px-1 py-2.5',
+            isLargeText ? 'basis-full' : 'basis-[5rem]',
+          )}
         >
           <Illustration source={illustration} size={24} />
           <Text variant="subheading" weight="semibold" className="pt-1">

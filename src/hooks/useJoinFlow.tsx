@@ -1,4 +1,5 @@
 import hourglass from '@iconify-icons/fluent-emoji-flat/hourglass-done';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasCode } from '../api/ApiError';
@@ -6,6 +7,7 @@ import { getErrorMessage } from '../api/errorMessages';
 import { Button } from '../components/Button';
 import { IllustrationTile } from '../components/Illustration';
 import { Sheet } from '../components/Sheet';
+import { runAfterSheetCloses } from '../components/sheetDismissal';
 import { Text } from '../components/Text';
 import { showToast } from '../components/Toast';
 import { useJoinChallengeMutation } from './challenges';
@@ -22,13 +24,20 @@ interface JoinFlow {
 
 /** Joining a challenge: the plan check, consent, the request and a first sync. */
 export function useJoinFlow(): JoinFlow {
-  const { t } = useTranslation('challenge');
+  const { t } = useTranslation(['challenge', 'plan']);
+  const navigation = useNavigation();
   const { member, organization } = useMembership();
   const { requireConsent, consentSheet } = useConsentGate();
   const syncActivity = useSyncActivity();
   const join = useJoinChallengeMutation();
   const [isBlocked, setIsBlocked] = useState(false);
   const closeSheet = (): void => setIsBlocked(false);
+  const canRenew = member.role === 'hr';
+
+  const openPlan = (): void => {
+    closeSheet();
+    runAfterSheetCloses(() => navigation.navigate('Organization'));
+  };
 
   const sendJoin = async (challengeId: string): Promise<void> => {
     try {
@@ -56,9 +65,15 @@ export function useJoinFlow(): JoinFlow {
         <Sheet
           isOpen={isBlocked}
           onClose={closeSheet}
-          title={t(member.role === 'hr' ? 'join.renewAsHr' : 'join.renew')}
+          title={t(canRenew ? 'join.renewAsHr' : 'join.renew')}
           leading={<IllustrationTile source={hourglass} />}
-          footer={<Button label={t('join.dismiss')} onPress={closeSheet} />}
+          footer={
+            canRenew ? (
+              <Button label={t('plan:renew')} onPress={openPlan} />
+            ) : (
+              <Button label={t('join.dismiss')} onPress={closeSheet} />
+            )
+          }
         >
           <Text color="textMuted">
             {t('join.planEnded', { organization: organization.name })}

@@ -122,6 +122,16 @@ describe('before the first join', () => {
   });
 });
 
+test('an HR admin who cannot join is led to the plan', async () => {
+  const app = await openBrowse({ role: 'hr' });
+  app.server.accounts.me.organization!.planStatus = 'expired';
+  await app.press('Join Ten Pages a Day');
+
+  await app.press('Renew');
+
+  expect(await screen.findByText(/^On Tallywell since/)).toBeVisible();
+});
+
 test('a plan that expired after the app opened blocks joining', async () => {
   const app = await openBrowse();
   app.server.accounts.me.organization!.planStatus = 'expired';

@@ -12,7 +12,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { List } from '../../components/List';
-import { Row } from '../../components/Row';
+import { ActionRow } from '../../components/Row';
 import { ScreenFrame } from '../../components/Screen';
 import { showToast } from '../../components/Toast';
 import { useChallengeQuery } from '../../hooks/challenges';
@@ -44,7 +44,7 @@ export function ExclusionsScreen({
         items={getPagedItems(query)}
         getKey={exclusion => exclusion.participationId}
         renderItem={exclusion => (
-          <Row
+          <ActionRow
             title={getName(exclusion)}
             subtitle={exclusion.reason}
             leading={
@@ -54,7 +54,7 @@ export function ExclusionsScreen({
                 <HiddenAvatar />
               )
             }
-            trailing={
+            action={
               <Button
                 size="small"
                 variant="secondary"

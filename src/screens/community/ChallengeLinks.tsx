@@ -2,12 +2,14 @@ import megaphone from '@iconify-icons/fluent-emoji-flat/megaphone';
 import spiralCalendar from '@iconify-icons/fluent-emoji-flat/spiral-calendar';
 import trophy from '@iconify-icons/fluent-emoji-flat/trophy';
 import { useNavigation } from '@react-navigation/native';
+import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { Challenge } from '../../api/challenges';
 import { Illustration } from '../../components/Illustration';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 
 /** Links from a challenge to its results, the member's days and its feed. */
 export function ChallengeLinks({
@@ -17,6 +19,7 @@ export function ChallengeLinks({
 }): ReactElement | null {
   const { t } = useTranslation(['community', 'sync']);
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { id: challengeId, isFinal, kind, participation, state } = challenge;
   if (state === 'draft') {
     return null;
@@ -54,7 +57,10 @@ export function ChallengeLinks({
             key={screen}
             role="button"
             onPress={() => navigation.navigate(screen, { challengeId })}
-            className="min-h-13 grow basis-[6.5rem] flex-row items-center justify-center gap-2 rounded-button bg-surface px-2 py-2 active:opacity-70"
+            className={clsx(
+              'min-h-13 grow flex-row items-center justify-center gap-2 rounded-button bg-surface px-2 py-2 active:opacity-70',
+              isLargeText ? 'basis-full' : 'basis-[6.5rem]',
+            )}
           >
             <Illustration source={illustration} size={22} />
             <Text variant="caption" weight="medium" color="text">

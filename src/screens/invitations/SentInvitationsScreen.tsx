@@ -12,7 +12,7 @@ import { Header } from '../../components/Header';
 import { IllustrationTile } from '../../components/Illustration';
 import { List } from '../../components/List';
 import { MutationConfirmSheet } from '../../components/MutationConfirmSheet';
-import { Row } from '../../components/Row';
+import { ActionRow } from '../../components/Row';
 import { ScreenFrame } from '../../components/Screen';
 import type { SheetControlProps } from '../../components/Sheet';
 import { useSheetTarget } from '../../components/useSheetTarget';
@@ -37,11 +37,11 @@ function BatchRow({
   const isUsable =
     batch.revokedAt === null && dayjs().isBefore(batch.expiresAt);
   return (
-    <Row
+    <ActionRow
       title={name}
       subtitle={moment}
       leading={<IllustrationTile source={envelope} size={44} />}
-      trailing={
+      action={
         isUsable ? (
           <Button
             label={t('history.revoke')}

@@ -12,7 +12,7 @@ import { Header } from '../../components/Header';
 import { IllustrationTile } from '../../components/Illustration';
 import { List } from '../../components/List';
 import { MutationConfirmSheet } from '../../components/MutationConfirmSheet';
-import { Row, RowGroup } from '../../components/Row';
+import { ActionRow, Row, RowGroup } from '../../components/Row';
 import { ScreenFrame } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import type { SheetControlProps } from '../../components/Sheet';
@@ -35,7 +35,7 @@ function BlockRow({
   const { t } = useTranslation('organization');
   const name = block.alias ?? t('removals.anonymous');
   return (
-    <Row
+    <ActionRow
       title={name}
       subtitle={formatDate(block.createdAt, 'medium')}
       leading={
@@ -45,14 +45,13 @@ function BlockRow({
           isRound
         />
       }
-      trailing={
+      action={
         <Button
           label={t('removals.lift')}
           accessibilityLabel={t('removals.liftLabel', { name })}
           variant="secondary"
           size="small"
           onPress={onLift}
-          className="max-w-[40%]"
         />
       }
     />

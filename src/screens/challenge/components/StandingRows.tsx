@@ -10,10 +10,12 @@ import type {
 import { Avatar } from '../../../components/Avatar';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
+import { useIsNarrowWindow } from '../../../components/useIsNarrowWindow';
 import { joinDetails } from '../../../i18n/challengeText';
 import { describeStanding, formatRank } from '../../../i18n/formatters';
 import { roundScore, type Unit } from '../../../lib/challengeProgress';
 import { formatNumber } from '../../../lib/format';
+import { FLOATING_SHADOW } from '../../../themes/palettes';
 
 const ROW_CLASSES =
   '-mx-2 min-h-13 flex-row items-center gap-2.5 rounded-field px-2 py-1.5';
@@ -35,6 +37,12 @@ function StandingContent({
   leading,
   children,
 }: StandingContentProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
+  const detailText = (
+    <Text variant="footnote" numberOfLines={2}>
+      {detail}
+    </Text>
+  );
   return (
     <>
       <Text variant="caption" weight="medium" className="min-w-5 text-center">
@@ -45,14 +53,13 @@ function StandingContent({
         <View className="flex-row flex-wrap items-center gap-x-2">
           <View className="shrink">
             <Text weight="medium">{name}</Text>
-            <Text variant="footnote" numberOfLines={2}>
-              {detail}
-            </Text>
+            {!isNarrow && detailText}
           </View>
           <Text weight="medium" className="grow text-right">
             {formatNumber(score)}
           </Text>
         </View>
+        {isNarrow && detailText}
         {children}
       </View>
     </>
@@ -188,6 +195,11 @@ export const TeamRow = memo(function TeamRowView({
 /** A card around one row, for a screen's footer. */
 export function PinnedRow({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View className="rounded-card bg-primarySoft px-4 py-1">{children}</View>
+    <View
+      className="rounded-card bg-primarySoft px-4 py-1"
+      style={{ boxShadow: FLOATING_SHADOW }}
+    >
+      {children}
+    </View>
   );
 }

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,6 +6,7 @@ import type { Challenge } from '../../../api/challenges';
 import type { Schema } from '../../../api/types';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { formatQuantity, formatRank } from '../../../i18n/formatters';
 import { getScoreUnit } from '../../../lib/challengeProgress';
 import { formatDate, formatNumber } from '../../../lib/format';
@@ -16,10 +18,14 @@ function Figure({
   label: string;
   value: string;
 }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View
       accessible
-      className="grow basis-[7rem] rounded-field bg-field px-3.5 py-3"
+      className={clsx(
+        'grow rounded-field bg-field px-3.5 py-3',
+        isLargeText ? 'basis-full' : 'basis-[7rem]',
+      )}
     >
       <Text variant="footnote">{label}</Text>
       <Text variant="subheading" weight="semibold">

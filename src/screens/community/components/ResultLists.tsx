@@ -60,7 +60,7 @@ function ResultRow({
       )}
       {picture}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <View className="grow basis-[6rem]">
+        <View className="shrink">
           <Text weight="medium">{name}</Text>
           {detail !== undefined && <Text variant="footnote">{detail}</Text>}
         </View>
