@@ -18,6 +18,7 @@ let currentRuntime: Runtime | null = null;
 /** Ends the runtime's timers and requests, as the end of its process would. */
 function terminateRuntime(): void {
   currentRuntime?.sync.account?.close();
+  currentRuntime?.queryClient.clear();
   currentRuntime = null;
 }
 

@@ -75,7 +75,7 @@ test('a run deleted on Strava is removed, across an expired token', async ({
   await expect.poll(() => getTotal(member, challengeId)).toBe(0);
 });
 
-test('a revoked Strava grant asks for reconnecting', async ({ page }) => {
+test('a revoked Strava grant prompts for reconnection', async ({ page }) => {
   const { athlete, challengeId, member } = await syncStravaRun(page);
   await athlete.revokeGrant();
   await page.reload();

@@ -2,6 +2,11 @@ import { QueryClient } from '@tanstack/react-query';
 
 /** The event stream invalidates sooner whatever changes within this time. */
 const STALE_TIME_MS = 30_000;
+/**
+ * Short, because a mutation's variables can hold a password. Not zero, because
+ * a pending mutation without observers is polled at this interval.
+ */
+const MUTATION_GC_TIME_MS = 1_000;
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -26,8 +31,7 @@ export function createQueryClient(): QueryClient {
       mutations: {
         // Only entries are queued; any other write fails at once when offline.
         networkMode: 'always',
-        // The variables of a finished mutation can hold a password.
-        gcTime: 0,
+        gcTime: MUTATION_GC_TIME_MS,
       },
     },
   });

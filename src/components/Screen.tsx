@@ -62,7 +62,7 @@ export function ScreenFrame({
   return (
     <View className="flex-1 bg-background">
       <GradientBackground />
-      {/* Android draws edge to edge and does not resize the window, so it needs padding too. */}
+      {/* Android renders edge to edge and does not resize the window, so it needs padding too. */}
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={footer ? -insets.bottom : 0}

@@ -72,7 +72,7 @@ interface IndividualRowProps {
   onSelect: (standing: IndividualStanding) => void;
 }
 
-/** Memoized, like the other rows, so that a live update draws only the standings that changed. */
+/** Memoized, like the other rows, so that a live update renders only the standings that changed. */
 export const IndividualRow = memo(function IndividualRowView({
   standing,
   unit,
