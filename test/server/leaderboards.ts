@@ -40,8 +40,11 @@ export function registerLeaderboardRoutes(router: Router): Standings {
     hiddenTotals: [],
   };
   const isRanked = ({ participationId }: HiddenTotal): boolean =>
-    !standings.exclusions.some(exclusion => exclusion.participationId === participationId);
-  const listRanked = (): IndividualStanding[] => standings.individuals.filter(isRanked);
+    !standings.exclusions.some(
+      exclusion => exclusion.participationId === participationId,
+    );
+  const listRanked = (): IndividualStanding[] =>
+    standings.individuals.filter(isRanked);
 
   router.route('get', '/challenges/{id}/leaderboard', () => ({
     individuals: getPage(listRanked()),
@@ -61,12 +64,19 @@ export function registerLeaderboardRoutes(router: Router): Standings {
   router.route('get', '/challenges/{id}/exclusions', ({ query }) =>
     getPage(standings.exclusions, query.cursor),
   );
-  router.route('get', '/challenges/{id}/hidden-totals', () => ({ items: standings.hiddenTotals.filter(isRanked) }));
+  router.route('get', '/challenges/{id}/hidden-totals', () => ({
+    items: standings.hiddenTotals.filter(isRanked),
+  }));
   router.route('put', '/participations/{id}/exclusion', ({ path, body }) => {
     const standing = standings.individuals.find(
       ({ participationId }) => participationId === path.id,
     );
-    standings.exclusions.push({ participationId: path.id, alias: standing?.alias ?? null, avatar: standing?.avatar ?? null, reason: body.reason });
+    standings.exclusions.push({
+      participationId: path.id,
+      alias: standing?.alias ?? null,
+      avatar: standing?.avatar ?? null,
+      reason: body.reason,
+    });
   });
   router.route('delete', '/participations/{id}/exclusion', ({ path }) => {
     standings.exclusions = standings.exclusions.filter(
