@@ -31,5 +31,6 @@ module.exports = {
   ],
   // The default leaves one core idle, which on two cores halves the speed.
   maxWorkers: '100%',
-  testTimeout: 60_000,
+  // With a cold cache, the first test of a file also compiles the app.
+  testTimeout: 180_000,
 };

@@ -14,7 +14,7 @@ jest.mock('react-native-reanimated', () => ({
 }));
 
 setUpTests();
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // React records a stack for every element, and Jest's depth of 100 makes that slow.
 Error.stackTraceLimit = 10;

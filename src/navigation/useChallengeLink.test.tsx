@@ -23,7 +23,7 @@ test('a link hides the sheet of the previous screen', async () => {
   // A modal is visible even if its screen is hidden.
   expect(
     screen.queryByLabelText(FIELD_LABEL, { includeHiddenElements: true }),
-  ).toBeNull();
+  ).not.toBeOnTheScreen();
 });
 
 test('going back from a link restores the sheet with its text', async () => {

@@ -22,13 +22,17 @@ function expectLastQuery({ server }: TestApp, query: object) {
 test('an employee has no Analytics tab', async () => {
   await renderApp();
 
-  expect(screen.queryByRole('tab', { name: 'Analytics' })).toBeNull();
+  expect(
+    screen.queryByRole('tab', { name: 'Analytics' }),
+  ).not.toBeOnTheScreen();
 });
 
 test('a leader gets neither the team filter nor reports', async () => {
   await openAnalytics({ role: 'leader' });
 
-  expect(screen.queryByRole('button', { name: /^Team:|Reports/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /^Team:|Reports/ }),
+  ).not.toBeOnTheScreen();
 });
 
 test('the change from the previous period is shown', async () => {
@@ -46,7 +50,7 @@ test('no change is shown from a period without activity', async () => {
       }),
   });
 
-  expect(screen.queryByText(/pts/)).toBeNull();
+  expect(screen.queryByText(/pts/)).not.toBeOnTheScreen();
 });
 
 test('an empty team has a row without a rate', async () => {

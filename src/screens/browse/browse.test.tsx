@@ -31,7 +31,9 @@ test('a kind filter hides the other kinds', async () => {
   expect(
     await screen.findByRole('button', { name: /^Winter Wheels/ }),
   ).toBeVisible();
-  expect(screen.queryByRole('button', { name: /^Ten Pages a Day/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /^Ten Pages a Day/ }),
+  ).not.toBeOnTheScreen();
 });
 
 test('a filter without matches offers to show all kinds', async () => {
@@ -79,7 +81,9 @@ test('a leader finds their drafts', async () => {
 test('an employee is not offered to create a challenge', async () => {
   await openBrowse();
 
-  expect(screen.queryByRole('button', { name: 'New challenge' })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: 'New challenge' }),
+  ).not.toBeOnTheScreen();
 });
 
 test('a joined challenge appears on Home', async () => {

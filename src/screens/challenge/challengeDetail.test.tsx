@@ -81,7 +81,9 @@ test('final standings offer no entry', async () => {
     isFinal: true,
   });
 
-  expect(screen.queryByRole('button', { name: 'Log entry' })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: 'Log entry' }),
+  ).not.toBeOnTheScreen();
 });
 
 test('a deleted challenge shows an error state', async () => {

@@ -143,7 +143,9 @@ describe('exclusion', () => {
     await app.fill('Reason', 'Entries look mistyped');
     await app.press('Exclude');
 
-    await waitFor(() => expect(screen.queryByText('Member 2')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Member 2')).not.toBeOnTheScreen(),
+    );
     expect(app.server.standings.exclusions).toMatchObject([
       { reason: 'Entries look mistyped' },
     ]);
@@ -184,6 +186,6 @@ describe('exclusion', () => {
     await app.press(/^2nd, Member 2/);
 
     await screen.findByRole('heading', { name: 'Member 2' });
-    expect(screen.queryByText('Exclude from ranking')).toBeNull();
+    expect(screen.queryByText('Exclude from ranking')).not.toBeOnTheScreen();
   });
 });

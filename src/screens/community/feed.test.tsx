@@ -84,7 +84,7 @@ test("offers no cheer on the member's own event", async () => {
 
   await screen.findByText('You reached the goal');
 
-  expect(screen.queryByRole('radio')).toBeNull();
+  expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
 });
 
 test('reports an announcement to HR', async () => {
@@ -103,7 +103,9 @@ test('offers an employee no way to write', async () => {
 
   await screen.findByText('Nothing has happened yet');
 
-  expect(screen.queryByRole('button', { name: 'New announcement' })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: 'New announcement' }),
+  ).not.toBeOnTheScreen();
 });
 
 describe('an announcement', () => {

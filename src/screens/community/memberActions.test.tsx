@@ -40,7 +40,7 @@ test('offers no cheer for a member of another team', async () => {
 
   await screen.findByRole('button', { name: 'Report this alias' });
 
-  expect(screen.queryByText('Send a cheer')).toBeNull();
+  expect(screen.queryByText('Send a cheer')).not.toBeOnTheScreen();
 });
 
 test('reports an alias to HR', async () => {

@@ -65,7 +65,7 @@ test('explains what claiming reveals before it shows the claim code', async () =
   await screen.findByText(
     /shows your HR admin that the alias BlueFox is yours/,
   );
-  expect(screen.queryByText(ownPrize.claimCode)).toBeNull();
+  expect(screen.queryByText(ownPrize.claimCode)).not.toBeOnTheScreen();
 
   await app.press('Show my claim code');
 
@@ -81,5 +81,5 @@ test('shows no code for a prize that was collected', async () => {
 
   expect(
     screen.queryByRole('button', { name: 'Show my claim code' }),
-  ).toBeNull();
+  ).not.toBeOnTheScreen();
 });

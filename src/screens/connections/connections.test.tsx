@@ -105,7 +105,7 @@ describe('the health store', () => {
       expect(await screen.findByText(status)).toBeOnTheScreen();
       expect(
         screen.queryByRole('button', { name: 'Connect Health Connect' }),
-      ).toBeNull();
+      ).not.toBeOnTheScreen();
     },
   );
 
@@ -147,9 +147,11 @@ describe('Strava', () => {
       server.sync.connections.isStravaAvailable = false;
     });
 
-    await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen(),
+    );
 
-    expect(screen.queryByText('Strava')).toBeNull();
+    expect(screen.queryByText('Strava')).not.toBeOnTheScreen();
   });
 
   test('is connected by its redirect', async () => {

@@ -85,7 +85,9 @@ test('clears the Pending badge when the connection returns', async () => {
 
   setOnline(app, true);
 
-  await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Pending')).not.toBeOnTheScreen(),
+  );
 });
 
 async function openHomeWithRefusal() {
@@ -117,7 +119,7 @@ test('removes a refusal that is dismissed', async () => {
 
   await app.press('Dismiss');
 
-  expect(screen.queryByText(/wasn’t saved/)).toBeNull();
+  expect(screen.queryByText(/wasn’t saved/)).not.toBeOnTheScreen();
 });
 
 test('shows the cached Home with its time after a cold start without network', async () => {

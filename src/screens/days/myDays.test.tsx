@@ -130,7 +130,9 @@ test('offers no correction once the standings are final', async () => {
 
   await screen.findByText('Entered by you');
 
-  expect(screen.queryByRole('button', { name: /^Correct entry/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /^Correct entry/ }),
+  ).not.toBeOnTheScreen();
 });
 
 test('shows an empty state without entries', async () => {

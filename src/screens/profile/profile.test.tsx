@@ -24,7 +24,9 @@ test('shows an HR admin the trial countdown', async () => {
 test('offers an employee no organization settings', async () => {
   await openProfile();
 
-  expect(screen.queryByRole('button', { name: /^Organization/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /^Organization/ }),
+  ).not.toBeOnTheScreen();
 });
 
 test('counts the cheers received', async () => {
