@@ -3,12 +3,21 @@ import {
   createEmailAddress,
   createHrAdmin,
   createInvite,
+  createAccount,
+  queryDatabase,
   type TestAccount,
 } from '../support/accounts';
+import { openApp, restartWithoutCache } from '../support/app';
 import { controlBilling } from '../support/billing';
 import { captureScreen } from '../support/captureScreen';
+import { logAmount } from '../support/challenges';
 import { getStackUrls } from '../support/stackUrls';
-import { tapButton, verifyNewAddress } from '../support/steps';
+import {
+  enterEmailedCode,
+  signUp,
+  tapButton,
+  verifyNewAddress,
+} from '../support/steps';
 
 /** Returns a function that opens Profile and taps the buttons in order. */
 function openFromProfile(...buttonNames: (string | RegExp)[]) {
@@ -18,13 +27,6 @@ function openFromProfile(...buttonNames: (string | RegExp)[]) {
       await tapButton(page, name);
     }
   };
-}
-
-async function restartWithoutCache(page: Page) {
-  await page.addInitScript(`Object.keys(localStorage)
-    .filter(key => key.startsWith('storage:') && key !== 'storage:preferences')
-    .forEach(key => localStorage.removeItem(key))`);
-  await page.reload();
 }
 
 /** Returns a function that restarts the app with `GET /me` answered as given. */
@@ -52,6 +54,28 @@ captureScreen('sign-in-invalid', {
   login: 'signedOut',
   open: page => tapButton(page, 'Sign in'),
 });
+captureScreen('sign-in-refused', {
+  login: 'signedOut',
+  async open(page) {
+    await page.getByLabel('Work e-mail').fill(createEmailAddress());
+    await page.getByLabel('Password', { exact: true }).fill('incorrect');
+    await tapButton(page, 'Sign in');
+  },
+});
+captureScreen('sign-in-invited', {
+  login: 'signedOut',
+  open: page => openApp(page, undefined, '/invite/ACME2345'),
+});
+captureScreen('sign-in-expired', {
+  login: 'newAccount',
+  async open(page, { account }) {
+    await account!.call('POST', '/auth/logout', {
+      refreshToken: account!.tokens.refreshToken,
+    });
+    await restartWithoutCache(page);
+    await page.getByText('Your session has ended').waitFor();
+  },
+});
 captureScreen('create-account', {
   login: 'signedOut',
   open: page => tapButton(page, 'Create an account'),
@@ -63,12 +87,36 @@ captureScreen('sign-in-code', {
     await tapButton(page, 'E-mail me a sign-in link');
   },
 });
+captureScreen('sign-in-code-refused', {
+  login: 'signedOut',
+  async open(page) {
+    await page.getByLabel('Work e-mail').fill(createEmailAddress());
+    await tapButton(page, 'E-mail me a sign-in link');
+    await page.getByLabel('6-digit code').fill('000000');
+  },
+});
+captureScreen('reset-password', {
+  login: 'signedOut',
+  async open(page) {
+    const { email } = await createAccount();
+    await page.getByLabel('Work e-mail').fill(email);
+    await tapButton(page, 'Forgot password?');
+    await enterEmailedCode(page, email);
+  },
+});
 captureScreen('set-password', {
   login: 'signedOut',
   open: page => verifyNewAddress(page, createEmailAddress()),
 });
 
 captureScreen('welcome', { login: 'newAccount' });
+captureScreen('welcome-code-refused', {
+  login: 'newAccount',
+  async open(page) {
+    await page.getByLabel('Invite code').fill('ABCD2345');
+    await tapButton(page, 'Continue');
+  },
+});
 captureScreen('create-organization', {
   login: 'newAccount',
   open: page => page.getByRole('tab', { name: 'I’m setting up' }).click(),
@@ -79,6 +127,14 @@ captureScreen('join-organization', {
     const { code } = await createInvite(await createHrAdmin());
     await page.getByLabel('Invite code').fill(code);
     await tapButton(page, 'Continue');
+  },
+});
+captureScreen('join-team', {
+  login: 'newAccount',
+  async open(page) {
+    await page.getByLabel('Invite code').fill('ACME2345');
+    await tapButton(page, 'Continue');
+    await tapButton(page, /^Team:/);
   },
 });
 
@@ -107,6 +163,17 @@ captureScreen('sign-out', {
   login: 'employee',
   open: openFromProfile('Sign out'),
 });
+captureScreen('sign-out-pending', {
+  login: 'employee',
+  async open(page) {
+    await tapButton(page, /^Ten Pages a Day/);
+    await page.getByRole('button', { name: 'Log entry' }).waitFor();
+    await page.context().setOffline(true);
+    await logAmount(page, '25');
+    await tapButton(page, 'Back');
+    await openFromProfile('Sign out')(page);
+  },
+});
 captureScreen('account', {
   login: 'employee',
   states: ['extreme'],
@@ -125,6 +192,22 @@ for (const [name, buttonName] of Object.entries({
   });
 }
 
+captureScreen('delete-account-confirm', {
+  login: 'employee',
+  open: openFromProfile(
+    'Privacy and account',
+    'Delete account',
+    'Delete my account',
+  ),
+});
+captureScreen('add-password', {
+  login: 'signedOut',
+  async open(page) {
+    await signUp(page, createEmailAddress());
+    await tapButton(page, 'Privacy and account');
+    await tapButton(page, 'Set a password');
+  },
+});
 captureScreen('confirm-email', {
   login: 'newOrganization',
   async open(page) {
@@ -141,6 +224,18 @@ captureScreen('plan-active', {
 captureScreen('plan-expired', {
   login: 'newOrganization',
   open: (page, { account }) => openPlan(page, account!, '/plan/expired'),
+});
+captureScreen('plan-requested', {
+  login: 'newOrganization',
+  async open(page, { account }) {
+    const { organization } = await account!.call('GET', '/me');
+    await queryDatabase(
+      sql => sql`
+        UPDATE organizations SET subscription_requested_at = now()
+        WHERE id = ${organization.id}`,
+    );
+    await openPlan(page, account!, '/behavior/accept');
+  },
 });
 captureScreen('plan-declined', {
   login: 'newOrganization',

@@ -1,10 +1,8 @@
-import type { Page } from '@playwright/test';
-import { getRelativeDate } from '../../dev/demo/dates';
-import { queryDatabase, type TestAccount } from '../support/accounts';
+import type { TestAccount } from '../support/accounts';
+import { captureAdminScreen, LIST_STATES } from '../support/captureAdminScreen';
 import { captureScreen } from '../support/captureScreen';
-import { scrollToHeading, tapButton, tapFirstButton } from '../support/steps';
+import { tapButton, tapFirstButton } from '../support/steps';
 
-const LIST_STATES = ['empty', 'loading', 'error', 'offline'] as const;
 const ADDRESS_LIST = [
   'one@example.com, Sales',
   'two@example.com, Legal',
@@ -13,50 +11,14 @@ const ADDRESS_LIST = [
   'Front Desk <front.desk@example.com>, Facilities',
 ].join('\n');
 
-async function openOrganization(
-  page: Page,
-  ...buttonNames: (string | RegExp)[]
-) {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  for (const name of [/^Organization/, ...buttonNames]) {
-    await tapButton(page, name);
-  }
-}
-
-/** Captures the screen that `buttonNames` lead to from Organization. */
-function captureAdminScreen(
-  name: string,
-  buttonNames: (string | RegExp)[],
-  {
-    arrange,
-    act,
-    ...options
-  }: Pick<Parameters<typeof captureScreen>[1], 'states' | 'dataPath'> & {
-    /** Creates what the screen lists, except in the empty state. */
-    arrange?: (hrAdmin: TestAccount) => Promise<unknown>;
-    act?: (page: Page) => Promise<unknown>;
-  } = {},
-) {
-  captureScreen(name, {
-    ...options,
-    login: 'hr',
-    open: async (page, { state, account }) => {
-      if (state !== 'empty') {
-        await arrange?.(account!);
-      }
-      await openOrganization(page, ...buttonNames);
-      await act?.(page);
-    },
+function blockAddress(hrAdmin: TestAccount) {
+  return hrAdmin.call('POST', '/members/removals', {
+    email: 'leaver@example.com',
   });
 }
 
-async function findClaimCode() {
-  const [prize] = await queryDatabase(
-    sql => sql`
-      SELECT claim_code FROM prizes JOIN challenges ON challenges.id = challenge_id
-      WHERE challenges.title = 'Walk This Way' ORDER BY rank LIMIT 1`,
-  );
-  return prize!.claimCode;
+function sendInvitation(hrAdmin: TestAccount) {
+  return hrAdmin.call('POST', '/invitations', { text: 'two@example.com' });
 }
 
 captureScreen('launch-checklist', {
@@ -84,6 +46,10 @@ captureAdminScreen('organization', [], {
 captureAdminScreen('organization-settings', ['Organization settings'], {
   states: ['extreme'],
 });
+captureAdminScreen('organization-time-zone', [
+  'Organization settings',
+  /^Time zone:/,
+]);
 captureAdminScreen(
   'organization-delete',
   ['Organization settings', /^Delete organization/],
@@ -96,6 +62,16 @@ captureAdminScreen('teams', ['Teams'], {
 });
 captureAdminScreen('team-add', ['Teams', 'Add team', 'Save']);
 captureAdminScreen('team-actions', ['Teams', /^Support/]);
+captureAdminScreen(
+  'team-rename-discard',
+  ['Teams', /^Support/, 'Rename team'],
+  {
+    act: async page => {
+      await page.getByLabel('Team name').fill('Customer Care');
+      await tapButton(page, 'Close');
+    },
+  },
+);
 captureAdminScreen('team-delete', ['Teams', /^Support/, 'Delete team']);
 captureAdminScreen('members', ['Members'], {
   states: ['extreme', ...LIST_STATES],
@@ -117,9 +93,16 @@ captureAdminScreen('member-remove', ['Members'], {
 captureAdminScreen('removals', ['Removed people'], {
   states: [...LIST_STATES],
   dataPath: /^\/blocks$/,
-  arrange: hrAdmin =>
-    hrAdmin.call('POST', '/members/removals', { email: 'leaver@example.com' }),
+  arrange: blockAddress,
 });
+captureAdminScreen('allow-back', ['Removed people'], {
+  arrange: blockAddress,
+  act: page => tapFirstButton(page, /^Allow back:/),
+});
+captureAdminScreen('allow-back-by-email', [
+  'Removed people',
+  /^Allow an address back/,
+]);
 captureAdminScreen('remove-by-email', ['Removed people', /^Remove by e-mail/]);
 
 captureAdminScreen('invites', ['Invites'], {
@@ -128,10 +111,17 @@ captureAdminScreen('invites', ['Invites'], {
 });
 captureAdminScreen('invite-new', ['Invites', 'New invite code']);
 captureAdminScreen('invite', ['Invites', /^ACME2345/]);
+captureAdminScreen('invite-revoke', ['Invites', /^ACME2345/, 'Revoke code']);
 captureAdminScreen('invitations', ['Invites', /^Invite by e-mail/]);
 captureAdminScreen('invitations-preview', ['Invites', /^Invite by e-mail/], {
   act: async page => {
     await page.getByLabel('E-mail addresses').fill(ADDRESS_LIST);
+    await tapButton(page, 'Review');
+  },
+});
+captureAdminScreen('invitations-nobody', ['Invites', /^Invite by e-mail/], {
+  act: async page => {
+    await page.getByLabel('E-mail addresses').fill('three at example.com');
     await tapButton(page, 'Review');
   },
 });
@@ -148,99 +138,14 @@ captureAdminScreen(
   {
     states: [...LIST_STATES],
     dataPath: /^\/invitations$/,
-    arrange: hrAdmin =>
-      hrAdmin.call('POST', '/invitations', { text: 'two@example.com' }),
+    arrange: sendInvitation,
   },
 );
-
-captureAdminScreen('templates', ['New challenge']);
-captureAdminScreen('editor', ['New challenge', /^Mindful Mornings/]);
-captureAdminScreen('editor-goal', ['New challenge', /^Step It Up/], {
-  act: page => scrollToHeading(page, 'Dates'),
-});
-captureAdminScreen('editor-audience', ['New challenge', /^Steady Steps/], {
-  states: ['extreme'],
-  act: page => scrollToHeading(page, 'Goal'),
-});
-captureAdminScreen('editor-quiz', ['New challenge', /^Sleep Myths Quiz/], {
-  act: page => scrollToHeading(page, 'Questions'),
-});
-captureAdminScreen('editor-discard', ['New challenge', /^Start from scratch/], {
-  act: async page => {
-    await page.getByLabel('Title').fill('Spring Steps');
-    await tapButton(page, 'Back');
+captureAdminScreen(
+  'invitations-revoke',
+  ['Invites', /^Invite by e-mail/, 'Sent invitations'],
+  {
+    arrange: sendInvitation,
+    act: page => tapFirstButton(page, /^Revoke 1 invitation/),
   },
-});
-captureAdminScreen('editor-invalid', [
-  'New challenge',
-  /^Start from scratch/,
-  'Publish',
-]);
-
-captureAdminScreen('report-builder', ['Reports']);
-captureAdminScreen('report-ready', ['Reports', 'Generate report'], {
-  act: page => scrollToHeading(page, 'Period'),
-});
-captureAdminScreen('report-history', ['Reports', 'Recent reports'], {
-  states: [...LIST_STATES],
-  dataPath: /^\/reports$/,
-  arrange: hrAdmin =>
-    hrAdmin.call('POST', '/reports', {
-      metrics: ['totals'],
-      from: getRelativeDate(-6),
-      to: getRelativeDate(0),
-      groupBy: 'week',
-      format: 'csv',
-    }),
-});
-
-captureAdminScreen('moderation', [/^Reported content/], {
-  states: ['extreme', ...LIST_STATES],
-  dataPath: /^\/content-reports$/,
-  arrange: async hrAdmin => {
-    const [member] = (await hrAdmin.call('GET', '/members?role=employee'))
-      .items;
-    const [challenge] = (await hrAdmin.call('GET', '/challenges')).items;
-    await hrAdmin.call('POST', '/content-reports', {
-      kind: 'alias',
-      targetId: member.id,
-    });
-    await hrAdmin.call('POST', '/content-reports', {
-      kind: 'challenge',
-      targetId: challenge.id,
-    });
-  },
-});
-
-captureAdminScreen('prize-claim', ['Prize claims']);
-captureAdminScreen('prize-claim-valid', ['Prize claims'], {
-  act: async page => {
-    await page.getByLabel('Claim code').fill(await findClaimCode());
-    await tapButton(page, 'Check code');
-  },
-});
-
-async function openChallengeAction(page: Page, title: RegExp, action: string) {
-  await tapButton(page, title);
-  await tapButton(page, 'More actions');
-  await tapButton(page, action);
-}
-
-captureScreen('editor-active', {
-  login: 'hr',
-  open: async page => {
-    await page.getByRole('tab', { name: 'Browse' }).click();
-    await openChallengeAction(page, /^Pedal Power/, 'Edit');
-  },
-});
-captureScreen('prize-draw', {
-  login: 'hr',
-  open: async page => {
-    await page.getByRole('tab', { name: 'Browse' }).click();
-    await tapButton(page, /^Show:/);
-    await page.getByRole('radio', { name: 'Ended' }).click();
-    await openChallengeAction(page, /^Walk This Way/, 'Prize draw');
-    await tapButton(page, 'Draw winners');
-    await tapButton(page, 'Draw now');
-  },
-});
+);

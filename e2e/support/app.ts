@@ -27,3 +27,11 @@ export async function openApp(
   }
   await page.goto(getStackUrls().previewUrl + path);
 }
+
+/** Reloads the app with only its session and preferences. */
+export async function restartWithoutCache(page: Page): Promise<void> {
+  await page.addInitScript(`Object.keys(localStorage)
+    .filter(key => key.startsWith('storage:') && key !== 'storage:preferences')
+    .forEach(key => localStorage.removeItem(key))`);
+  await page.reload();
+}
