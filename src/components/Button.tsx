@@ -7,21 +7,26 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const VARIANTS = {
-  primary: { backgroundClass: 'bg-primary', color: 'onPrimary' },
-  secondary: { backgroundClass: 'bg-primarySoft', color: 'primary' },
-  neutral: { backgroundClass: 'bg-field', color: 'text' },
-  danger: { backgroundClass: 'bg-dangerSoft', color: 'danger' },
-  text: { backgroundClass: 'bg-transparent', color: 'primary' },
+  primary: { containerClass: 'bg-primary', color: 'onPrimary' },
+  secondary: { containerClass: 'bg-primarySoft', color: 'primary' },
+  outline: {
+    containerClass: 'border-[1.5px] border-primary bg-surface',
+    color: 'primary',
+  },
+  neutral: { containerClass: 'bg-field', color: 'text' },
+  danger: { containerClass: 'bg-dangerSoft', color: 'danger' },
+  text: { containerClass: 'bg-transparent', color: 'primary' },
 } as const;
 
 const DISABLED_VARIANT = {
-  backgroundClass: 'bg-track',
+  containerClass: 'bg-track',
   color: 'textMuted',
 } as const;
 
 interface ButtonProps {
   label: string;
   onPress: () => void;
+  /** A second action is `secondary` on a card or sheet, and `outline` on the screen's background. */
   variant?: keyof typeof VARIANTS;
   size?: 'regular' | 'small';
   icon?: LucideIcon;
@@ -45,7 +50,7 @@ export function Button({
   className,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { backgroundClass, color } = isDisabled
+  const { containerClass, color } = isDisabled
     ? DISABLED_VARIANT
     : VARIANTS[variant];
   const isSmall = size === 'small';
@@ -60,7 +65,7 @@ export function Button({
         'flex-row items-center justify-center gap-2 py-2 active:opacity-70',
         isSmall ? 'min-h-11 rounded-field' : 'min-h-13 rounded-button',
         variant === 'text' ? 'px-2' : 'px-4',
-        backgroundClass,
+        containerClass,
         className,
       )}
     >

@@ -87,11 +87,35 @@ export function SelectSheet<Value>({
   );
 }
 
-function findLabel<Value>({
-  options,
-  value,
-}: SelectProps<Value>): string | undefined {
-  return options.find(option => option.value === value)?.label;
+interface SelectTrigger {
+  selectedLabel: string | undefined;
+  openSheet: () => void;
+}
+
+/** A `SelectSheet`, and the control that opens it. */
+function Select<Value>({
+  renderTrigger,
+  ...select
+}: SelectProps<Value> & {
+  renderTrigger: (trigger: SelectTrigger) => ReactElement;
+}): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = select.options.find(
+    option => option.value === select.value,
+  );
+  return (
+    <>
+      {renderTrigger({
+        selectedLabel: selectedOption?.label,
+        openSheet: () => setIsOpen(true),
+      })}
+      <SelectSheet
+        {...select}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
 }
 
 interface SelectFieldProps<Value>
@@ -106,22 +130,21 @@ export function SelectField<Value>({
   onChange,
   ...fieldProps
 }: SelectFieldProps<Value>): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  const select = { label: fieldProps.label, options, value, onChange };
   return (
-    <>
-      <PickerField
-        {...fieldProps}
-        valueText={findLabel(select)}
-        icon={ChevronDown}
-        onPress={() => setIsOpen(true)}
-      />
-      <SelectSheet
-        {...select}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <Select
+      label={fieldProps.label}
+      options={options}
+      value={value}
+      onChange={onChange}
+      renderTrigger={({ selectedLabel, openSheet }) => (
+        <PickerField
+          {...fieldProps}
+          valueText={selectedLabel}
+          icon={ChevronDown}
+          onPress={openSheet}
+        />
+      )}
+    />
   );
 }
 
@@ -131,24 +154,23 @@ export function SelectChip<Value>({
   ...select
 }: SelectProps<Value> & { valueText?: string }): ReactElement {
   const { t } = useTranslation('components');
-  const [isOpen, setIsOpen] = useState(false);
-  const text = valueText ?? findLabel(select) ?? select.label;
   return (
-    <>
-      <Chip
-        label={text}
-        accessibilityLabel={t('labelledValue', {
-          label: select.label,
-          value: text,
-        })}
-        trailingIcon={ChevronDown}
-        onPress={() => setIsOpen(true)}
-      />
-      <SelectSheet
-        {...select}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <Select
+      {...select}
+      renderTrigger={({ selectedLabel, openSheet }) => {
+        const text = valueText ?? selectedLabel ?? select.label;
+        return (
+          <Chip
+            label={text}
+            accessibilityLabel={t('labelledValue', {
+              label: select.label,
+              value: text,
+            })}
+            trailingIcon={ChevronDown}
+            onPress={openSheet}
+          />
+        );
+      }}
+    />
   );
 }

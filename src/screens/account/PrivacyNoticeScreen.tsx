@@ -43,7 +43,7 @@ export function PrivacyNoticeScreen(): ReactElement {
       ))}
       <Button
         label={t('fullText')}
-        variant="secondary"
+        variant="outline"
         icon={ExternalLink}
         onPress={() => Linking.openURL(`${apiUrl}/privacy`)}
       />

@@ -1,16 +1,15 @@
 import wrappedGift from '@iconify-icons/fluent-emoji-flat/wrapped-gift';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
+import { CodeField } from '../../components/CodeField';
 import { FormError } from '../../components/FormError';
 import { Header } from '../../components/Header';
 import { IntroCard } from '../../components/IntroCard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { FormTextField } from '../../components/TextField';
 import { useVerifyClaimCodeMutation } from '../../hooks/prizes';
 import { useServerForm } from '../../hooks/useServerForm';
 import { i18n } from '../../i18n';
@@ -59,15 +58,10 @@ export function PrizeClaimScreen(): ReactElement {
         title={t('claim.introTitle')}
         message={t('claim.introMessage')}
       >
-        <FormTextField
+        <CodeField
           control={control}
           name="code"
           label={t('claim.code')}
-          icon={Ticket}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="go"
           onSubmitEditing={submit}
         />
         <FormError control={control} />

@@ -1,56 +1,13 @@
-import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Field } from '../../../components/Field';
 import { KindTile } from '../../../components/Illustration';
-import { Text } from '../../../components/Text';
-import {
-  CHALLENGE_KINDS,
-  KIND_METRICS,
-  type ChallengeKind,
-} from '../../../lib/challengeKinds';
+import { PictureRadio } from '../../../components/PictureRadio';
+import { CHALLENGE_KINDS, KIND_METRICS } from '../../../lib/challengeKinds';
 import { useChallengeForm } from '../form/useChallengeForm';
-
-interface KindRadioProps {
-  kind: ChallengeKind;
-  isSelected: boolean;
-  onPress: () => void;
-}
-
-function KindRadio({
-  kind,
-  isSelected,
-  onPress,
-}: KindRadioProps): ReactElement {
-  const { t } = useTranslation('units');
-  return (
-    <Pressable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={onPress}
-      className="min-w-[25%] items-center gap-1 py-1 active:opacity-70"
-    >
-      <View
-        className={clsx(
-          'rounded-card border-2 p-0.5',
-          isSelected ? 'border-primary' : 'border-transparent',
-        )}
-      >
-        <KindTile kind={kind} size={52} />
-      </View>
-      <Text
-        variant="micro"
-        weight="medium"
-        color={isSelected ? 'primary' : 'text'}
-      >
-        {t(`kind.${kind}`)}
-      </Text>
-    </Pressable>
-  );
-}
 
 export function KindSection(): ReactElement {
   const { t } = useTranslation(['editor', 'units']);
@@ -73,12 +30,16 @@ export function KindSection(): ReactElement {
           className="-mx-2 -mt-1 flex-row flex-wrap"
         >
           {CHALLENGE_KINDS.map(kind => (
-            <KindRadio
+            <PictureRadio
               key={kind}
-              kind={kind}
+              label={t(`units:kind.${kind}`)}
               isSelected={kind === field.value}
               onPress={() => field.onChange(kind)}
-            />
+              className="w-1/4 py-1"
+              borderClassName="rounded-card"
+            >
+              <KindTile kind={kind} size={52} />
+            </PictureRadio>
           ))}
         </View>
       </Field>

@@ -49,7 +49,7 @@ export function QuestionsSection(): ReactElement {
         <Button
           label={t('quiz.addQuestion')}
           icon={Plus}
-          variant="secondary"
+          variant="outline"
           onPress={() => append(createBlankQuestion())}
         />
       )}

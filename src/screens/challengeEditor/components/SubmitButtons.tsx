@@ -41,7 +41,7 @@ export function SubmitButtons({
         <View className="flex-row gap-2">
           <Button
             label={t('actions.saveDraft')}
-            variant="secondary"
+            variant="outline"
             isLoading={isSaving}
             isDisabled={isPublishing}
             onPress={() => onSubmit(false)}

@@ -1,8 +1,10 @@
+import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Illustration } from '../../../components/Illustration';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { formatQuantity } from '../../../i18n/formatters';
 import { KIND_STYLES } from '../../../themes/challengeKinds';
 import { formatGoal } from '../form/goalRules';
@@ -24,11 +26,15 @@ export function TemplateCard({
   const { kind, goalType, goal, dailyTarget, dayCount }: ChallengeTemplate =
     CHALLENGE_TEMPLATES[id];
   const { bannerColor } = KIND_STYLES[kind];
+  const isLargeText = useIsLargeText();
   return (
     <Pressable
       role="button"
       onPress={onPress}
-      className="min-w-40 max-w-64 overflow-hidden rounded-card bg-surface active:opacity-70"
+      className={clsx(
+        'overflow-hidden rounded-card bg-surface active:opacity-70',
+        isLargeText ? 'w-64' : 'w-[10.25rem]',
+      )}
     >
       <View
         className="h-20 items-center justify-center overflow-hidden"
@@ -37,7 +43,7 @@ export function TemplateCard({
         <View className="absolute h-28 w-28 rounded-full bg-white opacity-20" />
         <Illustration source={TEMPLATE_ILLUSTRATIONS[id]} size={52} />
       </View>
-      <View className="gap-0.5 px-3.5 py-3">
+      <View className="gap-0.5 p-3">
         <Text weight="medium">{t(`challenges.${id}.title`)}</Text>
         <Text variant="footnote">
           {formatGoal(kind, {

@@ -1,13 +1,12 @@
 import admissionTickets from '@iconify-icons/fluent-emoji-flat/admission-tickets';
 import { useNavigation } from '@react-navigation/native';
-import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../../components/Button';
+import { CodeField } from '../../../components/CodeField';
 import { FormError } from '../../../components/FormError';
 import { IntroCard } from '../../../components/IntroCard';
-import { FormTextField } from '../../../components/TextField';
 import { useLookUpInviteMutation } from '../../../hooks/membership';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { i18n } from '../../../i18n';
@@ -43,15 +42,10 @@ export function InviteCodeForm({
       title={t('join.title')}
       message={t('join.message')}
     >
-      <FormTextField
+      <CodeField
         control={control}
         name="code"
         label={t('join.code')}
-        icon={Ticket}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="go"
         onSubmitEditing={submit}
       />
       <FormError control={control} />

@@ -60,7 +60,7 @@ export function VerifiedClaim({
           )}
           <Button
             label={t('claim.another')}
-            variant={isRedeemed ? 'primary' : 'secondary'}
+            variant={isRedeemed ? 'primary' : 'outline'}
             onPress={onClear}
           />
         </>

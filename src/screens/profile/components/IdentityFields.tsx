@@ -1,11 +1,11 @@
-import clsx from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { useController, type Control, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { z } from 'zod';
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
+import { PictureRadio } from '../../../components/PictureRadio';
 import { FormTextField } from '../../../components/TextField';
 import { createTextSchema } from '../../../i18n/schemas';
 import { AVATAR_NAMES, type AvatarName } from '../../../themes/avatars';
@@ -57,25 +57,17 @@ export function IdentityFields<Values extends Identity>({
           className="flex-row flex-wrap gap-y-1"
         >
           {AVATAR_NAMES.map(name => (
-            <Pressable
+            <PictureRadio
               key={name}
-              role="radio"
-              aria-label={t(`avatars.${name}`)}
-              aria-checked={name === avatar.value}
+              label={t(`avatars.${name}`)}
+              isLabelHidden
+              isSelected={name === avatar.value}
               onPress={() => avatar.onChange(name)}
-              className="w-1/4 items-center active:opacity-70"
+              className="w-1/4"
+              borderClassName="rounded-full"
             >
-              <View
-                className={clsx(
-                  'rounded-full border-2 p-0.5',
-                  name === avatar.value
-                    ? 'border-primary'
-                    : 'border-transparent',
-                )}
-              >
-                <Avatar name={name} size={52} />
-              </View>
-            </Pressable>
+              <Avatar name={name} size={52} />
+            </PictureRadio>
           ))}
         </View>
       </Card>

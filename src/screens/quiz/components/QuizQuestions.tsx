@@ -54,7 +54,7 @@ export function QuizQuestions({ quiz }: { quiz: Quiz }): ReactElement {
       <View className="flex-row flex-wrap gap-2">
         {questionIndex > 0 && (
           <Button
-            variant="secondary"
+            variant="outline"
             label={t('previous')}
             className="grow"
             onPress={() => setQuestionIndex(questionIndex - 1)}
