@@ -16,6 +16,8 @@ use super::{
 };
 use crate::{state::AppState, telemetry};
 
+/// At most four times `batch_size`. That is the capacity of apalis's channel of job results, which
+/// it does not read at shutdown until every running job has sent its result.
 const CONCURRENCY: usize = 4;
 const POLL_INTERVAL: Duration = Duration::from_millis(500);
 const RESTART_DELAY: Duration = Duration::from_secs(1);
@@ -43,6 +45,9 @@ async fn run_worker(state: &AppState, queue: Queue) -> Result<(), WorkerError> {
         .queue(queue.as_str())
         // Prefetched jobs stall the heartbeat, and another server would then run them too.
         .batch_size(1)
+        // Fetching already claims a job. At shutdown, apalis suspends the locking transaction until
+        // the job ends, and the job waits for that transaction in `complete_job`: a deadlock.
+        .lock_tasks(false)
         .heartbeat_interval(HEARTBEAT_INTERVAL)
         .missed_heartbeats(MISSED_HEARTBEATS);
     let backend = PostgresStorage::<Job>::new(&state.pool)

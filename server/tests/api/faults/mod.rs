@@ -3,6 +3,7 @@
 mod backup;
 mod database_outage;
 mod dependency_outage;
+mod mail_queue;
 mod process_exit;
 mod proxy;
 
