@@ -11,7 +11,7 @@ export function getDatabaseUrl(): string {
 }
 
 /** Opens a small pool that maps camelCase keys to snake_case columns. */
-export function connectToDatabase(databaseUrl: string): Sql {
+function connectToDatabase(databaseUrl: string): Sql {
   return postgres(databaseUrl, {
     max: 2,
     connect_timeout: 5,

@@ -1,12 +1,10 @@
 import { execFileSync } from 'node:child_process';
-import path from 'node:path';
 import {
   DEMO_ORGANIZATION,
   EMPTY_ORGANIZATION,
   EXTREME_ORGANIZATION,
 } from '../../dev/demo/demoOrganizations';
 import { loadDemoData } from '../../dev/demo/loadDemoData';
-import { startStaticPreview } from '../../dev/preview/server';
 import {
   createTemporaryDatabase,
   dropDatabase,
@@ -16,11 +14,7 @@ import {
   PROJECT_DIRECTORY,
   runServerCommand,
 } from '../../dev/stack/serverProcess';
-import { startBackend } from '../../dev/stack/startBackend';
-import { publishStackUrls } from './stackUrls';
-
-const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/e2e');
-const PREVIEW_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'preview');
+import { PREVIEW_DIRECTORY, startStack } from './stack';
 
 /** Metro runs in its own process, outside Playwright's module loader. */
 function bundlePreview(): void {
@@ -31,8 +25,10 @@ function bundlePreview(): void {
 }
 
 /** Starts the real server on a new database, and returns the teardown. */
-export default async function startStack(): Promise<() => Promise<void>> {
+export default async function startSharedStack(): Promise<() => Promise<void>> {
   const binaryPath = await buildServer();
+  // Keeps `startStack` from running Cargo again, here and in the workers.
+  process.env.SERVER_BINARY = binaryPath;
   if (!process.env.REUSE_PREVIEW) {
     bundlePreview();
   }
@@ -45,21 +41,9 @@ export default async function startStack(): Promise<() => Promise<void>> {
     EMPTY_ORGANIZATION,
   ]);
 
-  const backend = await startBackend({
-    binaryPath,
-    databaseUrl,
-    reportDirectory: path.join(OUTPUT_DIRECTORY, 'reports'),
-  });
-  const { apiUrl, controlUrl } = backend.urls;
-  const preview = await startStaticPreview({
-    port: 0,
-    directory: PREVIEW_DIRECTORY,
-    settings: { apiUrl, controlUrl },
-  });
-  publishStackUrls({ ...backend.urls, previewUrl: preview.url });
-
+  const stack = await startStack(databaseUrl);
   return async () => {
-    await Promise.all([preview.stop(), backend.stop()]);
+    await stack.stop();
     await dropDatabase(databaseUrl);
   };
 }
