@@ -7,7 +7,7 @@ use super::queue;
 use crate::{
     auth, billing, bulk_invitations, feed,
     mail::{self, Mail, Recipient},
-    members, notifications, organizations, rate_limit, reports, results,
+    members, notifications, organizations, quizzes, rate_limit, reports, results,
     state::AppState,
     strava,
 };
@@ -34,6 +34,10 @@ pub enum Job {
     },
     PurgeOrganization {
         organization_id: Uuid,
+    },
+    RescoreQuizAttempts {
+        organization_id: Uuid,
+        challenge_id: Uuid,
     },
     DeleteExpiredRateLimitWindows,
     DeleteExpiredCredentials,
@@ -78,6 +82,10 @@ impl Job {
             Self::PurgeOrganization { organization_id } => {
                 organizations::purge_organization(state, *organization_id).await
             }
+            Self::RescoreQuizAttempts {
+                organization_id,
+                challenge_id,
+            } => quizzes::rescore_attempts(state, *organization_id, *challenge_id).await,
             Self::DeleteExpiredRateLimitWindows => rate_limit::delete_expired_windows(state).await,
             Self::DeleteExpiredCredentials => auth::delete_expired_credentials(state).await,
             Self::DeleteFinishedJobs => queue::delete_finished_jobs(state).await,

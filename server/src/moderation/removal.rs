@@ -1,5 +1,6 @@
-//! Removes reported text without disturbing the scores attached to it.
+//! Removes reported text, and keeps the rows that scores are attached to.
 
+use anyhow::Context;
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
@@ -9,6 +10,7 @@ use super::replacements::{
     delete_announcement, reset_challenge_text, reset_question_text, reset_team_name,
 };
 use crate::event_stream::{Audience, Event};
+use crate::jobs::{self, Job};
 use crate::members;
 use crate::notifications::{NewNotification, NotificationContent, create_notification};
 
@@ -18,7 +20,7 @@ pub async fn remove_content(
     organization_id: Uuid,
     content: &Content,
     now: DateTime<Utc>,
-) -> sqlx::Result<Vec<(Audience, Event)>> {
+) -> anyhow::Result<Vec<(Audience, Event)>> {
     let everyone = Audience::Organization(organization_id);
     match content.kind {
         ContentKind::Alias => {
@@ -31,7 +33,7 @@ pub async fn remove_content(
             return Ok(vec![(everyone, Event::Organization)]);
         }
         ContentKind::Challenge => reset_challenge_text(connection, content.id).await?,
-        ContentKind::QuizQuestion => reset_question_text(connection, content.id).await?,
+        ContentKind::QuizQuestion => remove_question(connection, organization_id, content).await?,
         ContentKind::Announcement => delete_announcement(connection, content.id).await?,
     }
     let events = content.challenge_id.into_iter().flat_map(|challenge_id| {
@@ -41,6 +43,21 @@ pub async fn remove_content(
         ]
     });
     Ok(events.map(|event| (everyone, event)).collect())
+}
+
+async fn remove_question(
+    connection: &mut PgConnection,
+    organization_id: Uuid,
+    question: &Content,
+) -> anyhow::Result<()> {
+    reset_question_text(connection, question.id).await?;
+    let job = Job::RescoreQuizAttempts {
+        organization_id,
+        challenge_id: question
+            .challenge_id
+            .context("the quiz question has no challenge_id")?,
+    };
+    jobs::enqueue(connection, job).await
 }
 
 async fn reset_alias(

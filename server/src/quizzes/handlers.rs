@@ -41,7 +41,7 @@ pub async fn get_quiz(
         Vec::new()
     };
     if let Some(attempt) = &attempt {
-        accept_answers_to_removed_questions(&mut questions, &attempt.answers);
+        accept_credited_answers(&mut questions, attempt);
     }
     Ok(Json(Quiz {
         challenge_id,
@@ -99,12 +99,23 @@ pub async fn submit_quiz_attempt(
     Ok((StatusCode::CREATED, Json(attempt)))
 }
 
-/// Makes the answer review mark whichever option the member chose for a removed question.
-fn accept_answers_to_removed_questions(questions: &mut [QuizQuestion], answers: &[i32]) {
-    for (question, &answer) in questions.iter_mut().zip(answers) {
-        if question.text == REMOVED_QUESTION_TEXT && question.correct_index.is_some() {
-            question.correct_index = Some(answer);
-        }
+/// Makes the review mark the chosen option of a removed question as correct, as far as
+/// `attempt.score` credits it. A score that was final before the removal does not.
+fn accept_credited_answers(questions: &mut [QuizQuestion], attempt: &QuizAttempt) {
+    let (correct_answers, wrong_answers): (Vec<_>, Vec<_>) = questions
+        .iter_mut()
+        .zip(attempt.answers.iter().copied())
+        .filter(|(question, _)| question.correct_index.is_some())
+        .partition(|(question, answer)| question.correct_index == Some(*answer));
+    let credited_count = usize::try_from(attempt.score)
+        .unwrap_or_default()
+        .saturating_sub(correct_answers.len());
+    let credited_answers = wrong_answers
+        .into_iter()
+        .filter(|(question, _)| question.text == REMOVED_QUESTION_TEXT)
+        .take(credited_count);
+    for (question, answer) in credited_answers {
+        question.correct_index = Some(answer);
     }
 }
 

@@ -4,11 +4,13 @@ mod handlers;
 mod model;
 mod queries;
 mod question;
+mod rescoring;
 
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 pub use self::queries::{list_questions, replace_questions};
 pub use self::question::{Question, REMOVED_QUESTION_TEXT, validate_questions};
+pub use self::rescoring::rescore_attempts;
 use crate::state::AppState;
 
 pub fn routes() -> OpenApiRouter<AppState> {

@@ -110,3 +110,41 @@ pub async fn insert_attempt(
     .fetch_optional(connection)
     .await
 }
+
+pub struct MemberAttempt {
+    pub member_id: Uuid,
+    pub answers: Vec<i32>,
+    pub score: i32,
+}
+
+pub async fn list_attempts(
+    executor: impl PgExecutor<'_>,
+    challenge_id: Uuid,
+) -> sqlx::Result<Vec<MemberAttempt>> {
+    sqlx::query_as!(
+        MemberAttempt,
+        "SELECT member_id, answers, score FROM quiz_attempts WHERE challenge_id = $1",
+        challenge_id,
+    )
+    .fetch_all(executor)
+    .await
+}
+
+/// Returns `false`, and changes nothing, if the attempt already has at least `score`.
+pub async fn raise_attempt_score(
+    connection: &mut PgConnection,
+    challenge_id: Uuid,
+    member_id: Uuid,
+    score: i32,
+) -> sqlx::Result<bool> {
+    let result = sqlx::query!(
+        "UPDATE quiz_attempts SET score = $3
+         WHERE challenge_id = $1 AND member_id = $2 AND score < $3",
+        challenge_id,
+        member_id,
+        score,
+    )
+    .execute(connection)
+    .await?;
+    Ok(result.rows_affected() == 1)
+}

@@ -4,7 +4,8 @@ use serde_json::{Value, json};
 use tallywell_server::auth::Role;
 use uuid::Uuid;
 
-use crate::support::{Client, TestApp, TestMember, TestResponse, pluck_values};
+use crate::scoring::assert_totals_are_exact;
+use crate::support::{Client, TestApp, TestMember, TestResponse, get_id, pluck_values};
 
 const CORRECT_ANSWERS: [i32; 5] = [0, 1, 2, 0, 1];
 
@@ -49,6 +50,54 @@ impl QuizFixture {
     async fn get_quiz(&self, client: &Client) -> Value {
         client.get_json(&format!("/quiz/{}", self.id)).await
     }
+
+    /// Reports the question at `index`, and removes it as an HR admin.
+    async fn remove_question(&self, index: usize) {
+        let question_id = get_id(&self.get_quiz(&self.taker).await["questions"][index]);
+        let report = json!({ "kind": "quizQuestion", "targetId": question_id });
+        self.taker
+            .post("/content-reports", report)
+            .await
+            .expect_status(204);
+        self.editor
+            .post(
+                &format!("/content-reports/{question_id}/resolve"),
+                json!({ "action": "remove" }),
+            )
+            .await
+            .expect_status(204);
+    }
+
+    /// Asserts the taker's score in the attempt, the review and the standings of an ended quiz.
+    async fn assert_score(&self, expected_score: i32) {
+        let quiz = self.get_quiz(&self.taker).await;
+        let correct_answer_count = (0..CORRECT_ANSWERS.len())
+            .filter(|&index| {
+                quiz["questions"][index]["correctIndex"] == quiz["attempt"]["answers"][index]
+            })
+            .count();
+        let leaderboard = self
+            .taker
+            .get_json(&format!("/challenges/{}/leaderboard", self.id))
+            .await;
+
+        assert_eq!(quiz["attempt"]["score"], expected_score);
+        assert_eq!(json!(correct_answer_count), expected_score);
+        assert_eq!(
+            leaderboard["teams"]["items"][0]["score"],
+            f64::from(expected_score)
+        );
+        assert_totals_are_exact(&self.app).await;
+    }
+}
+
+/// Starts a quiz in which the taker has answered only the first three questions correctly.
+async fn start_answered_quiz() -> QuizFixture {
+    let quiz = QuizFixture::start(0).await;
+    quiz.submit_answers(&quiz.taker, &[0, 1, 2, 1, 0])
+        .await
+        .expect_status(201);
+    quiz
 }
 
 #[tokio::test]
@@ -69,10 +118,7 @@ async fn the_score_is_the_number_of_correct_answers() {
 
 #[tokio::test]
 async fn a_second_attempt_is_refused_and_changes_nothing() {
-    let quiz = QuizFixture::start(0).await;
-    quiz.submit_answers(&quiz.taker, &[0, 1, 2, 1, 0])
-        .await
-        .expect_status(201);
+    let quiz = start_answered_quiz().await;
     quiz.app.clock.advance(TimeDelta::days(1));
 
     let response = quiz.submit_answers(&quiz.taker, &CORRECT_ANSWERS).await;
@@ -231,4 +277,49 @@ async fn a_member_whose_date_is_past_the_end_can_join_and_take_an_open_quiz() {
         member.get_challenge(quiz.id).await["participation"]["total"],
         5.0
     );
+}
+
+#[tokio::test]
+async fn removing_a_question_credits_an_earlier_wrong_answer() {
+    let quiz = start_answered_quiz().await;
+
+    quiz.remove_question(4).await;
+    quiz.app.run_queued_jobs().await;
+
+    quiz.app.clock.advance(TimeDelta::days(7));
+    quiz.assert_score(4).await;
+}
+
+#[tokio::test]
+async fn removing_a_question_does_not_credit_a_correct_answer_twice() {
+    let quiz = start_answered_quiz().await;
+
+    quiz.remove_question(0).await;
+    quiz.app.run_queued_jobs().await;
+
+    quiz.app.clock.advance(TimeDelta::days(7));
+    quiz.assert_score(3).await;
+}
+
+#[tokio::test]
+async fn removing_two_questions_credits_each_once() {
+    let quiz = start_answered_quiz().await;
+
+    quiz.remove_question(3).await;
+    quiz.remove_question(4).await;
+    quiz.app.run_queued_jobs().await;
+
+    quiz.app.clock.advance(TimeDelta::days(7));
+    quiz.assert_score(5).await;
+}
+
+#[tokio::test]
+async fn removing_a_question_leaves_a_final_score_and_its_review_unchanged() {
+    let quiz = start_answered_quiz().await;
+    quiz.app.clock.advance(TimeDelta::days(10));
+
+    quiz.remove_question(4).await;
+    quiz.app.run_queued_jobs().await;
+
+    quiz.assert_score(3).await;
 }
