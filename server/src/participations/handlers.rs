@@ -30,31 +30,9 @@ pub async fn join_challenge(
     caller: Caller,
     Path(challenge_id): Path<Uuid>,
 ) -> ApiResult<Json<ChallengeResponse>> {
-    let now = state.clock.now();
-    let today = caller.time_zone.to_date(now);
-    let mut transaction = state.pool.begin().await?;
-    let before = lock_activity_around(&mut transaction, &caller, today).await?;
-    let challenge = get_open_challenge(&mut transaction, &caller, challenge_id, now).await?;
-    billing::ensure_plan_is_current(&caller, now)?;
-
-    let join_date = get_join_date(&challenge, today);
-    let mut after = before.clone();
-    match after.find_participation_mut(challenge_id) {
-        Some(participation) => {
-            queries::resume_participation(&mut transaction, participation, join_date).await?;
-        }
-        None => {
-            queries::insert_participation(&mut transaction, &before, challenge_id, join_date, now)
-                .await?;
-        }
-    }
-    totals::save_activity(&mut transaction, &before, &after, now).await?;
-    transaction.commit().await?;
-
-    publish_participation_change(&state, &caller, challenge_id);
-    Ok(Json(
-        challenges::build_response(&state, &caller, challenge).await?,
-    ))
+    change_participation(&state, &caller, challenge_id, Change::Join)
+        .await
+        .map(Json)
 }
 
 /// Leaves a challenge. Entries up to and including today still count.
@@ -73,23 +51,55 @@ pub async fn leave_challenge(
     caller: Caller,
     Path(challenge_id): Path<Uuid>,
 ) -> ApiResult<Json<ChallengeResponse>> {
+    change_participation(&state, &caller, challenge_id, Change::Leave)
+        .await
+        .map(Json)
+}
+
+#[derive(Clone, Copy, PartialEq, Eq)]
+enum Change {
+    Join,
+    Leave,
+}
+
+async fn change_participation(
+    state: &AppState,
+    caller: &Caller,
+    challenge_id: Uuid,
+    change: Change,
+) -> ApiResult<ChallengeResponse> {
     let now = state.clock.now();
     let today = caller.time_zone.to_date(now);
     let mut transaction = state.pool.begin().await?;
-    let before = lock_activity_around(&mut transaction, &caller, today).await?;
-    let challenge = get_open_challenge(&mut transaction, &caller, challenge_id, now).await?;
+    let before = lock_activity_around(&mut transaction, caller, today).await?;
+    let challenge = get_open_challenge(&mut transaction, caller, challenge_id, now).await?;
+    if change == Change::Join {
+        billing::ensure_plan_is_current(caller, now)?;
+    }
 
+    let join_date = get_join_date(&challenge, today);
     let mut after = before.clone();
-    if let Some(participation) = after.find_participation_mut(challenge_id) {
-        queries::end_participation(&mut transaction, participation, today, now).await?;
+    match (change, after.find_participation_mut(challenge_id)) {
+        (Change::Join, Some(participation)) => {
+            queries::resume_participation(&mut transaction, participation, join_date).await?;
+        }
+        (Change::Join, None) => {
+            queries::insert_participation(&mut transaction, &before, challenge_id, join_date, now)
+                .await?;
+        }
+        (Change::Leave, Some(participation)) => {
+            queries::end_participation(&mut transaction, participation, today, now).await?;
+        }
+        (Change::Leave, None) => {}
     }
     totals::save_activity(&mut transaction, &before, &after, now).await?;
     transaction.commit().await?;
 
-    publish_participation_change(&state, &caller, challenge_id);
-    Ok(Json(
-        challenges::build_response(&state, &caller, challenge).await?,
-    ))
+    leaderboards::publish_standings_change(state, caller.organization_id, challenge_id);
+    state
+        .events
+        .publish(Audience::Member(caller.member_id), Event::Reminders);
+    challenges::build_response(state, caller, challenge).await
 }
 
 /// A quiz is open by the organization's date, so a member whose `today` is already past its end
@@ -100,13 +110,6 @@ fn get_join_date(challenge: &Challenge, today: NaiveDate) -> NaiveDate {
     } else {
         today
     }
-}
-
-fn publish_participation_change(state: &AppState, caller: &Caller, challenge_id: Uuid) {
-    leaderboards::publish_standings_change(state, caller.organization_id, challenge_id);
-    state
-        .events
-        .publish(Audience::Member(caller.member_id), Event::Reminders);
 }
 
 /// Locks the caller's activity, with the entries that joining or leaving on `today` can affect.
