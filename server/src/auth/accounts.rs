@@ -129,7 +129,7 @@ pub(super) async fn lock_account(
     Ok(())
 }
 
-/// Also deletes the address's sign-in secrets, which reference no account.
+/// Also deletes the address's sign-in and deletion secrets, which reference no account.
 pub(super) async fn delete_account(
     connection: &mut PgConnection,
     account_id: Uuid,

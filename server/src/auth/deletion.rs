@@ -87,7 +87,8 @@ pub(super) struct DeletionRequest {
     email: String,
 }
 
-/// Mails a confirmation link. The page is the same whether or not the address has an account.
+/// Mails a confirmation link. The page and the work are the same whether or not the address has an
+/// account.
 pub(super) async fn request_deletion(
     State(state): State<AppState>,
     client: ClientAddress,
@@ -105,18 +106,17 @@ pub(super) async fn request_deletion(
     };
     email_secrets::limit_secret_mail(&state, &email, client).await?;
 
-    if let Some(account_id) = accounts::find_account_id(&state.pool, &email).await? {
-        let subject = SecretSubject {
-            purpose: Purpose::DeleteAccount,
-            email,
-            account_id: Some(account_id),
-        };
-        let mut transaction = state.pool.begin().await?;
-        let secret = email_secrets::create_secret(&state, &mut transaction, &subject).await?;
-        let mail = build_confirmation_mail(&state, &secret.token);
-        mail::enqueue(&mut transaction, Recipient::Account(account_id), mail).await?;
-        transaction.commit().await?;
-    }
+    let subject = SecretSubject {
+        purpose: Purpose::DeleteAccount,
+        email,
+        account_id: None,
+    };
+    let mut transaction = state.pool.begin().await?;
+    let secret = email_secrets::create_secret(&state, &mut transaction, &subject).await?;
+    let mail = build_confirmation_mail(&state, &secret.token);
+    let recipient = Recipient::AccountHolder(subject.email);
+    mail::enqueue(&mut transaction, recipient, mail).await?;
+    transaction.commit().await?;
     Ok(WebPage {
         heading: "Check your e-mail".into(),
         paragraphs: vec![format!(
@@ -169,7 +169,10 @@ async fn find_confirmed_account(
 ) -> sqlx::Result<Option<Uuid>> {
     let subject =
         email_secrets::find_subject(state, Purpose::DeleteAccount, &token.compute_hash()).await?;
-    Ok(subject.and_then(|subject| subject.account_id))
+    match subject {
+        Some(subject) => accounts::find_account_id(&state.pool, &subject.email).await,
+        None => Ok(None),
+    }
 }
 
 fn build_request_page(email: String, error: Option<String>) -> WebPage {

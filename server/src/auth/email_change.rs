@@ -96,8 +96,6 @@ pub(super) async fn verify_email_change(
                 "That address already has a Tallywell account.",
             )
         })?;
-    email_secrets::delete_account_secrets(&mut transaction, account.id, Purpose::DeleteAccount)
-        .await?;
     mail::enqueue(
         &mut transaction,
         Recipient::Address(previous_email),

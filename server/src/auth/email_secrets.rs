@@ -38,7 +38,7 @@ pub(super) enum Purpose {
     DeleteAccount,
 }
 
-/// What a secret proves. `account_id` is `None` for sign-in, which may create the account.
+/// What a secret proves. `account_id` is `None` unless a signed-in account asked for the secret.
 pub(super) struct SecretSubject {
     pub purpose: Purpose,
     pub email: EmailAddress,

@@ -14,7 +14,7 @@ use crate::billing::{Plan, PlanStatus};
 use crate::config::Config;
 use crate::error::{ApiError, ApiResult, OnConstraint};
 use crate::mail::{self, Link, Mail, Recipient};
-use crate::notifications::{self, MailingList, UnsubscribeLinks};
+use crate::notifications::{MailingList, UnsubscribeLinks};
 use crate::organizations::{self, DisplayName};
 use crate::rate_limit::RateLimit;
 use crate::{invites, teams};
@@ -86,21 +86,14 @@ pub async fn send_batch(
 
     let organization =
         organizations::get_organization(&mut *connection, organization_id, now).await?;
-    let addresses: Vec<_> = invitees.iter().map(|invitee| &invitee.address).collect();
-    let unsubscribed =
-        notifications::find_unsubscribed_addresses(&mut *connection, &addresses).await?;
-    let recipients: Vec<_> = addresses
-        .into_iter()
-        .zip(codes)
-        .filter(|(address, _)| !unsubscribed.contains(address))
-        .collect();
+    let recipients: Vec<_> = invitees.iter().zip(codes).collect();
     let links = UnsubscribeLinks::new(config)?;
     for chunk in recipients.chunks(MAIL_CHUNK_SIZE) {
         let mut mails = Vec::new();
-        for &(address, ref code) in chunk {
+        for (Invitee { address, .. }, code) in chunk {
             let unsubscribe_url = links.build_url(&MailingList::for_invitee(address))?;
             let invitation = build_invitation(config, &organization.name, code, unsubscribe_url);
-            mails.push((Recipient::Address(address.clone()), invitation));
+            mails.push((Recipient::Invitee(address.clone()), invitation));
         }
         mail::enqueue_bulk(connection, mails).await?;
     }

@@ -3,7 +3,7 @@
 mod mailer;
 
 use serde::{Deserialize, Serialize};
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 pub use self::mailer::Mailer;
@@ -12,6 +12,7 @@ pub use crate::web_page::Link;
 use crate::{
     auth::{self, EmailAddress},
     jobs::{self, Job, Priority},
+    notifications,
     state::AppState,
 };
 
@@ -30,11 +31,37 @@ pub struct Mail {
     pub unsubscribe_url: Option<String>,
 }
 
+/// Whether a recipient gets the mail is decided at delivery. A request can therefore enqueue a job
+/// for any address, and its duration reveals nothing about the address.
 #[derive(Clone, Serialize, Deserialize)]
 pub enum Recipient {
     /// An account id. The address is read at delivery, so the queue does not hold it.
     Account(Uuid),
     Address(EmailAddress),
+    /// An address that gets the mail only if it has an account.
+    AccountHolder(EmailAddress),
+    /// An address that gets the mail unless it has unsubscribed from invitations.
+    Invitee(EmailAddress),
+    /// The mail is discarded.
+    Nobody,
+}
+
+impl Recipient {
+    async fn find_address(&self, pool: &PgPool) -> sqlx::Result<Option<EmailAddress>> {
+        Ok(match self {
+            Self::Account(account_id) => auth::find_email(pool, *account_id).await?,
+            Self::Address(address) => Some(address.clone()),
+            Self::AccountHolder(address) => {
+                let account_id = auth::find_account_id(pool, address).await?;
+                account_id.is_some().then(|| address.clone())
+            }
+            Self::Invitee(address) => {
+                let is_unsubscribed = notifications::is_unsubscribed(pool, address).await?;
+                (!is_unsubscribed).then(|| address.clone())
+            }
+            Self::Nobody => None,
+        })
+    }
 }
 
 /// Enqueues `mail` in the caller's transaction.
@@ -64,11 +91,7 @@ fn build_job((recipient, mail): (Recipient, Mail)) -> Job {
 
 /// Sends `mail`. Fails only if a retry can succeed.
 pub async fn deliver(state: &AppState, recipient: &Recipient, mail: &Mail) -> anyhow::Result<()> {
-    let address = match recipient {
-        Recipient::Address(address) => Some(address.clone()),
-        Recipient::Account(account_id) => auth::find_email(&state.pool, *account_id).await?,
-    };
-    let Some(address) = address else {
+    let Some(address) = recipient.find_address(&state.pool).await? else {
         return Ok(());
     };
     match state.mailer.send(&address, mail).await {

@@ -10,7 +10,7 @@ pub use self::inbox::{
     NewNotification, NotificationContent, Reaction, count_unread, create_notification,
 };
 pub use self::reminders::send_due_reminders;
-pub use self::unsubscribe::{MailingList, UnsubscribeLinks, find_unsubscribed_addresses};
+pub use self::unsubscribe::{MailingList, UnsubscribeLinks, is_unsubscribed};
 use crate::state::AppState;
 
 pub fn routes() -> OpenApiRouter<AppState> {

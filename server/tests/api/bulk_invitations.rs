@@ -197,6 +197,18 @@ async fn unsubscribed_address_is_skipped_without_telling_hr() {
 }
 
 #[tokio::test]
+async fn sending_enqueues_a_job_for_an_unsubscribed_address_too() {
+    let app = TestApp::start().await;
+    let hr = app.create_organization().await.hr;
+    send_list(&hr, ADDRESS).await.expect_status(202);
+    app.unsubscribe_from(&app.take_only_mail().await).await;
+
+    send_list(&hr, ADDRESS).await.expect_status(202);
+
+    assert_eq!(app.count_table_rows("apalis.jobs").await, 1);
+}
+
+#[tokio::test]
 async fn organization_name_stays_text_in_the_mail() {
     let app = TestApp::start().await;
     let hr = app.create_organization().await.hr;

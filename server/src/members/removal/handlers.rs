@@ -64,7 +64,7 @@ pub async fn remove_member(
     end_access_and_notify(
         &mut transaction,
         caller.organization_id,
-        member_id,
+        Some(member_id),
         None,
         now,
     )
@@ -121,17 +121,15 @@ pub async fn remove_member_by_email(
         now,
     )
     .await?;
-    if let Some(member_id) = member_id {
-        let due_at = get_removal_due_time(now, &caller.organization_time_zone);
-        end_access_and_notify(
-            &mut transaction,
-            organization_id,
-            member_id,
-            Some(due_at),
-            now,
-        )
-        .await?;
-    }
+    let due_at = get_removal_due_time(now, &caller.organization_time_zone);
+    end_access_and_notify(
+        &mut transaction,
+        organization_id,
+        member_id,
+        Some(due_at),
+        now,
+    )
+    .await?;
     transaction.commit().await?;
 
     if let Some(member_id) = member_id {
@@ -160,7 +158,7 @@ pub async fn leave_organization(
     let mut transaction = state.pool.begin().await?;
     lock_organization(&mut transaction, caller.organization_id).await?;
     ensure_not_last_hr_admin(&mut transaction, caller.organization_id, caller.account_id).await?;
-    if queries::end_access(&mut transaction, caller.member_id, None, now)
+    if queries::end_access(&mut transaction, Some(caller.member_id), None, now)
         .await?
         .is_some()
     {
@@ -181,21 +179,21 @@ pub async fn leave_organization(
     Ok(StatusCode::NO_CONTENT)
 }
 
+/// Runs the same statements without a member, or for one whose access has already ended, so that
+/// the request's duration does not tell HR which case it was.
 async fn end_access_and_notify(
     connection: &mut PgConnection,
     organization_id: Uuid,
-    member_id: Uuid,
+    member_id: Option<Uuid>,
     removal_due_at: Option<DateTime<Utc>>,
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
-    let Some(account_id) = queries::end_access(connection, member_id, removal_due_at, now).await?
-    else {
-        return Ok(());
-    };
+    let account_id = queries::end_access(connection, member_id, removal_due_at, now).await?;
+    let recipient = account_id.map_or(Recipient::Nobody, Recipient::Account);
     let organization = get_organization(&mut *connection, organization_id, now).await?;
     mail::enqueue(
         connection,
-        Recipient::Account(account_id),
+        recipient,
         build_removal_mail(&organization.name),
     )
     .await?;

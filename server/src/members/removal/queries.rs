@@ -25,11 +25,12 @@ pub async fn find_member_id(
     .await
 }
 
-/// Ends the member's access. Returns the member's account, unless its access had already ended.
+/// Ends the member's access. Returns the member's account, unless `member_id` is `None` or the
+/// access had already ended.
 /// `removal_due_at` schedules the visible removal.
 pub async fn end_access(
     connection: &mut PgConnection,
-    member_id: Uuid,
+    member_id: Option<Uuid>,
     removal_due_at: Option<DateTime<Utc>>,
     now: DateTime<Utc>,
 ) -> sqlx::Result<Option<Uuid>> {

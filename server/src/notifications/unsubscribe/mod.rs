@@ -7,7 +7,7 @@ mod queries;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 pub use self::links::{MailingList, UnsubscribeLinks};
-pub use self::queries::find_unsubscribed_addresses;
+pub use self::queries::is_unsubscribed;
 use crate::state::AppState;
 
 pub fn routes() -> OpenApiRouter<AppState> {

@@ -1,5 +1,3 @@
-use std::collections::{HashMap, HashSet};
-
 use sqlx::PgExecutor;
 
 use super::links::{MailingList, hash_address};
@@ -20,24 +18,15 @@ pub async fn unsubscribe(executor: impl PgExecutor<'_>, list: &MailingList) -> s
     Ok(())
 }
 
-/// Returns those of `addresses` that have declined invitations.
-pub async fn find_unsubscribed_addresses(
+/// Whether `address` has declined invitations.
+pub async fn is_unsubscribed(
     executor: impl PgExecutor<'_>,
-    addresses: &[&EmailAddress],
-) -> sqlx::Result<HashSet<EmailAddress>> {
-    let addresses_by_hash: HashMap<String, &EmailAddress> = addresses
-        .iter()
-        .map(|&address| (hash_address(address), address))
-        .collect();
-    let hashes: Vec<String> = addresses_by_hash.keys().cloned().collect();
-    let stored_hashes = sqlx::query_scalar!(
-        "SELECT address_hash FROM unsubscribed_addresses WHERE address_hash = ANY($1)",
-        &hashes,
+    address: &EmailAddress,
+) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        r#"SELECT EXISTS (SELECT FROM unsubscribed_addresses WHERE address_hash = $1) AS "exists!""#,
+        hash_address(address),
     )
-    .fetch_all(executor)
-    .await?;
-    Ok(stored_hashes
-        .iter()
-        .map(|hash| addresses_by_hash[hash].clone())
-        .collect())
+    .fetch_one(executor)
+    .await
 }

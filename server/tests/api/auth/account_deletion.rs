@@ -129,6 +129,53 @@ async fn web_page_does_not_reveal_whether_an_account_exists() {
 }
 
 #[tokio::test]
+async fn web_request_writes_as_many_rows_for_an_unknown_address_as_for_an_account() {
+    let app = TestApp::start().await;
+    let account = app.create_account().await;
+
+    for email in [&account.email, "unknown@staff.example"] {
+        request_web_deletion(&app, email).await.expect_status(200);
+    }
+
+    for table in ["auth.email_secrets", "apalis.jobs"] {
+        assert_eq!(app.count_table_rows(table).await, 2, "{table}");
+    }
+}
+
+#[tokio::test]
+async fn web_request_sends_no_mail_to_an_unknown_address() {
+    let app = TestApp::start().await;
+
+    request_web_deletion(&app, "unknown@staff.example")
+        .await
+        .expect_status(200);
+
+    assert!(app.take_mails().await.is_empty());
+}
+
+#[tokio::test]
+async fn web_link_expires_when_the_account_changes_its_address() {
+    let app = TestApp::start().await;
+    let account = app.create_account().await;
+    let path = request_confirmation_path(&app, &account.email).await;
+    account
+        .post("/me/email", json!({ "email": "changed@staff.example" }))
+        .await
+        .expect_status(202);
+    let code_mail = app.take_only_mail().await;
+
+    account
+        .post("/me/email/verify", json!({ "code": code_mail.get_code() }))
+        .await
+        .expect_status(204);
+
+    app.build_anonymous_client()
+        .post_empty(&path)
+        .await
+        .expect_status(410);
+}
+
+#[tokio::test]
 async fn web_form_shows_a_malformed_address_as_text() {
     let app = TestApp::start().await;
 

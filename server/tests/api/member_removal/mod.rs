@@ -193,6 +193,19 @@ async fn removal_by_email_looks_the_same_for_any_address() {
 }
 
 #[tokio::test]
+async fn removal_by_email_enqueues_a_job_for_a_non_member_too() {
+    let fixture = RemovalFixture::start().await;
+
+    fixture.remove_by_email().await;
+    fixture
+        .post_address("/members/removals", "nobody@staff.example")
+        .await
+        .expect_status(202);
+
+    assert_eq!(fixture.app.count_table_rows("apalis.jobs").await, 2);
+}
+
+#[tokio::test]
 async fn removal_by_email_spares_a_member_of_another_organization() {
     let fixture = RemovalFixture::start().await;
     let outsider = fixture.app.create_organization().await.hr;
