@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { suppressConsole } from '../test/console';
 import { renderApp } from '../test/renderApp';
 import { createProblem } from '../test/server/Router';
 
@@ -25,7 +26,7 @@ test('an account that failed to load can be retried', async () => {
 });
 
 test('a screen that fails to render offers a recovery action', async () => {
-  const logError = jest.spyOn(console, 'error').mockImplementation();
+  suppressConsole('error');
   const app = await renderApp();
   app.server.route('get', '/me/achievements', () => ({}) as never);
 
@@ -33,12 +34,11 @@ test('a screen that fails to render offers a recovery action', async () => {
   await app.press('Back to the start');
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
-  logError.mockRestore();
 });
 
 test('a removed member is taken to Welcome', async () => {
   const app = await renderApp();
-  Object.assign(app.server.accounts.me, { member: null, organization: null });
+  app.server.accounts.endMembership();
   app.server.route('get', '/challenges', () => {
     throw createProblem(403, 'membershipRequired');
   });

@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { Challenge } from '../src/api/challenges';
-import { renderApp, type TestApp } from './renderApp';
-
-type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
+import { renderApp, type RenderOptions, type TestApp } from './renderApp';
 
 /** Starts the app with one joined challenge, "challenge-1", and opens it from Home. */
 export async function openJoinedChallenge(

@@ -1,10 +1,9 @@
-import type { TestEnvironment } from './createTestRuntime';
-import { renderApp, type TestApp } from './renderApp';
+import { renderApp, type RenderOptions, type TestApp } from './renderApp';
 
 /** Starts the app as an HR admin, and opens the Organization screen or one of its rows. */
 export async function openOrganization(
   rowName?: string | RegExp,
-  prepare?: (environment: TestEnvironment) => unknown,
+  prepare?: RenderOptions['prepare'],
 ): Promise<TestApp> {
   const app = await renderApp({ role: 'hr', prepare });
   await app.press('Profile', 'tab');

@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 import type { Schema } from '../src/api/types';
 import { App } from '../src/App';
 import type { Runtime } from '../src/runtime';
@@ -9,7 +9,7 @@ import {
   type TestEnvironment,
 } from './createTestRuntime';
 
-interface RenderOptions {
+export interface RenderOptions {
   /** The caller's role; `none` is an account without an organization. */
   role?: Schema<'Role'> | 'none';
   isSignedIn?: boolean;
@@ -27,6 +27,8 @@ export interface TestApp extends TestEnvironment {
   press(name: string | RegExp, role?: string): Promise<void>;
   /** Waits for the field with this label, and replaces its text. */
   fill(label: string | RegExp, text: string): Promise<void>;
+  /** Connects or disconnects the phone's network. */
+  setOnline(isOnline: boolean): void;
 }
 
 async function launchApp(
@@ -49,6 +51,10 @@ async function launchApp(
     async fill(label, text) {
       await user.paste(await screen.findByLabelText(label), text);
     },
+    setOnline(isOnline) {
+      environment.server.isReachable = isOnline;
+      act(() => environment.services.connectivity.setOnline(isOnline));
+    },
   };
 }
 
@@ -61,7 +67,7 @@ export async function renderApp({
   const environment = createTestEnvironment();
   const { accounts } = environment.server;
   if (role === 'none') {
-    Object.assign(accounts.me, { member: null, organization: null });
+    accounts.endMembership();
   } else {
     accounts.me.member!.role = role;
   }

@@ -11,11 +11,11 @@ async function startSession(lifetimeSeconds?: number) {
   await runtime.session.start(
     environment.server.accounts.issueTokens(lifetimeSeconds),
   );
-  return { ...runtime, ...environment, environment };
+  return { ...runtime, ...environment };
 }
 
 test('a new runtime resumes the stored session', async () => {
-  const { environment } = await startSession();
+  const environment = await startSession();
   const { api, session } = createTestRuntime(environment);
 
   await session.restore();
@@ -28,7 +28,7 @@ test('a new runtime resumes the stored session', async () => {
 test('tokens stay out of the unencrypted storage', async () => {
   const { api, services } = await startSession();
 
-  expect([...services.storage.items.values()].join()).not.toContain(
+  expect(services.storage.joinValues()).not.toContain(
     await api.getAccessToken(),
   );
 });

@@ -1,9 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, type TestApp } from '../../test/renderApp';
+import { STRAVA_AUTHORIZATION } from '../../test/server/sync';
 import { queryKeys } from '../api/queryKeys';
 
 async function endMembership({ runtime, server }: TestApp) {
-  Object.assign(server.accounts.me, { member: null, organization: null });
+  server.accounts.endMembership();
   await act(() =>
     runtime.queryClient.refetchQueries({ queryKey: queryKeys.me }),
   );
@@ -24,11 +25,7 @@ describe('the end of a membership', () => {
   test('revokes the Strava grant', async () => {
     const app = await renderApp();
     await act(() =>
-      app.runtime.sync.account!.activity.connectStrava({
-        code: 'code',
-        scope: 'activity:read',
-        state: 'state',
-      }),
+      app.runtime.sync.account!.activity.connectStrava(STRAVA_AUTHORIZATION),
     );
 
     await endMembership(app);
@@ -38,14 +35,7 @@ describe('the end of a membership', () => {
 
   test('cancels the scheduled reminders', async () => {
     const app = await renderApp({
-      prepare: ({ server }) =>
-        server.notifications.reminders.push({
-          id: 'reminder-1',
-          kind: 'threeDaysLeft',
-          challengeId: 'challenge-1',
-          challengeTitle: 'Winter Wheels',
-          deliverAt: '2099-01-29T09:00:00Z',
-        }),
+      prepare: ({ server }) => server.notifications.addReminder(),
     });
     const { pushService } = app.services;
     await waitFor(() => expect(pushService.scheduledMessages).toHaveLength(1));

@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { openLink } from '../../test/links';
 import { openOrganization } from '../../test/openOrganization';
-import { linkedChallengeChanged } from '../store/onboardingSlice';
 
 const FIELD_LABEL = 'Team name';
 
@@ -10,9 +10,7 @@ async function openLinkOverSheet() {
   );
   await app.press('Add team');
   await app.fill(FIELD_LABEL, 'Finance');
-  await act(async () => {
-    app.runtime.store.dispatch(linkedChallengeChanged('challenge-1'));
-  });
+  await openLink('tallywell://challenge/challenge-1');
   await screen.findByRole('heading', { name: 'Winter Wheels' });
   return app;
 }

@@ -27,7 +27,7 @@ class FakeRequest {
   }
 }
 
-function connect() {
+function openStream() {
   const listener = { onMessage: jest.fn(), onFailure: jest.fn() };
   xhrEventStreamTransport.connect(
     'https://api.example.com/events',
@@ -50,7 +50,7 @@ afterEach(() => {
 });
 
 test('forwards messages but not pings', () => {
-  const { listener, request } = connect();
+  const { listener, request } = openStream();
 
   request.respond(200, 'event: ping\ndata: {}\n\ndata: {"type":"inbox"}\n\n');
 
@@ -58,7 +58,7 @@ test('forwards messages but not pings', () => {
 });
 
 test('reopens a stream that the server ended', () => {
-  const { request } = connect();
+  const { request } = openStream();
 
   request.respond(200, '', FakeRequest.DONE);
   jest.advanceTimersByTime(3_000);
@@ -66,18 +66,26 @@ test('reopens a stream that the server ended', () => {
   expect(FakeRequest.instances).toHaveLength(2);
 });
 
-test('reports a refusal once and does not repeat the request', () => {
-  const { listener, request } = connect();
+test('reports a refusal once', () => {
+  const { listener, request } = openStream();
 
   request.respond(401, '', FakeRequest.DONE);
   jest.advanceTimersByTime(120_000);
 
   expect(listener.onFailure.mock.calls).toEqual([[401]]);
+});
+
+test('does not repeat a refused request', () => {
+  const { request } = openStream();
+
+  request.respond(401, '', FakeRequest.DONE);
+  jest.advanceTimersByTime(120_000);
+
   expect(FakeRequest.instances).toHaveLength(1);
 });
 
 test('fails a minute after the last ping', () => {
-  const { listener, request } = connect();
+  const { listener, request } = openStream();
   jest.advanceTimersByTime(50_000);
   request.respond(200, 'event: ping\ndata: {}\n\n');
 

@@ -1,4 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
+import { suppressConsole } from '../../test/console';
+import { createEntryDraft } from '../../test/server/challengeFixtures';
 import { createProblem } from '../../test/server/Router';
 import { startAccount, type TestAccount } from '../../test/startAccount';
 import { queryKeys } from '../api/queryKeys';
@@ -7,29 +9,21 @@ import {
   selectRefusedEntries,
 } from '../store/entryQueueSlice';
 
-const draft = {
-  challengeId: 'challenge-1',
-  challengeTitle: 'Ten Pages a Day',
-  date: '2027-01-12',
-  value: 20,
-};
+const DRAFT = createEntryDraft({ date: '2027-01-12' });
 
-async function startMember() {
+async function startParticipant() {
   const account = await startAccount();
-  account.server.challenges.addJoined({
-    id: draft.challengeId,
-    kind: 'reading',
-  });
+  account.server.challenges.addJoined();
   return account;
 }
 
 async function queueWhileUnreachable(
   { server, sync }: TestAccount,
-  ...changes: Partial<typeof draft>[]
+  ...changes: Partial<typeof DRAFT>[]
 ) {
   server.isReachable = false;
   for (const change of changes) {
-    await sync.entryQueue.submit({ ...draft, ...change });
+    await sync.entryQueue.submit({ ...DRAFT, ...change });
   }
   server.isReachable = true;
 }
@@ -37,7 +31,7 @@ async function queueWhileUnreachable(
 function listUploads({ server }: TestAccount) {
   return server
     .findRequests('put', '/entries')
-    .map(({ body }) => body as typeof draft & { clientId: string });
+    .map(({ body }) => body as typeof DRAFT & { clientId: string });
 }
 
 function listPendingValues({ store }: TestAccount) {
@@ -52,12 +46,12 @@ function failUploads({ server }: TestAccount, status: number) {
   });
 }
 
-/** Makes the next upload reach the server, and withholds its response. */
-function withholdResponse({ server }: TestAccount) {
-  let release = () => {};
-  const released = new Promise<void>(resolve => (release = resolve));
+/** Delays the response to each upload until the returned function is called. */
+function delayResponses({ server }: TestAccount) {
+  let sendResponses = () => {};
+  const delay = new Promise<void>(resolve => (sendResponses = resolve));
   server.route('put', '/entries', async ({ body }) => {
-    await released;
+    await delay;
     return {
       ...body,
       id: 'entry-1',
@@ -66,7 +60,7 @@ function withholdResponse({ server }: TestAccount) {
       total: body.value,
     };
   });
-  return release;
+  return sendResponses;
 }
 
 afterEach(() => {
@@ -74,14 +68,22 @@ afterEach(() => {
 });
 
 test('reports an entry that the server stored as saved', async () => {
-  const account = await startMember();
+  const account = await startParticipant();
 
-  expect(await account.sync.entryQueue.submit(draft)).toBe('saved');
+  expect(await account.sync.entryQueue.submit(DRAFT)).toBe('saved');
   expect(listPendingValues(account)).toEqual([]);
 });
 
-test('keeps one entry per challenge and date, and uploads in order', async () => {
-  const account = await startMember();
+test('keeps the latest entry of a challenge and date', async () => {
+  const account = await startParticipant();
+
+  await queueWhileUnreachable(account, { value: 20 }, { value: 30 });
+
+  expect(listPendingValues(account)).toEqual([30]);
+});
+
+test('uploads entries in the order of their last change', async () => {
+  const account = await startParticipant();
   await queueWhileUnreachable(
     account,
     { value: 20 },
@@ -97,16 +99,16 @@ test('keeps one entry per challenge and date, and uploads in order', async () =>
 test.each([408, 429, 500, 503])(
   'keeps an entry after status %i',
   async status => {
-    const account = await startMember();
+    const account = await startParticipant();
     failUploads(account, status);
 
-    expect(await account.sync.entryQueue.submit(draft)).toBe('pending');
+    expect(await account.sync.entryQueue.submit(DRAFT)).toBe('pending');
     expect(listPendingValues(account)).toEqual([20]);
   },
 );
 
 test('retries automatically', async () => {
-  const account = await startMember();
+  const account = await startParticipant();
   jest.useFakeTimers();
   await queueWhileUnreachable(account, {});
 
@@ -116,10 +118,10 @@ test('retries automatically', async () => {
 });
 
 test('rejects with a refusal that arrives while the caller waits', async () => {
-  const account = await startMember();
+  const account = await startParticipant();
   failUploads(account, 409);
 
-  await expect(account.sync.entryQueue.submit(draft)).rejects.toThrow(
+  await expect(account.sync.entryQueue.submit(DRAFT)).rejects.toThrow(
     'The standings are final.',
   );
   expect(account.store.getState().entryQueue).toEqual({
@@ -129,7 +131,7 @@ test('rejects with a refusal that arrives while the caller waits', async () => {
 });
 
 test('keeps the reason for a later refusal across a restart', async () => {
-  const account = await startMember();
+  const account = await startParticipant();
   await queueWhileUnreachable(account, {});
   failUploads(account, 409);
   await account.sync.entryQueue.flush();
@@ -142,21 +144,21 @@ test('keeps the reason for a later refusal across a restart', async () => {
 });
 
 test('rejects when the phone cannot store the entry', async () => {
-  const account = await startMember();
+  const account = await startParticipant();
   account.server.isReachable = false;
   jest
     .spyOn(account.services.storage, 'setItem')
     .mockRejectedValue(new Error('The disk is full'));
 
-  await expect(account.sync.entryQueue.submit(draft)).rejects.toThrow(
+  await expect(account.sync.entryQueue.submit(DRAFT)).rejects.toThrow(
     'The disk is full',
   );
 });
 
 test('does not overwrite a queue that could not be read at start', async () => {
-  const account = await startMember();
+  const account = await startParticipant();
   await queueWhileUnreachable(account, {});
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  suppressConsole('warn');
   const read = jest
     .spyOn(account.services.storage, 'getItem')
     .mockRejectedValue(new Error('Locked'));
@@ -169,7 +171,7 @@ test('does not overwrite a queue that could not be read at start', async () => {
 });
 
 test('uploads each queued entry once after the app is killed', async () => {
-  const account = await startMember();
+  const account = await startParticipant();
   await queueWhileUnreachable(account, {}, { date: '2027-01-11' });
 
   await (await startAccount(account)).sync.syncAll();
@@ -182,13 +184,13 @@ test('uploads each queued entry once after the app is killed', async () => {
 });
 
 test('repeats the identical request after the app is killed mid-upload', async () => {
-  const account = await startMember();
-  const release = withholdResponse(account);
-  void account.sync.entryQueue.submit(draft);
+  const account = await startParticipant();
+  const sendResponses = delayResponses(account);
+  void account.sync.entryQueue.submit(DRAFT);
   await waitFor(() => expect(listUploads(account)).toHaveLength(1));
 
   const restarted = await startAccount(account);
-  release();
+  sendResponses();
   await restarted.sync.syncAll();
 
   const [firstUpload, ...laterUploads] = listUploads(account);
@@ -196,25 +198,25 @@ test('repeats the identical request after the app is killed mid-upload', async (
 });
 
 test('uploads a correction made while the entry was in flight', async () => {
-  const account = await startMember();
-  const release = withholdResponse(account);
-  void account.sync.entryQueue.submit(draft);
+  const account = await startParticipant();
+  const sendResponses = delayResponses(account);
+  void account.sync.entryQueue.submit(DRAFT);
   await waitFor(() => expect(listUploads(account)).toHaveLength(1));
 
-  const correction = account.sync.entryQueue.submit({ ...draft, value: 30 });
-  release();
+  const correction = account.sync.entryQueue.submit({ ...DRAFT, value: 30 });
+  sendResponses();
   await correction;
 
   expect(listUploads(account).map(upload => upload.value)).toEqual([20, 30]);
 });
 
 test('updates the time zone before it uploads an entry made after travelling', async () => {
-  const account = await startMember();
+  const account = await startParticipant();
   const { queryClient, server, services, sync } = account;
   queryClient.setQueryData(queryKeys.me, structuredClone(server.accounts.me));
   services.locale.getTimeZone = () => 'Asia/Tokyo';
 
-  await sync.entryQueue.submit(draft);
+  await sync.entryQueue.submit(DRAFT);
 
   expect(server.requests).toMatchObject([
     { url: '/me', body: { timeZone: 'Asia/Tokyo' } },
@@ -224,7 +226,7 @@ test('updates the time zone before it uploads an entry made after travelling', a
 
 describe('when the session expires with an entry queued', () => {
   async function expireSession() {
-    const account = await startMember();
+    const account = await startParticipant();
     await queueWhileUnreachable(account, {});
     account.server.accounts.revokeSession();
     await account.sync.entryQueue.flush();
@@ -237,20 +239,20 @@ describe('when the session expires with an entry queued', () => {
     await (await startAccount(account)).sync.syncAll();
 
     expect(
-      account.server.entries.findDay(draft.challengeId, draft.date)
+      account.server.entries.findDay(DRAFT.challengeId, DRAFT.date)
         ?.manualValue,
     ).toBe(20);
   });
 
   test('does not upload it for another account', async () => {
-    const { server, session, store, sync } = await expireSession();
-    server.accounts.me.accountId = 'account-2';
+    const account = await expireSession();
+    account.server.accounts.me.accountId = 'account-2';
 
-    await session.start(server.accounts.issueTokens());
-    await sync.entryQueue.flush();
+    const { server, store, sync } = await startAccount(account);
+    await sync.syncAll();
 
     expect(selectPendingEntries(store.getState())).toEqual([]);
-    expect(server.entries.listDays(draft.challengeId)).toEqual([]);
+    expect(server.entries.listDays(DRAFT.challengeId)).toEqual([]);
   });
 });
 
@@ -258,10 +260,10 @@ test.each([
   ['the streak and badges', queryKeys.achievements],
   ['analytics', queryKeys.analytics({ teamId: 'team-1' })],
 ])('a saved entry invalidates %s', async (_, queryKey) => {
-  const { queryClient, sync } = await startMember();
+  const { queryClient, sync } = await startParticipant();
   queryClient.setQueryData(queryKey, 'data');
 
-  await sync.entryQueue.submit(draft);
+  await sync.entryQueue.submit(DRAFT);
 
   expect(queryClient.getQueryState(queryKey)?.isInvalidated).toBe(true);
 });

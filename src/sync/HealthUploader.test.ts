@@ -1,10 +1,11 @@
+import { suppressConsole } from '../../test/console';
 import { createSpan } from '../../test/fakes/FakeHealthSource';
 import { startAccount, type TestAccount } from '../../test/startAccount';
 import type { HealthItem, SyncWindow } from '../api/sync';
 
 // Jest runs in America/Denver, and times without an offset are local.
 
-const run = {
+const RUN = {
   ...createSpan('2027-01-12T19:30', '2027-01-12T20:05'),
   id: 'run-1',
   kind: 'running',
@@ -26,8 +27,7 @@ async function connectHealthStore(...kinds: SyncWindow['kind'][]) {
   return { ...account, source: account.services.healthSource };
 }
 
-/** Syncs, and returns what that sync uploaded. */
-async function syncOnce({ server, sync }: TestAccount) {
+async function syncAndListUploads({ server, sync }: TestAccount) {
   server.requests.length = 0;
   await sync.activity.sync('requested');
   const batches = server
@@ -58,9 +58,9 @@ test('uploads only the kinds and dates of joined challenges', async () => {
   const account = await connectHealthStore('steps');
   account.source.setSteps('2027-01-10', 4000);
   account.source.setSteps('2027-01-11', 5000);
-  account.source.workouts = [run];
+  account.source.workouts = [RUN];
 
-  expect((await syncOnce(account)).items).toMatchObject([
+  expect((await syncAndListUploads(account)).items).toMatchObject([
     { kind: 'steps', date: '2027-01-11', value: 5000 },
   ]);
 });
@@ -69,23 +69,26 @@ test('uploads only what changed', async () => {
   const account = await connectHealthStore('steps');
   account.source.setSteps('2027-01-14', 9000);
   account.source.setSteps('2027-01-15', 3000);
-  const [, today] = (await syncOnce(account)).items;
+  const [, today] = (await syncAndListUploads(account)).items;
 
   account.source.setSteps('2027-01-15', 7000);
 
-  expect((await syncOnce(await startAccount(account))).items).toEqual([
-    { ...today, value: 7000 },
-  ]);
+  expect((await syncAndListUploads(await startAccount(account))).items).toEqual(
+    [{ ...today, value: 7000 }],
+  );
 });
 
 test('uploads nothing when a total drops to zero', async () => {
   const account = await connectHealthStore('steps');
   account.source.setSteps('2027-01-15', 7000);
-  await syncOnce(account);
+  await syncAndListUploads(account);
 
   account.source.setSteps('2027-01-15', 0);
 
-  expect(await syncOnce(account)).toEqual({ items: [], deletedIds: [] });
+  expect(await syncAndListUploads(account)).toEqual({
+    items: [],
+    deletedIds: [],
+  });
 });
 
 test("gives each installation's total its own external id", async () => {
@@ -93,7 +96,7 @@ test("gives each installation's total its own external id", async () => {
   for (const count of [12_000, 300]) {
     const account = await connectHealthStore('steps');
     account.source.setSteps('2027-01-15', count);
-    externalIds.add((await syncOnce(account)).items[0]?.externalId);
+    externalIds.add((await syncAndListUploads(account)).items[0]?.externalId);
   }
 
   expect(externalIds.size).toBe(2);
@@ -102,11 +105,11 @@ test("gives each installation's total its own external id", async () => {
 test('uploads an unchanged total again for a newly joined challenge', async () => {
   const account = await connectHealthStore('steps');
   account.source.setSteps('2027-01-15', 7000);
-  await syncOnce(account);
+  await syncAndListUploads(account);
 
   account.server.sync.windows.push(createWindow('steps', 'second-challenge'));
 
-  expect((await syncOnce(account)).items).toHaveLength(1);
+  expect((await syncAndListUploads(account)).items).toHaveLength(1);
 });
 
 test('counts the whole night that ends on the first date', async () => {
@@ -115,7 +118,7 @@ test('counts the whole night that ends on the first date', async () => {
     { ...createSpan('2027-01-10T23:00', '2027-01-11T06:20'), stage: 'asleep' },
   ];
 
-  expect((await syncOnce(account)).items).toMatchObject([
+  expect((await syncAndListUploads(account)).items).toMatchObject([
     { date: '2027-01-11', value: 7.33 },
   ]);
 });
@@ -125,14 +128,14 @@ test('moves sleep synced before midnight to the date of waking', async () => {
   account.source.sleepSamples = [
     { ...createSpan('2027-01-13T21:00', '2027-01-13T23:30'), stage: 'asleep' },
   ];
-  const [partialNight] = (await syncOnce(account)).items;
+  const [partialNight] = (await syncAndListUploads(account)).items;
 
   account.source.sleepSamples.push({
     ...createSpan('2027-01-14T00:00', '2027-01-14T06:00'),
     stage: 'asleep',
   });
 
-  expect(await syncOnce(account)).toMatchObject({
+  expect(await syncAndListUploads(account)).toMatchObject({
     items: [{ date: '2027-01-14', value: 8.5 }],
     deletedIds: [partialNight?.externalId],
   });
@@ -140,9 +143,9 @@ test('moves sleep synced before midnight to the date of waking', async () => {
 
 test('dates a run at 19:30 in Denver by its local date', async () => {
   const account = await connectHealthStore('running');
-  account.source.workouts = [run];
+  account.source.workouts = [RUN];
 
-  expect((await syncOnce(account)).items).toMatchObject([
+  expect((await syncAndListUploads(account)).items).toMatchObject([
     { date: '2027-01-12', value: 5.2, startedAt: '2027-01-13T02:30:00.000Z' },
   ]);
 });
@@ -151,73 +154,89 @@ test("uploads Tuesday's run that reaches the store after Friday's sync", async (
   const account = await connectHealthStore('running');
   account.source.workouts = [
     {
-      ...run,
+      ...RUN,
       ...createSpan('2027-01-15T07:00', '2027-01-15T07:30'),
       id: 'friday',
     },
   ];
-  await syncOnce(account);
+  await syncAndListUploads(account);
 
-  account.source.workouts.push(run);
+  account.source.workouts.push(RUN);
 
-  expect((await syncOnce(account)).items).toMatchObject([
+  expect((await syncAndListUploads(account)).items).toMatchObject([
     { externalId: 'run-1' },
   ]);
 });
 
 test('deletes a workout that the store reports as deleted', async () => {
   const account = await connectHealthStore('running');
-  account.source.workouts = [run];
-  await syncOnce(account);
+  account.source.workouts = [RUN];
+  await syncAndListUploads(account);
 
   account.source.deleteWorkout('run-1');
   account.source.deleteWorkout('never-uploaded');
 
-  expect((await syncOnce(account)).deletedIds).toEqual(['run-1']);
+  expect((await syncAndListUploads(account)).deletedIds).toEqual(['run-1']);
 });
 
-test('does not delete a workout that is merely absent', async () => {
+test('does not delete a workout that is absent without a reported deletion', async () => {
   const account = await connectHealthStore('running');
-  account.source.workouts = [run];
-  await syncOnce(account);
+  account.source.workouts = [RUN];
+  await syncAndListUploads(account);
 
   account.source.workouts = [];
 
-  expect((await syncOnce(account)).deletedIds).toEqual([]);
+  expect((await syncAndListUploads(account)).deletedIds).toEqual([]);
 });
 
 test('uploads an item again after the server was unreachable', async () => {
   const account = await connectHealthStore('steps');
   account.source.setSteps('2027-01-15', 7000);
   account.server.isReachable = false;
-  await syncOnce(account);
+  await syncAndListUploads(account);
 
   account.server.isReachable = true;
 
-  expect((await syncOnce(account)).items).toHaveLength(1);
+  expect((await syncAndListUploads(account)).items).toHaveLength(1);
 });
 
 test('uploads a skipped item again', async () => {
   const account = await connectHealthStore('running');
-  account.source.workouts = [run];
+  account.source.workouts = [RUN];
   account.server.sync.skipped = [
     { externalId: 'run-1', reason: 'futureDate', message: 'In the future.' },
   ];
-  await syncOnce(account);
+  await syncAndListUploads(account);
 
-  expect((await syncOnce(account)).items).toHaveLength(1);
+  expect((await syncAndListUploads(account)).items).toHaveLength(1);
 });
 
-test('uploads the other kinds when one cannot be read', async () => {
-  const account = await connectHealthStore('meditation', 'steps');
-  account.source.setSteps('2027-01-15', 7000);
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-  jest
-    .spyOn(account.source, 'readMindfulSessions')
-    .mockRejectedValue(new Error('Unsupported'));
+describe('when one kind cannot be read', () => {
+  async function connectWithUnreadableKind() {
+    const account = await connectHealthStore('meditation', 'steps');
+    account.source.setSteps('2027-01-15', 7000);
+    suppressConsole('warn');
+    jest
+      .spyOn(account.source, 'readMindfulSessions')
+      .mockRejectedValue(new Error('Unsupported'));
+    return account;
+  }
 
-  expect((await syncOnce(account)).items).toMatchObject([{ kind: 'steps' }]);
-  expect(getConnection(account).failure).toBe('healthStoreUnreadable');
+  test('uploads the other kinds', async () => {
+    const account = await connectWithUnreadableKind();
+
+    expect((await syncAndListUploads(account)).items).toMatchObject([
+      { kind: 'steps' },
+    ]);
+  });
+
+  test('records the failure on the connection', async () => {
+    const account = await connectWithUnreadableKind();
+
+    await account.sync.activity.sync('requested');
+
+    expect(getConnection(account).failure).toBe('healthStoreUnreadable');
+  });
 });
 
 test('follows access that is revoked and granted in the settings', async () => {
@@ -225,7 +244,7 @@ test('follows access that is revoked and granted in the settings', async () => {
   const statuses = [];
   for (const access of ['denied', 'granted'] as const) {
     account.source.access = access;
-    await syncOnce(account);
+    await syncAndListUploads(account);
     statuses.push(getConnection(account).status);
   }
 
@@ -238,5 +257,5 @@ test('reads nothing after disconnecting', async () => {
 
   await account.sync.activity.disconnectHealthStore();
 
-  expect((await syncOnce(account)).items).toEqual([]);
+  expect((await syncAndListUploads(account)).items).toEqual([]);
 });

@@ -1,26 +1,18 @@
 import { createProblem } from '../../test/server/Router';
 import { startAccount } from '../../test/startAccount';
 
-const reminder = {
-  id: 'reminder-1',
-  kind: 'threeDaysLeft',
-  challengeId: 'challenge-1',
-  challengeTitle: 'New Year Steps',
-  deliverAt: '2027-01-29T16:00:00Z',
-} as const;
-
 async function startWithReminder() {
   const account = await startAccount();
-  account.server.notifications.reminders = [reminder];
   return {
     ...account,
+    reminder: account.server.notifications.addReminder(),
     push: account.services.pushService,
     member: account.server.accounts.me.member!,
   };
 }
 
-test('registers a token and schedules the upcoming reminders', async () => {
-  const { push, sync } = await startWithReminder();
+test('schedules the upcoming reminders', async () => {
+  const { push, reminder, sync } = await startWithReminder();
 
   await sync.reminders.refresh();
 
@@ -28,7 +20,7 @@ test('registers a token and schedules the upcoming reminders', async () => {
     {
       id: 'reminder-1',
       title: '3 days left',
-      body: 'There’s still time to add to New Year Steps.',
+      body: 'There’s still time to add to Winter Wheels.',
       challengeId: 'challenge-1',
       deliverAt: new Date(reminder.deliverAt),
     },

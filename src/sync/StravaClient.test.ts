@@ -1,23 +1,12 @@
 import { createProblem } from '../../test/server/Router';
+import { STRAVA_AUTHORIZATION } from '../../test/server/sync';
 import { startAccount, type TestAccount } from '../../test/startAccount';
-import { getToday } from '../lib/dates';
 
 async function connectStrava() {
   const account = await startAccount();
   const { server, sync } = account;
-  server.sync.windows = [
-    {
-      challengeId: 'challenge-1',
-      kind: 'running',
-      from: getToday(),
-      to: getToday(),
-    },
-  ];
-  await sync.activity.connectStrava({
-    code: 'code',
-    scope: 'read,activity:read',
-    state: 'state',
-  });
+  server.sync.addWindow('running');
+  await sync.activity.connectStrava(STRAVA_AUTHORIZATION);
   await sync.activity.sync('requested');
   server.requests.length = 0;
   return account;
@@ -33,17 +22,11 @@ function listStravaRequests({ server }: TestAccount) {
     .map(({ url }) => url);
 }
 
-function joinValues(items: Map<string, string>) {
-  return [...items.values()].join();
-}
-
 test('keeps the refresh token in secure storage only', async () => {
   const { services } = await connectStrava();
 
-  expect(joinValues(services.secureStorage.items)).toContain(
-    'strava-refresh-1',
-  );
-  expect(joinValues(services.storage.items)).not.toContain('strava-refresh');
+  expect(services.secureStorage.joinValues()).toContain('strava-refresh-1');
+  expect(services.storage.joinValues()).not.toContain('strava-refresh');
 });
 
 test('refreshes once when the access token is refused', async () => {
@@ -69,7 +52,7 @@ test('saves a new refresh token before using its access token', async () => {
   let storedAtLastSync = '';
   server.addGuard(({ url }) => {
     if (url === '/sync') {
-      storedAtLastSync = joinValues(services.secureStorage.items);
+      storedAtLastSync = services.secureStorage.joinValues();
     }
   });
 
@@ -121,17 +104,22 @@ test('does not call Strava without a running or cycling challenge', async () => 
   expect(listStravaRequests(account)).toEqual([]);
 });
 
-test('revokes the grant and removes the tokens on disconnecting', async () => {
-  const { server, services, sync } = await connectStrava();
+test('revokes the grant on disconnecting', async () => {
+  const { server, sync } = await connectStrava();
 
   await sync.activity.disconnectStrava();
 
   expect(server.findRequests('post', '/strava/disconnect')).toMatchObject([
     { body: { refreshToken: 'strava-refresh-1' } },
   ]);
-  expect(joinValues(services.secureStorage.items)).not.toContain(
-    'strava-refresh',
-  );
+});
+
+test('removes the tokens on disconnecting', async () => {
+  const { services, sync } = await connectStrava();
+
+  await sync.activity.disconnectStrava();
+
+  expect(services.secureStorage.joinValues()).not.toContain('strava-refresh');
 });
 
 test('keeps the tokens when revoking fails', async () => {
@@ -140,9 +128,7 @@ test('keeps the tokens when revoking fails', async () => {
 
   await expect(sync.activity.disconnectStrava()).rejects.toThrow();
 
-  expect(joinValues(services.secureStorage.items)).toContain(
-    'strava-refresh-1',
-  );
+  expect(services.secureStorage.joinValues()).toContain('strava-refresh-1');
 });
 
 describe('discarding the grant', () => {
@@ -151,9 +137,7 @@ describe('discarding the grant', () => {
 
     await sync.activity.discardStravaGrant();
 
-    expect(joinValues(services.secureStorage.items)).not.toContain(
-      'strava-refresh',
-    );
+    expect(services.secureStorage.joinValues()).not.toContain('strava-refresh');
   });
 
   test('resets the connection', async () => {
@@ -172,9 +156,7 @@ describe('discarding the grant', () => {
 
     await sync.activity.discardStravaGrant();
 
-    expect(joinValues(services.secureStorage.items)).not.toContain(
-      'strava-refresh',
-    );
+    expect(services.secureStorage.joinValues()).not.toContain('strava-refresh');
   });
 
   test('can be retried after an outage', async () => {

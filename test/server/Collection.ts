@@ -1,5 +1,22 @@
 import { createProblem } from './Router';
 
+const PAGE_SIZE = 50;
+
+interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** Returns the page of `items` that starts at `cursor`, an index. */
+export function getPage<Item>(items: Item[], cursor?: string): Page<Item> {
+  const start = Number(cursor ?? 0);
+  const end = start + PAGE_SIZE;
+  return {
+    items: items.slice(start, end),
+    nextCursor: end < items.length ? String(end) : null,
+  };
+}
+
 /** The rows of one resource. `createDefaults` gives a new row's other fields. */
 export class Collection<Item extends { id: string }> {
   items: Item[] = [];
@@ -7,14 +24,16 @@ export class Collection<Item extends { id: string }> {
 
   constructor(
     private readonly idPrefix: string,
-    private readonly createDefaults: () => Omit<Item, 'id'>,
+    private readonly createDefaults: (
+      fields: Partial<Item>,
+    ) => Omit<Item, 'id'>,
   ) {}
 
   add(fields: Partial<Item> = {}): Item {
     this.lastNumber += 1;
     const item = {
+      ...this.createDefaults(fields),
       id: `${this.idPrefix}-${this.lastNumber}`,
-      ...this.createDefaults(),
       ...fields,
     } as Item;
     this.items.push(item);
@@ -33,7 +52,7 @@ export class Collection<Item extends { id: string }> {
     this.items.splice(this.items.indexOf(this.find(id)), 1);
   }
 
-  toPage(): { items: Item[]; nextCursor: null } {
+  toPage(): Page<Item> {
     return { items: this.items, nextCursor: null };
   }
 }

@@ -29,6 +29,10 @@ export class Accounts {
     };
   }
 
+  endMembership(): void {
+    Object.assign(this.me, { member: null, organization: null });
+  }
+
   /** Refuses the access tokens issued so far. A refresh still succeeds. */
   expireAccessTokens(): void {
     this.firstValidAccessToken = this.issuedCount + 1;

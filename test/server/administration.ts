@@ -47,9 +47,9 @@ export function registerAdministrationRoutes(
   router.route('patch', '/organizations/current', ({ body }) =>
     Object.assign(accounts.me.organization!, body),
   );
-  router.route('delete', '/organizations/current', () => {
-    Object.assign(accounts.me, { member: null, organization: null });
-  });
+  router.route('delete', '/organizations/current', () =>
+    accounts.endMembership(),
+  );
   router.route('get', '/time-zones', () => ({
     items: ['America/New_York', 'Europe/London', 'UTC'],
   }));

@@ -43,9 +43,6 @@ export function registerAnalyticsRoutes(
     funnel: null,
   };
   router.route('get', '/analytics', () => analytics);
-  router.route('get', '/analytics/challenges', () => ({
-    items: challenges.items,
-    nextCursor: null,
-  }));
+  router.route('get', '/analytics/challenges', () => challenges.toPage());
   return analytics;
 }

@@ -43,7 +43,7 @@ export function registerChallengeEditingRoutes(
   router.route('post', '/challenges/{id}/publish', ({ path }) =>
     publishChallenge(challenges.find(path.id)),
   );
-  router.route('delete', '/challenges/{id}', ({ path }) => {
-    challenges.items = challenges.items.filter(({ id }) => id !== path.id);
-  });
+  router.route('delete', '/challenges/{id}', ({ path }) =>
+    challenges.remove(path.id),
+  );
 }

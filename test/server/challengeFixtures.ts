@@ -6,6 +6,7 @@ import type {
 } from '../../src/api/leaderboards';
 import { KIND_METRICS } from '../../src/lib/challengeKinds';
 import { addDays, getToday, type IsoDate } from '../../src/lib/dates';
+import type { EntryDraft } from '../../src/store/entryQueueSlice';
 
 export type Participation = NonNullable<Challenge['participation']>;
 
@@ -63,7 +64,19 @@ export function createParticipation(
   };
 }
 
-/** Returns `count` standings, "Member 1" first, whose totals fall by 10 to 10. */
+/** Returns an entry for today in the challenge of `createChallenge`. */
+export function createEntryDraft(fields: Partial<EntryDraft> = {}): EntryDraft {
+  const { id, title } = createChallenge();
+  return {
+    challengeId: id,
+    challengeTitle: title,
+    date: getToday(),
+    value: 20,
+    ...fields,
+  };
+}
+
+/** Returns `count` standings, "Member 1" first, with totals that descend in steps of 10 and end at 10. */
 export function createStandings(count: number): IndividualStanding[] {
   return Array.from({ length: count }, (_, index) => ({
     rank: index + 1,

@@ -2,6 +2,7 @@ import type { Challenge, ChallengeStatus } from '../../src/api/challenges';
 import { getToday } from '../../src/lib/dates';
 import type { Accounts } from './accounts';
 import { createChallenge, createParticipation } from './challengeFixtures';
+import { Collection } from './Collection';
 import { createProblem, type Router } from './Router';
 
 const STATUS_BY_STATE: Record<Challenge['state'], ChallengeStatus> = {
@@ -12,16 +13,9 @@ const STATUS_BY_STATE: Record<Challenge['state'], ChallengeStatus> = {
 };
 
 /** The challenges that the caller can see. */
-export class Challenges {
-  items: Challenge[] = [];
-
-  add(fields: Partial<Challenge> = {}): Challenge {
-    const challenge = createChallenge({
-      id: `challenge-${this.items.length + 1}`,
-      ...fields,
-    });
-    this.items.push(challenge);
-    return challenge;
+export class Challenges extends Collection<Challenge> {
+  constructor() {
+    super('challenge', createChallenge);
   }
 
   /** Adds a challenge that the caller has been in since its start. */
@@ -31,14 +25,6 @@ export class Challenges {
       total,
       joinedSpans: [{ from: challenge.startDate, to: null }],
     });
-    return challenge;
-  }
-
-  find(id: string): Challenge {
-    const challenge = this.items.find(item => item.id === id);
-    if (!challenge) {
-      throw createProblem(404, 'notFound');
-    }
     return challenge;
   }
 }

@@ -1,9 +1,7 @@
 import type { Block, Member } from '../../src/api/members';
 import type { Team } from '../../src/api/teams';
-import { Collection } from './Collection';
+import { Collection, getPage } from './Collection';
 import { createProblem, createFieldProblem, type Router } from './Router';
-
-const MEMBER_PAGE_SIZE = 50;
 
 /** The organization's teams, members and blocks. The first member is the caller. */
 export interface Directory {
@@ -94,13 +92,7 @@ function registerMemberRoutes(
           (!teamId || member.teamId === teamId) &&
           (!role || member.role === role),
       );
-      const start = Number(cursor ?? 0);
-      const end = start + MEMBER_PAGE_SIZE;
-      return {
-        items: matches.slice(start, end),
-        nextCursor: end < matches.length ? String(end) : null,
-        totalCount: matches.length,
-      };
+      return { ...getPage(matches, cursor), totalCount: matches.length };
     },
   );
   router.route('patch', '/members/{id}', ({ path, body }) => {

@@ -4,9 +4,8 @@ import type {
   OwnStanding,
   TeamStanding,
 } from '../../src/api/leaderboards';
+import { getPage } from './Collection';
 import type { Router } from './Router';
-
-const PAGE_SIZE = 50;
 
 /** The standings that every challenge reports. */
 export interface Standings {
@@ -16,18 +15,6 @@ export interface Standings {
   currentTeam: TeamStanding | null;
   exclusions: Exclusion[];
   hiddenTotals: HiddenTotal[];
-}
-
-function getPage<Item>(
-  items: Item[],
-  cursor?: string,
-): { items: Item[]; nextCursor: string | null } {
-  const start = Number(cursor ?? 0);
-  const end = start + PAGE_SIZE;
-  return {
-    items: items.slice(start, end),
-    nextCursor: end < items.length ? String(end) : null,
-  };
 }
 
 export function registerLeaderboardRoutes(router: Router): Standings {

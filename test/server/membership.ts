@@ -44,9 +44,7 @@ export function registerMembershipRoutes(
     return organization;
   });
 
-  router.route('post', '/organizations/leave', () => {
-    Object.assign(accounts.me, { member: null, organization: null });
-  });
+  router.route('post', '/organizations/leave', () => accounts.endMembership());
 
   router.route('post', '/subscription-requests', () =>
     Object.assign(accounts.me.organization!, {

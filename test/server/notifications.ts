@@ -3,7 +3,7 @@ import type { Accounts } from './accounts';
 import type { Router } from './Router';
 
 export class Notifications {
-  reminders: Reminder[] = [];
+  readonly reminders: Reminder[] = [];
   readonly inbox: Notification[] = [];
 
   add(fields: Partial<Notification>): void {
@@ -17,6 +17,18 @@ export class Notifications {
       createdAt: new Date().toISOString(),
       ...fields,
     });
+  }
+
+  addReminder(): Reminder {
+    const reminder: Reminder = {
+      id: `reminder-${this.reminders.length + 1}`,
+      kind: 'threeDaysLeft',
+      challengeId: 'challenge-1',
+      challengeTitle: 'Winter Wheels',
+      deliverAt: '2099-01-29T09:00:00Z',
+    };
+    this.reminders.push(reminder);
+    return reminder;
   }
 
   countUnread(): number {

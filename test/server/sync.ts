@@ -1,10 +1,19 @@
 import dayjs from 'dayjs';
 import type {
   ServerConnections,
+  StravaAuthorization,
   StravaTokens,
 } from '../../src/api/connections';
 import type { SyncSummary, SyncWindow } from '../../src/api/sync';
+import { getToday } from '../../src/lib/dates';
 import { createProblem, type Router } from './Router';
+
+/** The parameters of a redirect from Strava that the server accepts. */
+export const STRAVA_AUTHORIZATION: StravaAuthorization = {
+  code: 'code',
+  scope: 'read,activity:read',
+  state: 'state',
+};
 
 /** The server's side of syncing, with a Strava grant behind it. */
 export class SyncState {
@@ -19,6 +28,16 @@ export class SyncState {
   /** The only tokens that Strava accepts; null once the grant is revoked. */
   stravaTokens: StravaTokens | null = null;
   private issuedCount = 0;
+
+  /** Adds a window that covers only today. */
+  addWindow(kind: SyncWindow['kind']): void {
+    this.windows.push({
+      challengeId: `challenge-${this.windows.length + 1}`,
+      kind,
+      from: getToday(),
+      to: getToday(),
+    });
+  }
 
   issueStravaTokens(): StravaTokens {
     this.issuedCount += 1;

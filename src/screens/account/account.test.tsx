@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { enterEmailCode } from '../../../test/emailCode';
-import { renderApp } from '../../../test/renderApp';
+import { renderApp, type TestApp } from '../../../test/renderApp';
 import { EMAIL_CODE, TEST_PASSWORD } from '../../../test/server/accounts';
 import { createProblem } from '../../../test/server/Router';
+import { STRAVA_AUTHORIZATION } from '../../../test/server/sync';
 import { queryKeys } from '../../api/queryKeys';
 
 const HIDE_ME = 'Hide me from individual leaderboards';
@@ -23,6 +24,12 @@ async function changePassword(currentPassword: string) {
   await app.fill('New password', 'lantern otter meadow');
   await app.press('Save password');
   return app;
+}
+
+async function deleteAccount(app: TestApp) {
+  await app.press('Delete account');
+  await app.press('Delete my account');
+  await app.press('Delete for good');
 }
 
 test('the member can hide from leaderboards', async () => {
@@ -58,7 +65,7 @@ test('the switch reverts when saving fails', async () => {
   expect(screen.getByRole('switch', { name: HIDE_ME })).not.toBeChecked();
 });
 
-test('the current password permits a new one', async () => {
+test('the password changes when the current one is correct', async () => {
   const app = await changePassword(TEST_PASSWORD);
 
   await screen.findByText('Password saved');
@@ -111,12 +118,25 @@ test('leaving the organization leads to Welcome', async () => {
 test('deleting the account leaves no session on the phone', async () => {
   const app = await openAccount();
 
-  await app.press('Delete account');
-  await app.press('Delete my account');
-  await app.press('Delete for good');
+  await deleteAccount(app);
 
   await screen.findByText('Your account has been deleted');
   expect(app.services.secureStorage.items.size).toBe(0);
+});
+
+test('deleting the account sends the Strava token for revocation', async () => {
+  const app = await openAccount();
+  await act(() =>
+    app.runtime.sync.account!.activity.connectStrava(STRAVA_AUTHORIZATION),
+  );
+
+  await deleteAccount(app);
+
+  await waitFor(() =>
+    expect(app.server.findRequests('delete', '/me')).toMatchObject([
+      { body: { stravaRefreshToken: 'strava-refresh-1' } },
+    ]),
+  );
 });
 
 test('a refused deletion shows the reason', async () => {
@@ -127,9 +147,7 @@ test('a refused deletion shows the reason', async () => {
     });
   });
 
-  await app.press('Delete account');
-  await app.press('Delete my account');
-  await app.press('Delete for good');
+  await deleteAccount(app);
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
     'Hand the role over first.',

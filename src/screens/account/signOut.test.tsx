@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { renderApp, restartApp } from '../../../test/renderApp';
-import { getToday } from '../../lib/dates';
+import { createEntryDraft } from '../../../test/server/challengeFixtures';
 
 test('a signed-out phone starts at Sign in', async () => {
   const app = await renderApp();
@@ -22,12 +22,7 @@ test('signing out warns about entries that are not uploaded', async () => {
   await app.press('Profile', 'tab');
   app.server.isReachable = false;
   await act(() =>
-    app.runtime.sync.account!.entryQueue.submit({
-      challengeId: 'challenge-1',
-      challengeTitle: 'Reading month',
-      date: getToday(),
-      value: 20,
-    }),
+    app.runtime.sync.account!.entryQueue.submit(createEntryDraft()),
   );
 
   await app.press('Sign out');

@@ -1,10 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pickDate } from '../../../test/datePicker';
-import { renderApp, type TestApp } from '../../../test/renderApp';
+import {
+  renderApp,
+  type RenderOptions,
+  type TestApp,
+} from '../../../test/renderApp';
 import { getRelativeDate } from '../../../test/server/challengeFixtures';
 import { formatDate } from '../../lib/format';
 
-async function openAnalytics(options: Parameters<typeof renderApp>[0] = {}) {
+async function openAnalytics(options: RenderOptions = {}) {
   const app = await renderApp({ role: 'hr', ...options });
   await app.press('Analytics', 'tab');
   await screen.findByText('4 of 10 people');
@@ -59,7 +63,7 @@ test('an empty team has a row without a rate', async () => {
   expect(screen.getByLabelText('Support, –')).toBeVisible();
 });
 
-test('a period ends today', async () => {
+test('a preset period ends today', async () => {
   const app = await openAnalytics();
 
   await app.press('Period: 14 days');

@@ -36,12 +36,20 @@ describe('with a password', () => {
     expect(await findHomeTab()).toBeVisible();
   });
 
-  test('a wrong password is explained and the address is kept', async () => {
+  test('a wrong password is explained', async () => {
     const app = await renderApp({ isSignedIn: false });
 
     await signIn(app, EMAIL, 'not the password');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Wrong e-mail/);
+  });
+
+  test('the address stays in its field after a wrong password', async () => {
+    const app = await renderApp({ isSignedIn: false });
+
+    await signIn(app, EMAIL, 'not the password');
+
+    await screen.findByRole('alert');
     expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue(EMAIL);
   });
 

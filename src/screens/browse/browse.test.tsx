@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../../test/renderApp';
+import { renderApp, type RenderOptions } from '../../../test/renderApp';
 import { getRelativeDate } from '../../../test/server/challengeFixtures';
 
 const JOIN_URL = '/challenges/challenge-1/join';
 
-async function openBrowse({
-  prepare,
-  role,
-}: Parameters<typeof renderApp>[0] = {}) {
+async function openBrowse({ prepare, role }: RenderOptions = {}) {
   const app = await renderApp({
     role,
     prepare: environment => {

@@ -34,7 +34,7 @@ function openWithStandings(
 
 afterEach(() => jest.restoreAllMocks());
 
-test('the own row is shown however far down it is', async () => {
+test('the own row is shown when its rank is below the top rows', async () => {
   await openWithStandings({
     individuals: createStandings(60),
     currentMember: OWN_STANDING,
@@ -180,7 +180,7 @@ describe('exclusion', () => {
     expect(await screen.findByText('Nobody is excluded')).toBeVisible();
   });
 
-  test('an employee is not offered it', async () => {
+  test('an employee cannot exclude a member', async () => {
     const app = await openWithStandings({ individuals: createStandings(2) });
 
     await app.press(/^2nd, Member 2/);

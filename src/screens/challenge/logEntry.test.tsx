@@ -1,12 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { pickDate } from '../../../test/datePicker';
+import { openLink } from '../../../test/links';
 import { openJoinedChallenge } from '../../../test/openChallenge';
 import type { TestApp } from '../../../test/renderApp';
 import { getRelativeDate } from '../../../test/server/challengeFixtures';
 import { createFieldProblem } from '../../../test/server/Router';
 import { queryKeys } from '../../api/queryKeys';
 import * as dates from '../../lib/dates';
-import { linkedChallengeChanged } from '../../store/onboardingSlice';
 
 const AMOUNT_LABEL = /^Amount in/;
 
@@ -67,7 +67,7 @@ test.each([
   },
 );
 
-test('a preset can be stepped up', async () => {
+test('a preset can be incremented', async () => {
   const app = await openSheet();
 
   await app.press('20 min');
@@ -118,18 +118,29 @@ test('the sheet shows the existing value of the date', async () => {
   ).toBeVisible();
 });
 
-test("the server's refusal is shown and the amount is kept", async () => {
-  const app = await openSheet();
-  app.server.route('put', '/entries', () => {
-    throw createFieldProblem('date', 'The standings are final.');
+describe("after the server's refusal", () => {
+  async function saveRefusedAmount() {
+    const app = await openSheet();
+    app.server.route('put', '/entries', () => {
+      throw createFieldProblem('date', 'The standings are final.');
+    });
+    await saveAmount(app, '40');
+  }
+
+  test('the reason is shown', async () => {
+    await saveRefusedAmount();
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'The standings are final.',
+    );
   });
 
-  await saveAmount(app, '40');
+  test('the amount stays in its field', async () => {
+    await saveRefusedAmount();
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(
-    'The standings are final.',
-  );
-  expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('40');
+    await screen.findByRole('alert');
+    expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('40');
+  });
 });
 
 test('closing the sheet keeps a typed amount', async () => {
@@ -158,14 +169,11 @@ test('a typed amount is not carried to the challenge that a link opens', async (
   await app.fill(AMOUNT_LABEL, '40');
   await app.press('Close');
   const other = app.server.challenges.addJoined({
-    id: 'challenge-2',
     title: 'Night Reads',
   });
   app.runtime.queryClient.setQueryData(queryKeys.challenge(other.id), other);
 
-  await act(async () =>
-    app.runtime.store.dispatch(linkedChallengeChanged(other.id)),
-  );
+  await openLink(`tallywell://challenge/${other.id}`);
   await screen.findByRole('heading', { name: 'Night Reads' });
   await app.press('Log entry');
 

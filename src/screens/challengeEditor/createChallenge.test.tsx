@@ -1,29 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { openTemplate, publishChallenge } from '../../../test/challengeEditor';
 import { pickDate } from '../../../test/datePicker';
-import { renderApp, type TestApp } from '../../../test/renderApp';
 import { getRelativeDate } from '../../../test/server/challengeFixtures';
 import { createFieldProblem } from '../../../test/server/Router';
 
-async function openEditor(template: RegExp, role: 'hr' | 'leader' = 'hr') {
-  const app = await renderApp({ role });
-  await app.press('Browse', 'tab');
-  await app.press('New challenge');
-  await app.press(template);
-  return app;
-}
-
-async function publishChallenge(app: TestApp) {
-  await app.press('Publish');
-  await screen.findByText('Challenge published');
-  return app.server.findRequests('post', '/challenges')[0]!.body as Record<
-    string,
-    unknown
-  >;
-}
-
 describe('a new challenge', () => {
   test('is published from a template, starting tomorrow', async () => {
-    const app = await openEditor(/Lights Out/);
+    const app = await openTemplate(/Lights Out/);
 
     expect(await publishChallenge(app)).toMatchObject({
       title: 'Lights Out',
@@ -38,7 +21,7 @@ describe('a new challenge', () => {
   });
 
   test('opens on its detail screen once it is saved', async () => {
-    const app = await openEditor(/Lights Out/);
+    const app = await openTemplate(/Lights Out/);
 
     await publishChallenge(app);
 
@@ -48,7 +31,7 @@ describe('a new challenge', () => {
   });
 
   test('can be saved as a draft', async () => {
-    const app = await openEditor(/Lights Out/);
+    const app = await openTemplate(/Lights Out/);
 
     await app.press('Save draft');
 
@@ -57,16 +40,22 @@ describe('a new challenge', () => {
   });
 
   test('belongs to a leader’s own team', async () => {
-    const app = await openEditor(/Lights Out/, 'leader');
+    const app = await openTemplate(/Lights Out/, 'leader');
 
-    expect(
-      screen.queryByRole('radio', { name: 'Whole organization' }),
-    ).not.toBeOnTheScreen();
     expect(await publishChallenge(app)).toMatchObject({ scope: 'team' });
   });
 
+  test('offers a leader no organization-wide audience', async () => {
+    await openTemplate(/Lights Out/, 'leader');
+
+    await screen.findByLabelText('Title');
+    expect(
+      screen.queryByRole('radio', { name: 'Whole organization' }),
+    ).not.toBeOnTheScreen();
+  });
+
   test('shows the metric of the chosen kind', async () => {
-    const app = await openEditor(/Start from scratch/);
+    const app = await openTemplate(/Start from scratch/);
 
     await app.press('Cycling', 'radio');
 
@@ -74,7 +63,7 @@ describe('a new challenge', () => {
   });
 
   test('keeps its duration when the start date moves', async () => {
-    const app = await openEditor(/One Calm Week/);
+    const app = await openTemplate(/One Calm Week/);
 
     await app.press(/^Start date/);
     await pickDate(getRelativeDate(3));
@@ -85,9 +74,15 @@ describe('a new challenge', () => {
     });
   });
 
-  test('warns when it outlasts the plan', async () => {
-    const app = await openEditor(/One Calm Week/);
+  test('shows no warning when it ends within the plan', async () => {
+    await openTemplate(/One Calm Week/);
+
+    await screen.findByLabelText('Title');
     expect(screen.queryByText(/ends after your plan/)).not.toBeOnTheScreen();
+  });
+
+  test('warns when it outlasts the plan', async () => {
+    const app = await openTemplate(/One Calm Week/);
 
     await app.press('4 weeks', 'radio');
 
@@ -95,9 +90,9 @@ describe('a new challenge', () => {
   });
 });
 
-describe('bad input', () => {
+describe('invalid input', () => {
   test('shows inline errors instead of being sent', async () => {
-    const app = await openEditor(/Start from scratch/);
+    const app = await openTemplate(/Start from scratch/);
 
     await app.press('Publish');
 
@@ -110,8 +105,8 @@ describe('bad input', () => {
     expect(app.server.challenges.items).toEqual([]);
   });
 
-  test('loses the unreachable-goal error when the cap is raised', async () => {
-    const app = await openEditor(/One Calm Week/);
+  test('is validated again when the daily cap changes', async () => {
+    const app = await openTemplate(/One Calm Week/);
     await app.fill('Daily cap (optional)', '5');
     await app.press('Publish');
     await screen.findByText(/the most anyone can reach is 35 min/);
@@ -124,7 +119,7 @@ describe('bad input', () => {
   });
 
   test('shows the server’s refusal', async () => {
-    const app = await openEditor(/Lights Out/);
+    const app = await openTemplate(/Lights Out/);
     app.server.route('post', '/challenges', () => {
       throw createFieldProblem('title', 'Title must have something visible.');
     });
@@ -138,8 +133,8 @@ describe('bad input', () => {
 });
 
 describe('typed text', () => {
-  test('survives a failed save', async () => {
-    const app = await openEditor(/Lights Out/);
+  test('is kept after a failed save', async () => {
+    const app = await openTemplate(/Lights Out/);
     await app.fill('Title', 'Early Nights');
     app.server.isReachable = false;
     await app.press('Publish');
@@ -152,7 +147,7 @@ describe('typed text', () => {
   });
 
   test('is kept when the user decides not to leave', async () => {
-    const app = await openEditor(/Lights Out/);
+    const app = await openTemplate(/Lights Out/);
     await app.fill('Title', 'Early Nights');
 
     await app.press('Back');
@@ -162,7 +157,7 @@ describe('typed text', () => {
   });
 
   test('is discarded on confirmation', async () => {
-    const app = await openEditor(/Lights Out/);
+    const app = await openTemplate(/Lights Out/);
     await app.fill('Title', 'Early Nights');
 
     await app.press('Back');
@@ -171,105 +166,5 @@ describe('typed text', () => {
     expect(
       await screen.findByRole('button', { name: /Start from scratch/ }),
     ).toBeOnTheScreen();
-  });
-});
-
-describe('the quiz editor', () => {
-  async function publishQuestions(app: TestApp) {
-    return (await publishChallenge(app)).questions as {
-      text: string;
-      options: string[];
-      correctIndex: number;
-    }[];
-  }
-
-  test('adds a question', async () => {
-    const app = await openEditor(/Sleep Myths Quiz/);
-
-    await app.press('Add question');
-    await app.fill('Question 6', 'Do naps count?');
-    await app.fill('Question 6, answer A', 'Yes');
-    await app.fill('Question 6, answer B', 'No');
-    await app.press('Question 6: answer A is correct', 'radio');
-
-    expect((await publishQuestions(app))[5]).toEqual({
-      text: 'Do naps count?',
-      options: ['Yes', 'No'],
-      correctIndex: 0,
-    });
-  });
-
-  test('moves a question with its answers', async () => {
-    const app = await openEditor(/Sleep Myths Quiz/);
-
-    await app.press('Move question 4 up');
-
-    expect(screen.getByLabelText('Question 3, answer B')).toHaveDisplayValue(
-      'No, it disrupts it',
-    );
-    expect((await publishQuestions(app))[2]).toMatchObject({
-      options: ['Yes, it improves it', 'No, it disrupts it'],
-      correctIndex: 1,
-    });
-  });
-
-  test('removes a question on confirmation', async () => {
-    const app = await openEditor(/Sleep Myths Quiz/);
-
-    await app.press('Remove question 1');
-    await app.press('Remove question');
-
-    expect(
-      (await publishQuestions(app)).map(({ correctIndex }) => correctIndex),
-    ).toEqual([0, 3, 1, 1]);
-  });
-
-  test('keeps the correct answer when an earlier one is removed', async () => {
-    const app = await openEditor(/Sleep Myths Quiz/);
-
-    await app.press('Remove answer A from question 1');
-
-    expect((await publishQuestions(app))[0]).toMatchObject({
-      options: ['5 to 6 hours', '7 to 9 hours', '11 hours or more'],
-      correctIndex: 1,
-    });
-  });
-
-  test('requires a new correct answer when the marked one is removed', async () => {
-    const app = await openEditor(/Sleep Myths Quiz/);
-
-    await app.press('Remove answer C from question 1');
-    await app.press('Publish');
-
-    expect(
-      await screen.findByText('Mark the correct answer.'),
-    ).toBeOnTheScreen();
-  });
-
-  test('shows the server’s refusal of an answer', async () => {
-    const app = await openEditor(/Sleep Myths Quiz/);
-    app.server.route('post', '/challenges', () => {
-      throw createFieldProblem(
-        'questions.1.options.2',
-        'Answer must have something visible.',
-      );
-    });
-
-    await app.press('Publish');
-
-    expect(
-      await screen.findByHintText('Answer must have something visible.'),
-    ).toHaveDisplayValue('Insulin');
-  });
-
-  test('allows two to four answers', async () => {
-    await openEditor(/Sleep Myths Quiz/);
-
-    expect(
-      screen.queryByRole('button', { name: 'Add answer to question 1' }),
-    ).not.toBeOnTheScreen();
-    expect(
-      screen.queryByRole('button', { name: 'Remove answer A from question 4' }),
-    ).not.toBeOnTheScreen();
   });
 });

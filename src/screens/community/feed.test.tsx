@@ -4,7 +4,7 @@ import { openJoinedChallenge } from '../../../test/openChallenge';
 import type { Feed } from '../../../test/server/feed';
 import { createProblem } from '../../../test/server/Router';
 
-const goalMet = {
+const GOAL_MET_EVENT = {
   type: 'goalMet',
   memberId: 'member-2',
   alias: 'CalmOwl',
@@ -32,7 +32,7 @@ async function openNewAnnouncement() {
 
 test('describes each kind of event', async () => {
   await openFeed(feed => {
-    feed.add(goalMet);
+    feed.add(GOAL_MET_EVENT);
     feed.add({ type: 'milestone', percent: 50 });
     feed.add({ type: 'leadChange', teamId: 'team-2', teamName: 'Support' });
     feed.add({
@@ -54,7 +54,7 @@ test('describes each kind of event', async () => {
 });
 
 test('counts a cheer', async () => {
-  const app = await openFeed(feed => feed.add(goalMet));
+  const app = await openFeed(feed => feed.add(GOAL_MET_EVENT));
 
   await app.press('Cheer: On fire', 'radio');
 
@@ -67,7 +67,7 @@ test('counts a cheer', async () => {
 });
 
 test('explains why a cheer was refused', async () => {
-  const app = await openFeed(feed => feed.add(goalMet));
+  const app = await openFeed(feed => feed.add(GOAL_MET_EVENT));
   app.server.route('post', '/challenges/{id}/feed/{itemId}/cheers', () => {
     throw createProblem(429, 'rateLimited', {
       detail: 'Try again in an hour.',
@@ -80,7 +80,7 @@ test('explains why a cheer was refused', async () => {
 });
 
 test("offers no cheer on the member's own event", async () => {
-  await openFeed(feed => feed.add({ ...goalMet, memberId: 'member-1' }));
+  await openFeed(feed => feed.add({ ...GOAL_MET_EVENT, memberId: 'member-1' }));
 
   await screen.findByText('You reached the goal');
 
@@ -98,7 +98,7 @@ test('reports an announcement to HR', async () => {
   ]);
 });
 
-test('offers an employee no way to write', async () => {
+test('offers an employee no New announcement button', async () => {
   await openFeed();
 
   await screen.findByText('Nothing has happened yet');

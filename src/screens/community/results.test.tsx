@@ -3,8 +3,8 @@ import { openJoinedChallenge } from '../../../test/openChallenge';
 import { createResults } from '../../../test/server/resultFixtures';
 import type { ChallengeResults } from '../../api/results';
 
-const ownPrize = { claimCode: 'K7QM-4XPA', rank: 1, redeemedAt: null };
-const recap = {
+const PRIZE = { claimCode: 'K7QM-4XPA', rank: 1, redeemedAt: null };
+const RECAP = {
   total: 250_000,
   rank: 2,
   isGoalMet: true,
@@ -15,7 +15,7 @@ const recap = {
 async function openResults(fields: Partial<ChallengeResults>) {
   const app = await openJoinedChallenge({
     kind: 'steps',
-    metric: 'steps',
+
     isFinal: true,
   });
   app.server.route('get', '/challenges/{id}/results', () =>
@@ -26,7 +26,7 @@ async function openResults(fields: Partial<ChallengeResults>) {
 }
 
 test("shows the member's recap", async () => {
-  await openResults({ recap });
+  await openResults({ recap: RECAP });
 
   for (const text of [
     'You reached your goal!',
@@ -49,7 +49,7 @@ test('does not name a hidden winner', async () => {
   ).toBeOnTheScreen();
 });
 
-test("lists the member's team however far down it finished", async () => {
+test("lists the member's team when its rank is below the top teams", async () => {
   await openResults({
     topTeams: [{ rank: 1, teamId: 'team-2', name: 'Support', score: 900 }],
     ownTeam: { rank: 9, teamId: 'team-1', name: 'Sales', score: 100 },
@@ -61,20 +61,26 @@ test("lists the member's team however far down it finished", async () => {
 });
 
 test('explains what claiming reveals before it shows the claim code', async () => {
-  const app = await openResults({ ownPrize });
+  await openResults({ ownPrize: PRIZE });
+
   await screen.findByText(
     /shows your HR admin that the alias BlueFox is yours/,
   );
-  expect(screen.queryByText(ownPrize.claimCode)).not.toBeOnTheScreen();
+
+  expect(screen.queryByText(PRIZE.claimCode)).not.toBeOnTheScreen();
+});
+
+test('shows the claim code on request', async () => {
+  const app = await openResults({ ownPrize: PRIZE });
 
   await app.press('Show my claim code');
 
-  expect(screen.getByText(ownPrize.claimCode)).toBeOnTheScreen();
+  expect(screen.getByText(PRIZE.claimCode)).toBeOnTheScreen();
 });
 
 test('shows no code for a prize that was collected', async () => {
   await openResults({
-    ownPrize: { ...ownPrize, redeemedAt: '2027-02-05T18:00:00Z' },
+    ownPrize: { ...PRIZE, redeemedAt: '2027-02-05T18:00:00Z' },
   });
 
   await screen.findByText('Collected on Feb 5');

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { suppressConsole } from '../../../test/console';
 import { renderApp, restartApp, type TestApp } from '../../../test/renderApp';
+import { createEntryDraft } from '../../../test/server/challengeFixtures';
 import { createProblem } from '../../../test/server/Router';
-import { getToday } from '../../lib/dates';
 
 const TITLE = 'New Year Steps';
 
@@ -9,14 +10,7 @@ async function openHome() {
   const app = await renderApp({
     prepare: ({ server }) => {
       server.challenges.addJoined({ title: TITLE, kind: 'steps' });
-      server.sync.windows = [
-        {
-          challengeId: 'challenge-1',
-          kind: 'steps',
-          from: getToday(),
-          to: getToday(),
-        },
-      ];
+      server.sync.addWindow('steps');
     },
   });
   await screen.findByText(TITLE);
@@ -30,19 +24,22 @@ async function openConnectedHome() {
   return app;
 }
 
-function setOnline({ server, services }: TestApp, isOnline: boolean) {
-  server.isReachable = isOnline;
-  act(() => services.connectivity.setOnline(isOnline));
+function logSteps({ runtime }: TestApp) {
+  const draft = createEntryDraft({ challengeTitle: TITLE, value: 5000 });
+  return act(() => runtime.sync.account!.entryQueue.submit(draft));
 }
 
-function logSteps({ runtime }: TestApp) {
-  const draft = {
-    challengeId: 'challenge-1',
-    challengeTitle: TITLE,
-    date: getToday(),
-    value: 5000,
-  };
-  return act(() => runtime.sync.account!.entryQueue.submit(draft));
+async function openHomeWithRefusal() {
+  const app = await openHome();
+  app.setOnline(false);
+  await logSteps(app);
+  app.server.route('put', '/entries', () => {
+    throw createProblem(409, 'standingsFinal', {
+      detail: 'The standings are final.',
+    });
+  });
+  app.setOnline(true);
+  return app;
 }
 
 test('shows a sync in progress', async () => {
@@ -57,7 +54,7 @@ test('shows a sync in progress', async () => {
 
 test('shows a failed sync until a retry succeeds', async () => {
   const app = await openConnectedHome();
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  suppressConsole('warn');
   app.services.healthSource.isLocked = true;
   await app.press('Sync now');
   await screen.findByText('Couldn’t read Health Connect. Nothing was lost.');
@@ -70,7 +67,7 @@ test('shows a failed sync until a retry succeeds', async () => {
 
 test('counts the entries that wait while offline', async () => {
   const app = await openHome();
-  setOnline(app, false);
+  app.setOnline(false);
 
   await logSteps(app);
 
@@ -79,29 +76,16 @@ test('counts the entries that wait while offline', async () => {
 
 test('clears the Pending badge when the connection returns', async () => {
   const app = await openHome();
-  setOnline(app, false);
+  app.setOnline(false);
   await logSteps(app);
   expect(screen.getByText('Pending')).toBeOnTheScreen();
 
-  setOnline(app, true);
+  app.setOnline(true);
 
   await waitFor(() =>
     expect(screen.queryByText('Pending')).not.toBeOnTheScreen(),
   );
 });
-
-async function openHomeWithRefusal() {
-  const app = await openHome();
-  setOnline(app, false);
-  await logSteps(app);
-  app.server.route('put', '/entries', () => {
-    throw createProblem(409, 'standingsFinal', {
-      detail: 'The standings are final.',
-    });
-  });
-  setOnline(app, true);
-  return app;
-}
 
 test('explains why a queued entry was refused', async () => {
   await openHomeWithRefusal();
@@ -124,9 +108,9 @@ test('removes a refusal that is dismissed', async () => {
 
 test('shows the cached Home with its time after a cold start without network', async () => {
   const app = await openHome();
-  setOnline(app, false);
+  app.setOnline(false);
   await waitFor(() =>
-    expect([...app.services.storage.items.values()].join()).toContain(TITLE),
+    expect(app.services.storage.joinValues()).toContain(TITLE),
   );
 
   await restartApp(app);

@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openJoinedChallenge } from '../../../test/openChallenge';
 import type { Challenge } from '../../api/challenges';
 import type { Day, DayEntry } from '../../api/entries';
 import { getToday } from '../../lib/dates';
 
-const steps = { kind: 'steps', metric: 'steps' } as const;
+const STEP_CHALLENGE = { kind: 'steps' } as const;
 
 function createEntry(
   source: DayEntry['source'],
@@ -21,7 +21,7 @@ function createEntry(
   };
 }
 
-const manualDay = {
+const MANUAL_DAY = {
   countedValue: 5000,
   manualValue: 5000,
   entries: [createEntry('manual', 5000)],
@@ -37,7 +37,7 @@ async function openMyDays(challenge: Partial<Challenge>, day?: Partial<Day>) {
 }
 
 test('explains that the larger of two step counts is counted', async () => {
-  await openMyDays(steps, {
+  await openMyDays(STEP_CHALLENGE, {
     countedValue: 6840,
     syncedValue: 6840,
     manualValue: 5000,
@@ -54,7 +54,7 @@ test('explains that the larger of two step counts is counted', async () => {
 
 test('explains that a ride from two apps is counted once', async () => {
   await openMyDays(
-    { kind: 'cycling', metric: 'km' },
+    { kind: 'cycling' },
     {
       countedValue: 20,
       syncedValue: 20,
@@ -72,8 +72,8 @@ test('explains that a ride from two apps is counted once', async () => {
 
 test('explains the daily cap', async () => {
   await openMyDays(
-    { ...steps, dailyCap: 4000 },
-    { ...manualDay, countedValue: 4000, isCapped: true },
+    { ...STEP_CHALLENGE, dailyCap: 4000 },
+    { ...MANUAL_DAY, countedValue: 4000, isCapped: true },
   );
 
   expect(
@@ -82,7 +82,7 @@ test('explains the daily cap', async () => {
 });
 
 test('gives the chart a text equivalent', async () => {
-  await openMyDays(steps, manualDay);
+  await openMyDays(STEP_CHALLENGE, MANUAL_DAY);
 
   expect(
     await screen.findByRole('img', { name: /Best day: 5,000 steps/ }),
@@ -90,7 +90,7 @@ test('gives the chart a text equivalent', async () => {
 });
 
 test('corrects a manual entry', async () => {
-  const app = await openMyDays(steps, manualDay);
+  const app = await openMyDays(STEP_CHALLENGE, MANUAL_DAY);
 
   await app.press(/^Correct entry/);
   await app.fill(/^Amount/, '900');
@@ -102,7 +102,7 @@ test('corrects a manual entry', async () => {
 });
 
 test('removes a manual entry by writing 0', async () => {
-  const app = await openMyDays(steps, manualDay);
+  const app = await openMyDays(STEP_CHALLENGE, MANUAL_DAY);
 
   await app.press(/^Remove entry for/);
   await app.press('Remove entry');
@@ -113,10 +113,9 @@ test('removes a manual entry by writing 0', async () => {
 });
 
 test('marks a removal made offline as pending', async () => {
-  const app = await openMyDays(steps, manualDay);
+  const app = await openMyDays(STEP_CHALLENGE, MANUAL_DAY);
   await app.press(/^Remove entry for/);
-  app.server.isReachable = false;
-  act(() => app.services.connectivity.setOnline(false));
+  app.setOnline(false);
 
   await app.press('Remove entry');
 
@@ -126,7 +125,7 @@ test('marks a removal made offline as pending', async () => {
 });
 
 test('offers no correction once the standings are final', async () => {
-  await openMyDays({ ...steps, isFinal: true }, manualDay);
+  await openMyDays({ ...STEP_CHALLENGE, isFinal: true }, MANUAL_DAY);
 
   await screen.findByText('Entered by you');
 
@@ -136,7 +135,7 @@ test('offers no correction once the standings are final', async () => {
 });
 
 test('shows an empty state without entries', async () => {
-  await openMyDays(steps);
+  await openMyDays(STEP_CHALLENGE);
 
   expect(await screen.findByText('Nothing counted yet')).toBeOnTheScreen();
 });

@@ -52,7 +52,7 @@ test('a daily goal is counted in days', async () => {
   expect(await screen.findByText('3 of 8 days on target')).toBeVisible();
 });
 
-test('the streak is shown above a ring for each day of the week', async () => {
+test('the streak is shown in days', async () => {
   await renderApp({
     prepare: ({ server }) => {
       server.challenges.addJoined();
@@ -61,8 +61,13 @@ test('the streak is shown above a ring for each day of the week', async () => {
   });
 
   expect(await screen.findByText('11-day streak')).toBeVisible();
+});
+
+test('each day of the week has a progress ring', async () => {
+  await renderApp({ prepare: ({ server }) => server.challenges.addJoined() });
+
   expect(
-    screen.getAllByRole('progressbar', { name: /daily pace/ }),
+    await screen.findAllByRole('progressbar', { name: /daily pace/ }),
   ).toHaveLength(7);
 });
 

@@ -6,7 +6,7 @@ import type { PickedFile } from '../../services/FilePicker';
 
 const LIST = 'one@example.com,Finance\nnot an address\ntwo@example.com';
 
-async function openScreen() {
+async function openBulkInvitation() {
   const app = await openOrganization('Invites');
   await app.press(/^Invite by e-mail/);
   return app;
@@ -29,7 +29,7 @@ async function pickFile(app: TestApp, fields: Partial<PickedFile> = {}) {
 
 describe('pasted addresses', () => {
   test('are previewed with errors by row and the teams to create', async () => {
-    await reviewText(await openScreen(), LIST);
+    await reviewText(await openBulkInvitation(), LIST);
 
     await screen.findByRole('heading', { name: '2 invitations ready' });
     expect(screen.getByText('Row 2')).toBeOnTheScreen();
@@ -42,7 +42,7 @@ describe('pasted addresses', () => {
   });
 
   test('are sent from the preview', async () => {
-    const app = await openScreen();
+    const app = await openBulkInvitation();
     await reviewText(app, LIST);
 
     await app.press('Send 2 invitations');
@@ -53,8 +53,8 @@ describe('pasted addresses', () => {
     ]);
   });
 
-  test('are still there after going back from the preview', async () => {
-    const app = await openScreen();
+  test('are kept after going back from the preview', async () => {
+    const app = await openBulkInvitation();
     await reviewText(app, 'not an address');
     await screen.findByRole('heading', { name: 'Nobody to invite yet' });
 
@@ -66,7 +66,7 @@ describe('pasted addresses', () => {
   });
 
   test('are required', async () => {
-    await reviewText(await openScreen(), '  ');
+    await reviewText(await openBulkInvitation(), '  ');
 
     expect(
       screen.getByText('Paste at least one address, or pick a file.'),
@@ -79,7 +79,7 @@ describe('pasted addresses', () => {
       (_, index) => `person${index}@example.com`,
     );
 
-    await reviewText(await openScreen(), addresses.join('\n'));
+    await reviewText(await openBulkInvitation(), addresses.join('\n'));
 
     await screen.findByText(/Your plan allows 500 invitations a day/);
     expect(
@@ -88,7 +88,7 @@ describe('pasted addresses', () => {
   });
 
   test('can be sent again after a failure', async () => {
-    const app = await openScreen();
+    const app = await openBulkInvitation();
     await reviewText(app, LIST);
     await screen.findByRole('heading', { name: '2 invitations ready' });
     app.server.isReachable = false;
@@ -106,7 +106,7 @@ describe('pasted addresses', () => {
 
 describe('a file', () => {
   test('is previewed once it is picked', async () => {
-    await pickFile(await openScreen());
+    await pickFile(await openBulkInvitation());
 
     expect(
       await screen.findByRole('heading', { name: '2 invitations ready' }),
@@ -114,7 +114,7 @@ describe('a file', () => {
   });
 
   test('is refused when it is too large', async () => {
-    await pickFile(await openScreen(), { sizeInBytes: 5_000_000 });
+    await pickFile(await openBulkInvitation(), { sizeInBytes: 5_000_000 });
 
     expect(
       await screen.findByText(/staff.csv is larger than 3 MB/),
@@ -122,7 +122,7 @@ describe('a file', () => {
   });
 
   test('that cannot be read shows an error', async () => {
-    await pickFile(await openScreen(), {
+    await pickFile(await openBulkInvitation(), {
       readText: () => Promise.reject(new Error('ENOENT')),
     });
 
@@ -132,7 +132,7 @@ describe('a file', () => {
   });
 
   test('that the server refuses shows the cause', async () => {
-    const app = await openScreen();
+    const app = await openBulkInvitation();
     app.server.route('post', '/invitations/preview', () => {
       throw createFieldProblem('text', 'Save the file as CSV UTF-8.');
     });
@@ -146,7 +146,7 @@ describe('a file', () => {
 });
 
 test('revokes sent invitations on confirmation', async () => {
-  const app = await openScreen();
+  const app = await openBulkInvitation();
   app.server.administration.invitationBatches.add({ invitationCount: 50 });
 
   await app.press('Sent invitations');

@@ -32,7 +32,7 @@ test('creates an invite with a lifetime, a limit and a team', async () => {
   );
 });
 
-test('names the range of uses', async () => {
+test('refuses a use limit outside the allowed range', async () => {
   const app = await openOrganization('Invites');
 
   await app.press('New invite code');

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import type { Notification } from '../../api/notifications';
 
-const challenge = {
+const CHALLENGE_FIELDS = {
   challengeId: 'challenge-1',
   challengeTitle: 'Winter Wheels',
 };
@@ -10,7 +10,7 @@ const challenge = {
 async function openInbox(notification?: Partial<Notification>) {
   const app = await renderApp({
     prepare: ({ server }) => {
-      server.challenges.add({ title: challenge.challengeTitle });
+      server.challenges.add({ title: CHALLENGE_FIELDS.challengeTitle });
       if (notification) {
         server.notifications.add(notification);
       }
@@ -24,14 +24,7 @@ async function openSettings({ hasPermission = true } = {}) {
   const app = await renderApp({
     prepare: ({ server, services }) => {
       services.pushService.hasPermission = hasPermission;
-      server.notifications.reminders = [
-        {
-          ...challenge,
-          id: 'reminder-1',
-          kind: 'threeDaysLeft',
-          deliverAt: '2099-01-29T09:00:00Z',
-        },
-      ];
+      server.notifications.addReminder();
     },
   });
   await app.press(/^Inbox/);
@@ -56,8 +49,14 @@ describe('the inbox', () => {
     expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
   });
 
-  test('marks its items as read, and still shows which were new', async () => {
-    const { server } = await openInbox(challenge);
+  test('marks its items as read', async () => {
+    const { server } = await openInbox(CHALLENGE_FIELDS);
+
+    await waitFor(() => expect(server.notifications.countUnread()).toBe(0));
+  });
+
+  test('still shows which items were new after marking them', async () => {
+    const { server } = await openInbox(CHALLENGE_FIELDS);
 
     await waitFor(() => expect(server.notifications.countUnread()).toBe(0));
 
@@ -77,14 +76,14 @@ describe('the inbox', () => {
     const { server, services } = await openInbox();
     await screen.findByText('You’re all caught up');
 
-    server.notifications.add({ ...challenge, kind: 'threeDaysLeft' });
+    server.notifications.add({ ...CHALLENGE_FIELDS, kind: 'threeDaysLeft' });
     services.eventStreamTransport.emitEvent({ type: 'inbox' });
 
     expect(await screen.findByText('3 days left')).toBeOnTheScreen();
   });
 
   test('opens the challenge of a reminder', async () => {
-    const app = await openInbox(challenge);
+    const app = await openInbox(CHALLENGE_FIELDS);
 
     await app.press(/Challenge starts tomorrow/);
 

@@ -33,7 +33,7 @@ test('clears the headcount when its field is emptied', async () => {
   expect(app.server.accounts.me.organization?.headcount).toBeNull();
 });
 
-test('names the range of the headcount', async () => {
+test('refuses a headcount outside the allowed range', async () => {
   const app = await openOrganization('Organization settings');
 
   await app.fill(HEADCOUNT_LABEL, '0');

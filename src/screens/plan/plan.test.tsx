@@ -1,17 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../../test/renderApp';
+import { openOrganization } from '../../../test/openOrganization';
 import { BillingError, type Billing } from '../../services/Billing';
 import { createInvoiceBilling } from '../../services/invoiceBilling';
 
-async function openPlan(overrides: Partial<Billing> = {}) {
-  const app = await renderApp({ role: 'hr' });
-  app.services.createBilling = planApi => ({
-    ...createInvoiceBilling(planApi),
-    ...overrides,
+function openPlan(overrides: Partial<Billing> = {}) {
+  return openOrganization(undefined, ({ services }) => {
+    services.createBilling = planApi => ({
+      ...createInvoiceBilling(planApi),
+      ...overrides,
+    });
   });
-  await app.press('Profile', 'tab');
-  await app.press(/^Organization/);
-  return app;
 }
 
 test('Subscribe confirms the request for an invoice', async () => {

@@ -55,7 +55,7 @@ test('offers no draw without candidates', async () => {
   ).not.toBeOnTheScreen();
 });
 
-test('waits until the standings are final', async () => {
+test('explains that a draw needs final standings', async () => {
   await openDraw({ isFinal: false });
 
   expect(

@@ -59,7 +59,7 @@ test('shows a new alias after it is saved', async () => {
   expect(await screen.findByText('NightOwl')).toBeVisible();
 });
 
-test('names the allowed length of an alias', async () => {
+test('refuses an alias outside the allowed length', async () => {
   const app = await openProfile();
 
   await app.press('Edit profile');

@@ -27,7 +27,7 @@ async function answerQuestions(app: TestApp) {
   await app.press('Warm', 'radio');
 }
 
-test('Next waits for an answer', async () => {
+test('Next is disabled until an answer is chosen', async () => {
   await startQuiz();
 
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
@@ -51,7 +51,7 @@ test('an earlier question keeps its answer', async () => {
   expect(screen.getByRole('radio', { name: '8 hours' })).toBeChecked();
 });
 
-test('answers survive a failed submit', async () => {
+test('answers are kept after a failed submission', async () => {
   const app = await startQuiz();
   await answerQuestions(app);
   app.server.isReachable = false;

@@ -123,11 +123,12 @@ test('reads a sleep session without stages as asleep', async () => {
 });
 
 test('maps each sleep stage', async () => {
+  const awakeInBedStage = 7;
   const stages = [
     SleepStageType.DEEP,
     SleepStageType.AWAKE,
     SleepStageType.OUT_OF_BED,
-    7,
+    awakeInBedStage,
   ];
   stubRecords('SleepSession', [
     { ...times, stages: stages.map(stage => ({ ...times, stage })) },

@@ -47,7 +47,7 @@ test('reports access as denied while a type is unrequested', async () => {
   expect(await healthKitSource.getAccess()).toBe('denied');
 });
 
-test('reads daily sums of steps and pushes, and omits dates without a sum', async () => {
+test('reads daily sums of steps and wheelchair pushes', async () => {
   const startDate = week.startedAt;
   library.queryStatisticsCollectionForQuantity.mockImplementation(
     async identifier => [
@@ -60,7 +60,6 @@ test('reads daily sums of steps and pushes, and omits dates without a sum', asyn
             identifier === 'HKQuantityTypeIdentifierStepCount' ? 8000 : 40,
         },
       },
-      { startDate: new Date('2027-01-12T00:00'), sources: [] },
     ],
   );
 
@@ -70,8 +69,25 @@ test('reads daily sums of steps and pushes, and omits dates without a sum', asyn
   ]);
 });
 
+test('omits a date without a sum', async () => {
+  library.queryStatisticsCollectionForQuantity.mockResolvedValue([
+    { startDate: week.startedAt, sources: [] },
+  ]);
+
+  expect(await healthKitSource.readStepBuckets(week)).toEqual([]);
+});
+
 test('maps each sleep value to its stage', async () => {
-  stubSleepValues(0, 1, 2, 3, 4, 5);
+  const { inBed, asleepUnspecified, awake, asleepCore, asleepDeep, asleepREM } =
+    healthKit.CategoryValueSleepAnalysis;
+  stubSleepValues(
+    inBed,
+    asleepUnspecified,
+    awake,
+    asleepCore,
+    asleepDeep,
+    asleepREM,
+  );
 
   const samples = await healthKitSource.readSleepSamples(week);
 

@@ -1,4 +1,5 @@
 import { getRelativeDate } from '../../../../test/server/challengeFixtures';
+import { CHALLENGE_KINDS } from '../../../lib/challengeKinds';
 import {
   activeChallengeSchema,
   challengeSchema,
@@ -6,7 +7,6 @@ import {
 } from './challengeSchema';
 import { getBlankValues, getTemplateValues } from './initialValues';
 import { CHALLENGE_TEMPLATES, TEMPLATE_IDS } from './templates';
-import { CHALLENGE_KINDS } from '../../../lib/challengeKinds';
 
 /** A valid step challenge of 14 days. */
 function createValues(fields: Partial<ChallengeFormValues>) {
@@ -26,7 +26,7 @@ function listErrors(fields: Partial<ChallengeFormValues>) {
   );
 }
 
-describe('errors', () => {
+describe('validation', () => {
   test.each<[string, Partial<ChallengeFormValues>, Record<string, string>]>([
     [
       'a title of spaces',
