@@ -10,7 +10,7 @@ async fn get_plan(organization: &TestOrganization) -> Value {
     organization.hr.get_json("/me").await["organization"].take()
 }
 
-async fn subscribe_through(
+async fn extend_subscription_through(
     app: &TestApp,
     organization_id: Uuid,
     last_date: &str,
@@ -87,7 +87,7 @@ async fn extension_activates_an_expired_plan_through_the_last_date() {
         .await
         .expect_status(202);
 
-    subscribe_through(&app, organization.id, "2027-12-31")
+    extend_subscription_through(&app, organization.id, "2027-12-31")
         .await
         .unwrap();
 
@@ -102,7 +102,7 @@ async fn extension_to_a_past_date_is_refused() {
     let app = TestApp::start().await;
     let organization = app.create_organization().await;
 
-    let error = subscribe_through(&app, organization.id, "2027-03-09")
+    let error = extend_subscription_through(&app, organization.id, "2027-03-09")
         .await
         .unwrap_err();
 
@@ -114,7 +114,7 @@ async fn extension_of_an_unknown_organization_names_the_id() {
     let app = TestApp::start().await;
     let organization_id = Uuid::new_v4();
 
-    let error = subscribe_through(&app, organization_id, "2027-12-31")
+    let error = extend_subscription_through(&app, organization_id, "2027-12-31")
         .await
         .unwrap_err();
 
@@ -157,7 +157,7 @@ async fn notices_follow_an_extended_plan() {
     let app = TestApp::start().await;
     let organization = app.create_organization().await;
 
-    subscribe_through(&app, organization.id, "2027-06-30")
+    extend_subscription_through(&app, organization.id, "2027-06-30")
         .await
         .unwrap();
 

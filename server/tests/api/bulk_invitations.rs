@@ -270,7 +270,7 @@ async fn list_above_the_trial_limit_names_the_limit() {
 }
 
 #[tokio::test]
-async fn trial_limit_spans_sendings_and_resets_after_a_day() {
+async fn trial_limit_spans_batches() {
     let app = TestApp::start().await;
     let hr = app.create_organization().await.hr;
     send_list(&hr, &build_list(500, ""))
@@ -280,8 +280,18 @@ async fn trial_limit_spans_sendings_and_resets_after_a_day() {
     send_list(&hr, ADDRESS)
         .await
         .expect_problem(429, "rateLimited");
+}
+
+#[tokio::test]
+async fn trial_limit_resets_after_a_day() {
+    let app = TestApp::start().await;
+    let hr = app.create_organization().await.hr;
+    send_list(&hr, &build_list(500, ""))
+        .await
+        .expect_status(202);
 
     app.clock.advance(TimeDelta::days(1));
+
     send_list(&hr, ADDRESS).await.expect_status(202);
 }
 

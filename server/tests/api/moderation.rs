@@ -93,7 +93,7 @@ async fn queue_counts_each_reporter_once_and_names_none() {
 }
 
 #[tokio::test]
-async fn removing_an_alias_replaces_it_and_tells_the_member() {
+async fn removing_an_alias_replaces_it() {
     let fixture = ModerationFixture::start().await;
     let offender = fixture.create_offender().await;
 
@@ -105,6 +105,17 @@ async fn removing_an_alias_replaces_it_and_tells_the_member() {
         offender.get_json("/me").await["member"]["alias"],
         "RudeName"
     );
+}
+
+#[tokio::test]
+async fn removing_an_alias_notifies_the_member() {
+    let fixture = ModerationFixture::start().await;
+    let offender = fixture.create_offender().await;
+
+    fixture
+        .report_and_resolve("alias", offender.id, "remove")
+        .await;
+
     assert_eq!(
         offender.get_json("/notifications").await["items"][0]["kind"],
         "aliasReset"

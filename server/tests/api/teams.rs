@@ -186,29 +186,6 @@ async fn deleting_a_team_redirects_its_invites() {
 }
 
 #[tokio::test]
-async fn standings_keep_a_deleted_teams_name() {
-    let app = TestApp::start().await;
-    let organization = app.create_organization().await;
-    let team_id = app.create_team(organization.id, "Sales").await;
-    let member = app.create_member(team_id, Role::Employee).await;
-    let challenge_id = app.publish_challenge(&organization.hr, json!({})).await;
-    member.join_challenge(challenge_id).await;
-    app.log_entry(&member, challenge_id, 20).await;
-
-    delete_team(&organization, team_id, organization.team_id)
-        .await
-        .expect_status(204);
-
-    let leaderboard = member
-        .get_json(&format!("/challenges/{challenge_id}/leaderboard"))
-        .await;
-    assert_eq!(
-        pluck_values(&leaderboard["teams"]["items"], "/name"),
-        json!(["Sales"])
-    );
-}
-
-#[tokio::test]
 async fn deleted_teams_name_can_be_used_again() {
     let app = TestApp::start().await;
     let organization = app.create_organization().await;

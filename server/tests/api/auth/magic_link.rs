@@ -15,7 +15,7 @@ async fn verify_link(app: &TestApp, mail: &CapturedMail) -> TestResponse {
         .await
 }
 
-async fn fail_code(app: &TestApp, mail: &CapturedMail, failure_count: usize) {
+async fn submit_wrong_codes(app: &TestApp, mail: &CapturedMail, failure_count: usize) {
     for _ in 0..failure_count {
         verify_code(app, EMAIL, build_wrong_code(mail))
             .await
@@ -186,7 +186,7 @@ async fn five_failures_disable_the_code_but_not_the_link() {
     let app = TestApp::start().await;
     let mail = request_sign_in_mail(&app, EMAIL).await;
 
-    fail_code(&app, &mail, 5).await;
+    submit_wrong_codes(&app, &mail, 5).await;
 
     verify_code(&app, EMAIL, mail.get_code())
         .await
@@ -197,7 +197,7 @@ async fn five_failures_disable_the_code_but_not_the_link() {
 #[tokio::test]
 async fn fifteen_failures_in_a_day_disable_new_codes_but_not_links() {
     let app = TestApp::start().await;
-    fail_code(&app, &request_sign_in_mail(&app, EMAIL).await, 15).await;
+    submit_wrong_codes(&app, &request_sign_in_mail(&app, EMAIL).await, 15).await;
 
     let mail = request_sign_in_mail(&app, EMAIL).await;
 

@@ -76,14 +76,19 @@ async fn invalid_dates_are_refused() {
 
 #[tokio::test]
 async fn a_goal_outside_its_range_is_refused() {
-    let minutes = "Goal must be a whole number from 1 to 1,000,000,000,000 minutes.";
-    let km = "Goal must be from 0.01 to 1,000,000,000,000 km, with at most two decimals.";
+    let minutes_message = "Goal must be a whole number from 1 to 1,000,000,000,000 minutes.";
+    let distance_message =
+        "Goal must be from 0.01 to 1,000,000,000,000 km, with at most two decimals.";
     assert_refused(&[
-        (json!({ "goal": 0 }), "goal", minutes),
-        (json!({ "goal": -5 }), "goal", minutes),
-        (json!({ "goal": 7.5 }), "goal", minutes),
-        (json!({ "goal": 1e20 }), "goal", minutes),
-        (json!({ "kind": "running", "goal": 0.001 }), "goal", km),
+        (json!({ "goal": 0 }), "goal", minutes_message),
+        (json!({ "goal": -5 }), "goal", minutes_message),
+        (json!({ "goal": 7.5 }), "goal", minutes_message),
+        (json!({ "goal": 1e20 }), "goal", minutes_message),
+        (
+            json!({ "kind": "running", "goal": 0.001 }),
+            "goal",
+            distance_message,
+        ),
     ])
     .await;
 }

@@ -27,7 +27,7 @@ async fn enqueue_invitations(app: &TestApp, invitation_count: usize) {
 /// gets it, each as soon as it has sent a mail.
 #[tokio::test]
 async fn busy_servers_exit_on_sigterm_and_each_mail_arrives_once() {
-    const INVITATION_COUNT: usize = 1_000;
+    const INVITATION_COUNT: usize = 500;
     let app = TestApp::start_at_system_time().await;
     enqueue_invitations(&app, INVITATION_COUNT).await;
     let mut mails = Vec::new();

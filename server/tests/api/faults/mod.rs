@@ -27,12 +27,12 @@ async fn request_sign_in_mail(server: &Client, email: &str) {
         .expect_status(202);
 }
 
-/// Waits until the processes' own workers have delivered `count` messages.
-async fn wait_for_mails(app: &TestApp, count: usize) -> Vec<CapturedMail> {
+/// Waits until the processes' own workers have delivered `mail_count` messages.
+async fn wait_for_mails(app: &TestApp, mail_count: usize) -> Vec<CapturedMail> {
     let mut mails = Vec::new();
-    wait_until(&format!("{count} mails arrive"), async || {
+    wait_until(&format!("{mail_count} mails arrive"), async || {
         mails.extend(app.smtp.take_mails());
-        mails.len() >= count
+        mails.len() >= mail_count
     })
     .await;
     mails

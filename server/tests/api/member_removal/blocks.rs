@@ -11,7 +11,10 @@ async fn member_removed_by_alias_rejoins_only_after_the_block_is_lifted() {
     let fixture = RemovalFixture::start().await;
     let hr = &fixture.organization.hr;
     fixture.remove_by_alias().await;
-    fixture.rejoin().await.expect_problem(403, "memberBlocked");
+    fixture
+        .rejoin_organization()
+        .await
+        .expect_problem(403, "memberBlocked");
 
     let block = &hr.get_json("/blocks").await["items"][0];
     hr.delete(&format!("/blocks/{}", get_id(block)))
@@ -19,7 +22,7 @@ async fn member_removed_by_alias_rejoins_only_after_the_block_is_lifted() {
         .expect_status(204);
 
     assert_eq!(block["alias"], fixture.member.alias);
-    fixture.rejoin().await.expect_status(201);
+    fixture.rejoin_organization().await.expect_status(201);
 }
 
 #[tokio::test]
@@ -42,14 +45,17 @@ async fn block_does_not_apply_to_another_organization() {
 async fn member_removed_by_email_rejoins_only_after_the_block_is_lifted() {
     let fixture = RemovalFixture::start().await;
     fixture.remove_by_email().await;
-    fixture.rejoin().await.expect_problem(403, "memberBlocked");
+    fixture
+        .rejoin_organization()
+        .await
+        .expect_problem(403, "memberBlocked");
 
     fixture
         .post_address("/blocks/lift", &fixture.member.account.email)
         .await
         .expect_status(204);
 
-    fixture.rejoin().await.expect_status(201);
+    fixture.rejoin_organization().await.expect_status(201);
 }
 
 #[tokio::test]
@@ -63,7 +69,10 @@ async fn block_by_email_follows_a_changed_address() {
         .await
         .unwrap();
 
-    fixture.rejoin().await.expect_problem(403, "memberBlocked");
+    fixture
+        .rejoin_organization()
+        .await
+        .expect_problem(403, "memberBlocked");
 }
 
 #[tokio::test]
@@ -76,7 +85,10 @@ async fn address_does_not_lift_a_block_by_alias() {
         .await;
 
     response.expect_field_error("email");
-    fixture.rejoin().await.expect_problem(403, "memberBlocked");
+    fixture
+        .rejoin_organization()
+        .await
+        .expect_problem(403, "memberBlocked");
 }
 
 /// Removes the member by alias, deletes their account, and signs up again with their address.

@@ -54,7 +54,7 @@ impl RemovalFixture {
             .expect_status(202);
     }
 
-    async fn rejoin(&self) -> TestResponse {
+    async fn rejoin_organization(&self) -> TestResponse {
         let invite = self.app.create_invite(&self.organization, 1).await;
         self.member
             .join_organization(&invite["code"], "ReturningFox", self.organization.team_id)
@@ -277,5 +277,5 @@ async fn member_who_left_can_rejoin() {
         .await
         .expect_status(204);
 
-    fixture.rejoin().await.expect_status(201);
+    fixture.rejoin_organization().await.expect_status(201);
 }

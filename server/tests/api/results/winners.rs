@@ -45,9 +45,9 @@ async fn a_score_of_zero_wins_nothing() {
 #[tokio::test]
 async fn an_excluded_participation_wins_nothing() {
     let fixture = ResultsFixture::start(json!({}), &[900, 400]).await;
-    let board_path = format!("/challenges/{}/leaderboard", fixture.id);
-    let board = fixture.hr.get_json(&board_path).await;
-    let participation_id = board["individuals"]["items"][0]["participationId"]
+    let leaderboard_path = format!("/challenges/{}/leaderboard", fixture.id);
+    let leaderboard = fixture.hr.get_json(&leaderboard_path).await;
+    let participation_id = leaderboard["individuals"]["items"][0]["participationId"]
         .as_str()
         .unwrap();
     let path = format!("/participations/{participation_id}/exclusion");

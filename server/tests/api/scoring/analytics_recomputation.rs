@@ -14,7 +14,7 @@ use super::recomputation::{CountedDay, list_counted_days};
 /// Returns the simulation, a range that starts on a Friday, and the counted days within it.
 async fn run_simulation() -> (Simulation, DateRange, Vec<CountedDay>) {
     let mut simulation = Simulation::start(7).await;
-    simulation.run(200).await;
+    simulation.apply_operations(200).await;
     let fixture = &simulation.fixture;
     let removal_path = format!("/members/{}", simulation.members[0].id);
     fixture

@@ -60,14 +60,14 @@ async fn sixteen_teammates_sync_overlapping_dates_concurrently() {
 async fn team_moves_and_exclusions_during_syncs_leave_exact_totals() {
     let (fixture, teammates) = start_with_teammates().await;
     let sales_id = fixture.add_team("Sales").await;
-    let administer = async {
+    let hr_requests = async {
         for teammate in teammates.iter().step_by(3) {
             fixture.move_member(teammate, sales_id).await;
             fixture.exclude_member(teammate).await;
         }
     };
 
-    tokio::join!(sync_concurrently(&fixture, &teammates), administer);
+    tokio::join!(sync_concurrently(&fixture, &teammates), hr_requests);
 
     assert_totals_are_exact(&fixture.app).await;
 }

@@ -63,13 +63,22 @@ async fn a_day_shows_that_it_was_capped() {
 }
 
 #[tokio::test]
-async fn days_omit_removed_entries_and_other_members() {
+async fn days_omit_removed_entries() {
     let fixture = Fixture::start(json!({})).await;
+    fixture.log_entry(0, 20).await;
+
+    fixture.log_entry(0, 0).await;
+
+    assert_eq!(get_days(&fixture).await["items"], json!([]));
+}
+
+#[tokio::test]
+async fn days_omit_the_entries_of_other_members() {
+    let fixture = Fixture::start(json!({})).await;
+
     fixture
         .add_participant(fixture.organization.team_id, "CalmOwl", 30)
         .await;
-    fixture.log_entry(0, 20).await;
-    fixture.log_entry(0, 0).await;
 
     assert_eq!(get_days(&fixture).await["items"], json!([]));
 }

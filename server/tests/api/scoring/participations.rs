@@ -80,13 +80,16 @@ async fn the_date_of_leaving_still_accepts_an_entry() {
 #[tokio::test]
 async fn rejoining_resumes_the_participation_without_the_dates_in_between() {
     let fixture = Fixture::start(json!({})).await;
-    let before = fixture.leave_challenge(&fixture.member).await;
+    let challenge_after_leaving = fixture.leave_challenge(&fixture.member).await;
     fixture.advance_days(3);
 
     fixture.member.join_challenge(fixture.challenge_id).await;
 
     let participation = fixture.get_participation(&fixture.member).await;
-    assert_eq!(participation["id"], before["participation"]["id"]);
+    assert_eq!(
+        participation["id"],
+        challenge_after_leaving["participation"]["id"]
+    );
     let expected_spans = json!([
         { "from": "2027-03-10", "to": "2027-03-10" },
         { "from": "2027-03-13", "to": null },

@@ -60,7 +60,7 @@ impl Simulation {
     }
 
     /// Applies random operations, an hour apart.
-    pub async fn run(&mut self, operation_count: usize) {
+    pub async fn apply_operations(&mut self, operation_count: usize) {
         for _ in 0..operation_count {
             self.fixture.app.clock.advance(TimeDelta::hours(1));
             self.apply_operation().await;
@@ -73,7 +73,7 @@ impl Simulation {
         let challenge_path = format!("/challenges/{challenge_id}");
         match self.random.random_range(0..20) {
             0..7 => self.put_entry(&member, challenge_id).await,
-            7..13 => self.sync(&member).await,
+            7..13 => self.sync_random_items(&member).await,
             13 => {
                 member
                     .post_empty(&format!("{challenge_path}/leave"))
@@ -118,7 +118,7 @@ impl Simulation {
         expect_success_or_date_error(&response);
     }
 
-    async fn sync(&mut self, member: &TestMember) {
+    async fn sync_random_items(&mut self, member: &TestMember) {
         let items: Vec<_> = (0..4).map(|_| self.build_sync_item()).collect();
         let deleted_id = format!("run-{}", self.random.random_range(0..12));
         let body =
@@ -183,7 +183,7 @@ async fn totals_equal_a_recomputation_after_random_operations() {
         println!("seed {seed}");
         let mut simulation = Simulation::start(seed).await;
         for _ in 0..4 {
-            simulation.run(50).await;
+            simulation.apply_operations(50).await;
             assert_totals_are_exact(&simulation.fixture.app).await;
         }
     }

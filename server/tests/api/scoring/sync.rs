@@ -20,12 +20,21 @@ async fn sync_today(
 }
 
 #[tokio::test]
-async fn a_total_replaces_its_earlier_value_but_zero_does_not() {
+async fn a_total_replaces_its_earlier_value() {
     let fixture = Fixture::start_with_kind("steps").await;
 
-    for value in [3_000, 7_000, 0] {
-        sync_today(&fixture, "phone", "steps", value).await;
-    }
+    sync_today(&fixture, "phone", "steps", 3_000).await;
+    sync_today(&fixture, "phone", "steps", 7_000).await;
+
+    assert_eq!(fixture.get_total().await, 7_000.0);
+}
+
+#[tokio::test]
+async fn a_total_of_zero_does_not_replace_its_earlier_value() {
+    let fixture = Fixture::start_with_kind("steps").await;
+
+    sync_today(&fixture, "phone", "steps", 7_000).await;
+    sync_today(&fixture, "phone", "steps", 0).await;
 
     assert_eq!(fixture.get_total().await, 7_000.0);
 }

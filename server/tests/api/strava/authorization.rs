@@ -51,7 +51,7 @@ async fn authorization_url_requests_activities_and_returns_to_the_app() {
 async fn code_is_exchanged_for_tokens() {
     let fixture = StravaFixture::start().await;
 
-    let tokens = fixture.connect().await;
+    let tokens = fixture.connect_athlete().await;
 
     assert_eq!(
         fixture.get_last_request().await.body,
@@ -68,7 +68,7 @@ async fn code_is_exchanged_for_tokens() {
 async fn server_stores_no_token_or_profile_field() {
     let fixture = StravaFixture::start().await;
 
-    fixture.connect().await;
+    fixture.connect_athlete().await;
 
     for text in [ACCESS_TOKEN, "strava-refresh-token", "Athlete-Surname"] {
         assert_eq!(
@@ -85,7 +85,7 @@ async fn state_of_another_member_is_refused() {
         .app
         .create_member(fixture.member.team_id, Role::Employee)
         .await;
-    let redirect = fixture.authorize("activity:read").await;
+    let redirect = fixture.grant_scope("activity:read").await;
 
     other_member
         .post("/strava/token", redirect)
@@ -96,7 +96,7 @@ async fn state_of_another_member_is_refused() {
 #[tokio::test]
 async fn state_works_once() {
     let fixture = StravaFixture::start().await;
-    let redirect = fixture.authorize("activity:read").await;
+    let redirect = fixture.grant_scope("activity:read").await;
     fixture
         .member
         .post("/strava/token", redirect.clone())
@@ -113,7 +113,7 @@ async fn state_works_once() {
 #[tokio::test]
 async fn missing_scope_sets_the_connection_to_error() {
     let fixture = StravaFixture::start().await;
-    let redirect = fixture.authorize("read").await;
+    let redirect = fixture.grant_scope("read").await;
 
     fixture
         .member
@@ -145,7 +145,7 @@ async fn refresh_returns_the_new_tokens() {
 #[tokio::test]
 async fn refused_refresh_token_sets_the_connection_to_error() {
     let fixture = StravaFixture::start().await;
-    fixture.connect().await;
+    fixture.connect_athlete().await;
 
     let response = refresh_tokens(
         &fixture,
@@ -160,7 +160,7 @@ async fn refused_refresh_token_sets_the_connection_to_error() {
 #[tokio::test]
 async fn outage_rate_limit_and_misconfiguration_leave_the_connection_as_it_is() {
     let fixture = StravaFixture::start().await;
-    fixture.connect().await;
+    fixture.connect_athlete().await;
     let cases = [
         (ResponseTemplate::new(502), 503, "stravaUnavailable"),
         (

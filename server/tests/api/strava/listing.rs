@@ -64,7 +64,7 @@ async fn listing_continues_past_a_short_page() {
         .mock_pages([1, 2, 3].map(|id| build_json_response(&json!([build_run(id, 1_000)]))))
         .await;
 
-    fixture.sync().await.expect_status(200);
+    fixture.request_sync().await.expect_status(200);
 
     assert_eq!(fixture.get_total(challenge_id).await, 3.0);
 }
@@ -92,22 +92,38 @@ async fn each_sync_lists_the_whole_challenge_to_catch_late_uploads() {
 }
 
 #[tokio::test]
-async fn total_follows_a_run_that_is_edited_changed_to_a_hike_or_deleted() {
+async fn total_follows_an_edited_run() {
     let fixture = StravaFixture::start().await;
     let challenge_id = fixture.join_challenge("running").await;
-    fixture
-        .sync_activities(&[
-            build_run(1, 5_000),
-            build_run(2, 5_000),
-            build_run(3, 5_000),
-        ])
-        .await;
-    let mut hike = build_run(2, 5_000);
-    hike["sport_type"] = json!("Hike");
+    fixture.sync_activities(&[build_run(1, 5_000)]).await;
 
-    fixture.sync_activities(&[build_run(1, 4_250), hike]).await;
+    fixture.sync_activities(&[build_run(1, 4_250)]).await;
 
     assert_eq!(fixture.get_total(challenge_id).await, 4.25);
+}
+
+#[tokio::test]
+async fn run_changed_to_a_hike_stops_counting() {
+    let fixture = StravaFixture::start().await;
+    let challenge_id = fixture.join_challenge("running").await;
+    fixture.sync_activities(&[build_run(1, 5_000)]).await;
+    let mut hike = build_run(1, 5_000);
+    hike["sport_type"] = json!("Hike");
+
+    fixture.sync_activities(&[hike]).await;
+
+    assert_eq!(fixture.get_total(challenge_id).await, 0.0);
+}
+
+#[tokio::test]
+async fn deleted_run_stops_counting() {
+    let fixture = StravaFixture::start().await;
+    let challenge_id = fixture.join_challenge("running").await;
+    fixture.sync_activities(&[build_run(1, 5_000)]).await;
+
+    fixture.sync_activities(&[]).await;
+
+    assert_eq!(fixture.get_total(challenge_id).await, 0.0);
 }
 
 #[tokio::test]
@@ -127,7 +143,7 @@ async fn listing_that_fails_midway_removes_nothing() {
             .mock_pages([build_json_response(&json!([build_run(1, 5_000)])), failure])
             .await;
         fixture
-            .sync()
+            .request_sync()
             .await
             .expect_problem(503, "stravaUnavailable");
     }
@@ -172,13 +188,13 @@ async fn ride_that_the_sources_put_on_different_dates_counts_once() {
 #[tokio::test]
 async fn expired_access_token_is_not_reported_as_401_and_keeps_the_connection() {
     let fixture = StravaFixture::start().await;
-    fixture.connect().await;
+    fixture.connect_athlete().await;
     fixture
         .mock_pages([build_fault(401, "Athlete", "access_token", "invalid")])
         .await;
 
     fixture
-        .sync()
+        .request_sync()
         .await
         .expect_problem(409, "stravaAccessTokenRefused");
 
@@ -198,7 +214,7 @@ async fn withdrawn_scope_sets_the_connection_to_error() {
         .await;
 
     fixture
-        .sync()
+        .request_sync()
         .await
         .expect_problem(409, "stravaScopeMissing");
 
@@ -212,7 +228,7 @@ async fn other_routes_answer_while_more_syncs_than_database_connections_wait_for
     fixture
         .mock_pages([ResponseTemplate::new(200).set_delay(WAIT_TIMEOUT)])
         .await;
-    let syncs = futures_util::future::join_all((0..SYNC_COUNT).map(|_| fixture.sync()));
+    let syncs = futures_util::future::join_all((0..SYNC_COUNT).map(|_| fixture.request_sync()));
 
     let other_request = async {
         wait_until("every sync has reached Strava", async || {

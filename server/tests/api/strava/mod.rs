@@ -85,7 +85,7 @@ impl StravaFixture {
             .await;
     }
 
-    async fn sync(&self) -> TestResponse {
+    async fn request_sync(&self) -> TestResponse {
         self.member
             .post(
                 "/sync",
@@ -97,7 +97,7 @@ impl StravaFixture {
     async fn sync_activities(&self, activities: &[Value]) {
         self.mock_pages([build_json_response(&json!(activities))])
             .await;
-        self.sync().await.expect_status(200);
+        self.request_sync().await.expect_status(200);
     }
 
     async fn start_authorization(&self) -> url::Url {
@@ -114,7 +114,7 @@ impl StravaFixture {
     }
 
     /// Returns the parameters with which Strava would redirect after consent.
-    async fn authorize(&self, scope: &str) -> Value {
+    async fn grant_scope(&self, scope: &str) -> Value {
         let url = self.start_authorization().await;
         let (_, state) = url.query_pairs().find(|(name, _)| name == "state").unwrap();
         self.mock_response("/oauth/token", build_token_response())
@@ -123,8 +123,8 @@ impl StravaFixture {
     }
 
     /// Returns Strava's tokens.
-    async fn connect(&self) -> Value {
-        let redirect = self.authorize("read,activity:read_all").await;
+    async fn connect_athlete(&self) -> Value {
+        let redirect = self.grant_scope("read,activity:read_all").await;
         self.member
             .post("/strava/token", redirect)
             .await

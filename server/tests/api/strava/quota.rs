@@ -12,7 +12,7 @@ async fn start_after_refusal(usage: &str) -> StravaFixture {
         .insert_header("X-ReadRateLimit-Usage", usage);
     fixture.mock_pages([refusal]).await;
     fixture
-        .sync()
+        .request_sync()
         .await
         .expect_problem(429, "stravaRateLimited");
     fixture.mock_pages([]).await;
@@ -21,7 +21,7 @@ async fn start_after_refusal(usage: &str) -> StravaFixture {
 
 async fn get_sync_status_at(fixture: &StravaFixture, instant: &str) -> u16 {
     fixture.app.clock.set(instant);
-    fixture.sync().await.status
+    fixture.request_sync().await.status
 }
 
 #[tokio::test]

@@ -11,7 +11,7 @@ use crate::support::{TestResponse, wait_until};
 async fn start_with_entries() -> (StravaFixture, Uuid) {
     let fixture = StravaFixture::start().await;
     let challenge_id = fixture.join_challenge("running").await;
-    fixture.connect().await;
+    fixture.connect_athlete().await;
     fixture.sync_activities(&[build_run(1, 5_000)]).await;
     fixture
         .app

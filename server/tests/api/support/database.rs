@@ -32,7 +32,7 @@ impl TestDatabase {
 
     async fn copy_template(connection: &mut PgConnection, template_name: &str) -> Self {
         let name = format!("tallywell_test_{}", Uuid::new_v4().simple());
-        execute(
+        execute_statement(
             connection,
             format!("CREATE DATABASE {name} TEMPLATE {template_name}"),
         )
@@ -49,9 +49,9 @@ impl Drop for TestDatabase {
             let runtime = tokio::runtime::Builder::new_current_thread()
                 .enable_all()
                 .build();
-            runtime
-                .unwrap()
-                .block_on(async { execute(&mut connect_to_server().await, statement).await });
+            runtime.unwrap().block_on(async {
+                execute_statement(&mut connect_to_server().await, statement).await
+            });
         });
         // The thread has printed its own failure; a second panic could abort the process.
         cleanup.join().ok();
@@ -62,7 +62,7 @@ impl Drop for TestDatabase {
 /// Until `connection` closes, it holds a lock that keeps other test runs from dropping the template.
 async fn prepare_template(connection: &mut PgConnection) -> String {
     let name = compute_template_name();
-    execute(
+    execute_statement(
         connection,
         format!("SELECT pg_advisory_lock_shared({TEMPLATE_LOCK_KEY})"),
     )
@@ -73,11 +73,11 @@ async fn prepare_template(connection: &mut PgConnection) -> String {
 
     let upgrade_lock =
         format!("SELECT pg_advisory_unlock_all(); SELECT pg_advisory_lock({TEMPLATE_LOCK_KEY})");
-    execute(connection, upgrade_lock).await;
+    execute_statement(connection, upgrade_lock).await;
     let existing_names = list_templates(connection).await;
     if !existing_names.contains(&name) {
         for obsolete_name in existing_names {
-            execute(connection, format!("DROP DATABASE {obsolete_name}")).await;
+            execute_statement(connection, format!("DROP DATABASE {obsolete_name}")).await;
         }
         create_template(connection, &name).await;
     }
@@ -107,18 +107,18 @@ async fn list_templates(connection: &mut PgConnection) -> Vec<String> {
 /// Migrates under another name, so that an interrupted run leaves no partial template.
 async fn create_template(connection: &mut PgConnection, name: &str) {
     let partial_name = "tallywell_template_partial";
-    execute(
+    execute_statement(
         connection,
         format!("DROP DATABASE IF EXISTS {partial_name}"),
     )
     .await;
-    execute(connection, format!("CREATE DATABASE {partial_name}")).await;
+    execute_statement(connection, format!("CREATE DATABASE {partial_name}")).await;
     let pool = PgPool::connect(build_database_url(partial_name).as_str())
         .await
         .unwrap();
     database::migrate(&pool).await.unwrap();
     pool.close().await;
-    execute(
+    execute_statement(
         connection,
         format!("ALTER DATABASE {partial_name} RENAME TO {name}"),
     )
@@ -138,7 +138,7 @@ async fn connect_to_server() -> PgConnection {
         .expect("cannot connect to PostgreSQL; start it or set DATABASE_URL")
 }
 
-async fn execute(connection: &mut PgConnection, statement: String) {
+async fn execute_statement(connection: &mut PgConnection, statement: String) {
     sqlx::raw_sql(AssertSqlSafe(statement))
         .execute(connection)
         .await
