@@ -50,7 +50,7 @@ impl Drop for TestDatabase {
                 .enable_all()
                 .build();
             runtime.unwrap().block_on(async {
-                execute_statement(&mut connect_to_server().await, statement).await
+                execute_statement(&mut connect_to_server().await, statement).await;
             });
         });
         // The thread has printed its own failure; a second panic could abort the process.
