@@ -13,6 +13,7 @@ const untranspiledPackages = [
   'immer',
   'lucide-react-native',
   'nativewind',
+  'postgres',
   'react-redux',
   'standard-navigation',
   'uuid',
@@ -20,7 +21,12 @@ const untranspiledPackages = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+  roots: [
+    '<rootDir>/src',
+    '<rootDir>/test',
+    '<rootDir>/dev',
+    '<rootDir>/bench',
+  ],
   testMatch: ['**/*.test.{ts,tsx}'],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
