@@ -247,7 +247,15 @@ captureScreen('plan-declined', {
 
 captureScreen('account-unavailable', {
   login: 'employee',
-  open: restartWithMeResponse({ status: 503 }),
+  states: ['loading'],
+  async open(page, { state }) {
+    if (state === 'loading') {
+      await page.route(`${getStackUrls().apiUrl}/me`, () => {});
+      await restartWithoutCache(page);
+    } else {
+      await restartWithMeResponse({ status: 503 })(page);
+    }
+  },
 });
 captureScreen('update-required', {
   login: 'employee',

@@ -1,5 +1,9 @@
-import type { TestAccount } from '../support/accounts';
-import { captureAdminScreen, LIST_STATES } from '../support/captureAdminScreen';
+import { createInvite, type TestAccount } from '../support/accounts';
+import {
+  captureAdminScreen,
+  LIST_STATES,
+  openOrganization,
+} from '../support/captureAdminScreen';
 import { captureScreen } from '../support/captureScreen';
 import { tapButton, tapFirstButton } from '../support/steps';
 
@@ -84,6 +88,13 @@ captureAdminScreen('member', ['Members'], {
   states: ['extreme'],
   act: page => tapFirstButton(page, /Sales/),
 });
+captureScreen('member-self-demotion', {
+  login: 'newOrganization',
+  async open(page) {
+    await openOrganization(page, 'Members', /\(you\)/);
+    await page.getByRole('radio', { name: 'Employee' }).click();
+  },
+});
 captureAdminScreen('member-remove', ['Members'], {
   act: async page => {
     await tapFirstButton(page, /Engineering/);
@@ -103,11 +114,26 @@ captureAdminScreen('allow-back-by-email', [
   'Removed people',
   /^Allow an address back/,
 ]);
+captureAdminScreen('removals-uncached-offline', [], {
+  act: async page => {
+    await page.context().setOffline(true);
+    await tapButton(page, 'Removed people');
+  },
+});
 captureAdminScreen('remove-by-email', ['Removed people', /^Remove by e-mail/]);
 
 captureAdminScreen('invites', ['Invites'], {
   states: ['extreme', ...LIST_STATES],
   dataPath: /^\/invites$/,
+});
+captureScreen('invites-revoked', {
+  login: 'newOrganization',
+  async open(page, { account }) {
+    const { id } = await createInvite(account!);
+    await account!.call('DELETE', `/invites/${id}`);
+    await createInvite(account!);
+    await openOrganization(page, 'Invites');
+  },
 });
 captureAdminScreen('invite-new', ['Invites', 'New invite code']);
 captureAdminScreen('invite', ['Invites', /^ACME2345/]);
@@ -120,6 +146,14 @@ captureAdminScreen('invitations-preview', ['Invites', /^Invite by e-mail/], {
   },
 });
 captureAdminScreen('invitations-nobody', ['Invites', /^Invite by e-mail/], {
+  act: async page => {
+    await page
+      .getByLabel('E-mail addresses')
+      .fill('one@example\ntwo@@example.com');
+    await tapButton(page, 'Review');
+  },
+});
+captureAdminScreen('invitations-invalid', ['Invites', /^Invite by e-mail/], {
   act: async page => {
     await page.getByLabel('E-mail addresses').fill('three at example.com');
     await tapButton(page, 'Review');

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { DateField } from './DateField';
 import { FieldError } from './Field';
+import { useIsLargeText } from './useIsLargeText';
 
 interface DateRangeFieldsProps {
   from: ComponentProps<typeof DateField>;
@@ -16,11 +17,12 @@ export function DateRangeFields({
   to,
   error,
 }: DateRangeFieldsProps): ReactElement {
+  const fieldClasses = useIsLargeText() ? 'basis-full' : 'grow basis-[9rem]';
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap gap-2">
-        <DateField {...from} className="grow basis-36" />
-        <DateField {...to} className="grow basis-36" />
+        <DateField {...from} className={fieldClasses} />
+        <DateField {...to} className={fieldClasses} />
       </View>
       {error !== undefined && <FieldError message={error} />}
     </View>

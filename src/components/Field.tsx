@@ -59,7 +59,7 @@ export function Field({
 }
 
 export const FIELD_BOX_CLASSES =
-  'min-h-13 flex-row items-center gap-2.5 rounded-field border-2 bg-field px-3';
+  'min-h-13 flex-row items-center gap-2.5 rounded-field border-2 px-3';
 
 interface PickerFieldProps extends FieldProps {
   /** The chosen value as text, or undefined before a choice. */
@@ -90,7 +90,7 @@ export function PickerField({
         onPress={onPress}
         className={clsx(
           FIELD_BOX_CLASSES,
-          'active:opacity-70',
+          'bg-field active:opacity-70',
           fieldProps.error ? 'border-danger' : 'border-transparent',
         )}
       >

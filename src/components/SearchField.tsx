@@ -1,12 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { TextField } from './TextField';
 
-interface SearchFieldProps {
-  label: string;
-  value: string;
-  onChangeText: (text: string) => void;
-}
+type SearchFieldProps = Pick<
+  ComponentProps<typeof TextField>,
+  'label' | 'value' | 'onChangeText' | 'variant'
+>;
 
 export function SearchField(props: SearchFieldProps): ReactElement {
   return (

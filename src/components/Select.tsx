@@ -40,12 +40,17 @@ export function SelectSheet<Value>({
   const { t } = useTranslation('components');
   const [searchText, setSearchText] = useState('');
   const searchTerm = searchText.trim().toLowerCase();
-  const close = (): void => {
+  const closeSheet = (): void => {
     setSearchText('');
     onClose();
   };
   return (
-    <Sheet title={label} isOpen={isOpen} onClose={close} isScrollable={false}>
+    <Sheet
+      title={label}
+      isOpen={isOpen}
+      onClose={closeSheet}
+      isScrollable={false}
+    >
       {options.length > MAX_OPTIONS_WITHOUT_SEARCH && (
         <View className="px-5 pb-2">
           <SearchField
@@ -56,8 +61,8 @@ export function SelectSheet<Value>({
         </View>
       )}
       <FlatList
-        data={options.filter(option =>
-          option.label.toLowerCase().includes(searchTerm),
+        data={options.filter(({ label: title, description = '' }) =>
+          `${title} ${description}`.toLowerCase().includes(searchTerm),
         )}
         keyExtractor={option => String(option.value)}
         onEndReached={onEndReached}
@@ -77,7 +82,7 @@ export function SelectSheet<Value>({
             leading={item.leading}
             isSelected={item.value === value}
             onPress={() => {
-              close();
+              closeSheet();
               onChange(item.value);
             }}
           />

@@ -24,6 +24,8 @@ interface TextFieldProps
   suffix?: string;
   /** Masks the text and adds a button that reveals it. */
   isPassword?: boolean;
+  /** `surface` on the gradient; `field` on a card or sheet. */
+  variant?: 'surface' | 'field';
   ref?: Ref<TextInput>;
 }
 
@@ -36,6 +38,7 @@ export function TextField({
   icon,
   suffix,
   isPassword = false,
+  variant = 'field',
   onFocus,
   onBlur,
   ...inputProps
@@ -50,6 +53,7 @@ export function TextField({
       <View
         className={clsx(
           FIELD_BOX_CLASSES,
+          variant === 'surface' ? 'bg-surface' : 'bg-field',
           error ? 'border-danger' : focusBorderClass,
         )}
       >

@@ -9,12 +9,13 @@ import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Header } from '../../components/Header';
 import { IntroCard } from '../../components/IntroCard';
-import { Row } from '../../components/Row';
+import { Row, RowGroup } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/Toast';
 import { useDeleteAccountMutation } from '../../hooks/account';
 import { useMe } from '../../hooks/me';
 import { useIsManager } from '../../hooks/roles';
+import { ExportRow } from './components/ExportRow';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation('account', { keyPrefix: 'delete' });
@@ -46,6 +47,9 @@ export function DeleteAccountScreen(): ReactElement {
           onPress={openConfirmation}
         />
       </IntroCard>
+      <RowGroup>
+        <ExportRow />
+      </RowGroup>
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}

@@ -23,11 +23,11 @@ export function CreateAccountScreen({
 }: StaticScreenProps<{ email: string }>): ReactElement {
   const { t } = useTranslation('auth');
   const navigation = useNavigation();
-  const { send } = useSignInEmail();
+  const { sendEmail } = useSignInEmail();
   const { control, isSubmitting, submit } = useServerForm({
     schema,
     defaultValues: route.params,
-    onSubmit: ({ email }) => send({ email, isReset: false }),
+    onSubmit: ({ email }) => sendEmail({ email, isReset: false }),
   });
   return (
     <Screen header={<Header title={t('createAccount.header')} />}>

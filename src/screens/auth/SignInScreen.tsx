@@ -26,18 +26,18 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const navigation = useNavigation();
   const signIn = useSignInMutation();
-  const { send, pendingRequest } = useSignInEmail();
+  const { sendEmail, pendingRequest } = useSignInEmail();
   const { form, control, isSubmitting, submit } = useServerForm({
     schema,
     defaultValues: { email: '', password: '' },
     onSubmit: signIn.mutateAsync,
   });
 
-  async function sendEmail(isReset: boolean): Promise<void> {
+  async function requestEmail(isReset: boolean): Promise<void> {
     form.clearErrors();
     if (await form.trigger('email', { shouldFocus: true })) {
       const email = form.getValues('email').trim();
-      await send({ email, isReset }).catch(error =>
+      await sendEmail({ email, isReset }).catch(error =>
         applyServerErrors(error, form),
       );
     }
@@ -75,7 +75,7 @@ export function SignInScreen(): ReactElement {
             label={t('signIn.sendLink')}
             variant="secondary"
             isLoading={pendingRequest?.isReset === false}
-            onPress={() => sendEmail(false)}
+            onPress={() => requestEmail(false)}
           />
           <Button
             label={t('signIn.forgotPassword')}
@@ -83,7 +83,7 @@ export function SignInScreen(): ReactElement {
             size="small"
             className="-my-2"
             isLoading={pendingRequest?.isReset}
-            onPress={() => sendEmail(true)}
+            onPress={() => requestEmail(true)}
           />
         </Card>
         <View className="flex-row flex-wrap items-center justify-center">

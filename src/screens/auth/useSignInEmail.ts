@@ -5,8 +5,8 @@ import {
 } from '../../hooks/auth';
 
 interface SignInEmail {
-  /** Sends the e-mail, then opens the screen that takes its code. */
-  send: (request: SignInEmailRequest) => Promise<void>;
+  /** Sends the e-mail, then opens the screen that verifies its code. */
+  sendEmail: (request: SignInEmailRequest) => Promise<void>;
   pendingRequest: SignInEmailRequest | undefined;
 }
 
@@ -14,7 +14,7 @@ export function useSignInEmail(): SignInEmail {
   const navigation = useNavigation();
   const { mutateAsync, isPending, variables } = useSendSignInEmailMutation();
   return {
-    async send(request) {
+    async sendEmail(request) {
       await mutateAsync(request);
       navigation.navigate('SignInCode', request);
     },

@@ -69,7 +69,11 @@ function StoredChallengeEditor({
         <EmptyState
           illustration={locked}
           title={t('locked.title')}
-          message={t('locked.message')}
+          message={t(
+            data.challenge.state === 'ended'
+              ? 'locked.ended'
+              : 'locked.notManager',
+          )}
           action={{ label: t('locked.action'), onPress: navigation.goBack }}
         />
       ) : (

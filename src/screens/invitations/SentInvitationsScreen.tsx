@@ -71,18 +71,19 @@ function RevokeBatchSheet({
 }: SheetControlProps & { batch: InvitationBatch }): ReactElement {
   const { t } = useTranslation('invitations');
   const mutation = useRevokeInvitationBatchMutation();
+  const count = batch.invitationCount;
   return (
     <MutationConfirmSheet
       {...sheetProps}
       title={t('history.revokeTitle', {
-        name: t('history.count', toCountOptions(batch.invitationCount)),
+        name: t('history.count', toCountOptions(count)),
       })}
-      message={t('history.revokeMessage')}
-      confirmLabel={t('history.revokeConfirm')}
+      message={t('history.revokeMessage', { count })}
+      confirmLabel={t('history.revokeConfirm', { count })}
       isDestructive
       mutation={mutation}
       variables={batch.id}
-      successMessage={t('history.revoked')}
+      successMessage={t('history.revoked', { count })}
     />
   );
 }

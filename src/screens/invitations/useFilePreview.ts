@@ -6,7 +6,7 @@ import { useApi, useServices } from '../../hooks/runtime';
 import { i18n } from '../../i18n';
 import type { PreviewedList } from './components/PreviewStep';
 
-/** Leaves room for JSON escapes below the server's limit on the request body. */
+/** Lower than the server's request body limit, because JSON escapes add bytes. */
 const MAX_FILE_MEGABYTES = 3;
 
 class FileTooLargeError extends Error {

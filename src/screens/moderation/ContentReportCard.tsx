@@ -64,7 +64,7 @@ export function ContentReportCard({
           </Text>
         </View>
       </View>
-      <View className="rounded-field bg-field px-3.5 py-3">
+      <View className="my-1 border-l-[3px] border-track py-1 pl-3">
         <Text>{text}</Text>
       </View>
       {mutation.error && (

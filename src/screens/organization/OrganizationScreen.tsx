@@ -15,11 +15,11 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
-import { QueryState } from '../../components/QueryState';
+import { StaleDataNotice } from '../../components/QueryState';
 import { Row, RowGroup } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { SkeletonCards } from '../../components/Skeleton';
+import { useMembership } from '../../hooks/me';
 import { useOverviewQuery } from '../../hooks/organizationAdmin';
 import { formatNumber } from '../../lib/format';
 import { PlanCard } from '../plan/PlanCard';
@@ -36,6 +36,7 @@ export function OrganizationScreen(): ReactElement {
   ]);
   const { navigate } = useNavigation();
   const query = useOverviewQuery();
+  const isPlanExpired = useMembership().organization.planStatus === 'expired';
   const openReportCount = query.data?.openReportCount ?? 0;
   return (
     <Screen
@@ -55,14 +56,14 @@ export function OrganizationScreen(): ReactElement {
         <Button
           label={t('invitePeople')}
           icon={UserPlus}
+          variant={isPlanExpired ? 'outline' : 'primary'}
           onPress={() => navigate('Invites')}
         />
       }
       onRefresh={query.refetch}
     >
-      <QueryState query={query} skeleton={<SkeletonCards count={1} />}>
-        {overview => <OverviewCard overview={overview} />}
-      </QueryState>
+      <StaleDataNotice query={query} />
+      <OverviewCard query={query} />
       <PlanCard />
       <SectionTitle title={t('sections.people')} />
       <RowGroup>

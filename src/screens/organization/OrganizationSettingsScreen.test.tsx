@@ -9,7 +9,7 @@ test('saves the name, time zone and headcount', async () => {
 
   await app.fill('Organization name', 'Acme Labs');
   await app.press('Time zone: UTC');
-  await app.press('America/New York', 'radio');
+  await app.press('New York', 'radio');
   await app.fill(HEADCOUNT_LABEL, '1,200');
   await app.press('Save changes');
 

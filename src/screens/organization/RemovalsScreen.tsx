@@ -1,8 +1,8 @@
 import bustInSilhouette from '@iconify-icons/fluent-emoji-flat/bust-in-silhouette';
 import door from '@iconify-icons/fluent-emoji-flat/door';
 import envelope from '@iconify-icons/fluent-emoji-flat/envelope';
-import MailCheck from 'lucide-react-native/icons/mail-check';
 import MailMinus from 'lucide-react-native/icons/mail-minus';
+import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Block } from '../../api/members';
@@ -37,7 +37,9 @@ function BlockRow({
   return (
     <ActionRow
       title={name}
-      subtitle={formatDate(block.createdAt, 'medium')}
+      subtitle={t('removals.removedOn', {
+        date: formatDate(block.createdAt, 'medium'),
+      })}
       leading={
         <IllustrationTile
           source={block.alias === null ? envelope : bustInSilhouette}
@@ -67,7 +69,11 @@ function LiftBlockSheet({
   return (
     <MutationConfirmSheet
       {...sheetProps}
-      title={t('removals.liftTitle')}
+      title={
+        block.alias === null
+          ? t('removals.liftAnonymousTitle')
+          : t('removals.liftTitle', { alias: block.alias })
+      }
       message={t('removals.liftMessage')}
       confirmLabel={t('removals.liftConfirm')}
       mutation={mutation}
@@ -100,7 +106,7 @@ export function RemovalsScreen(): ReactElement {
                 onPress={() => setOpenSheet('remove')}
               />
               <Row
-                icon={MailCheck}
+                icon={Undo}
                 title={t('removals.liftByEmail')}
                 subtitle={t('removals.liftByEmailHint')}
                 onPress={() => setOpenSheet('lift')}

@@ -50,7 +50,7 @@ export function TeamsScreen(): ReactElement {
       icon: Pencil,
       onPress: () => renaming.open(team),
     },
-    // Every member belongs to a team, so the last team stays.
+    // Every member belongs to a team, so the only team cannot be deleted.
     ...(teams.length > 1
       ? [
           {

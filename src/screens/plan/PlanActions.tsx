@@ -13,8 +13,11 @@ import { BillingError } from '../../services/Billing';
 
 export function PlanActions({
   purchaseLabel,
+  isMainAction,
 }: {
   purchaseLabel: string;
+  /** Makes the purchase button the screen's one filled button. */
+  isMainAction: boolean;
 }): ReactElement {
   const { t } = useTranslation('plan');
   const purchase = usePurchaseMutation();
@@ -56,6 +59,7 @@ export function PlanActions({
       <View className="flex-row flex-wrap gap-2">
         <Button
           label={purchaseLabel}
+          variant={isMainAction ? 'primary' : 'secondary'}
           size="small"
           className="grow"
           isLoading={purchase.isPending}
@@ -64,7 +68,7 @@ export function PlanActions({
         />
         <Button
           label={t('restore')}
-          variant="secondary"
+          variant="neutral"
           size="small"
           className="grow"
           isLoading={restore.isPending}

@@ -70,6 +70,7 @@ export function PlanCard(): ReactElement {
       {(planStatus !== 'active' || dayCount <= RENEWAL_DAY_COUNT) && (
         <PlanActions
           purchaseLabel={t(planStatus === 'active' ? 'renew' : 'subscribe')}
+          isMainAction={planStatus === 'expired'}
         />
       )}
     </Card>

@@ -29,7 +29,14 @@ function FinalDraw({ challenge }: { challenge: Challenge }): ReactElement {
         <>
           <DrawCard
             challengeId={challenge.id}
+            challengeTitle={challenge.title}
             candidateCount={results.drawCandidateCount}
+          />
+          <WinnersCard
+            title={t('draw.winners')}
+            winners={results.drawnWinners}
+            totalCount={results.drawnWinnerCount}
+            unit={getScoreUnit(challenge)}
           />
           <RowGroup>
             <Row
@@ -38,12 +45,6 @@ function FinalDraw({ challenge }: { challenge: Challenge }): ReactElement {
               onPress={() => navigation.navigate('PrizeClaim')}
             />
           </RowGroup>
-          <WinnersCard
-            title={t('draw.winners')}
-            winners={results.drawnWinners}
-            totalCount={results.drawnWinnerCount}
-            unit={getScoreUnit(challenge)}
-          />
         </>
       )}
     </QueryState>
@@ -54,6 +55,7 @@ export function PrizeDrawScreen({
   route,
 }: StaticScreenProps<{ challengeId: string }>): ReactElement {
   const { t } = useTranslation('prizes');
+  const navigation = useNavigation();
   const { challengeId } = route.params;
   const query = useChallengeQuery(challengeId);
   const challenge = query.data;
@@ -68,6 +70,10 @@ export function PrizeDrawScreen({
           message={t('draw.notFinal.message', {
             moment: formatMoment(challenge.finalAt),
           })}
+          action={{
+            label: t('draw.notFinal.action'),
+            onPress: navigation.goBack,
+          }}
         />
       )}
     </Screen>

@@ -16,7 +16,7 @@ import { IdentityFields, identitySchema } from './components/IdentityFields';
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation('profile');
   const navigation = useNavigation();
-  const { alias, avatar, teamName } = useMembership().member;
+  const { alias, avatar, role, teamName } = useMembership().member;
   const updateMe = useUpdateMeMutation();
   const { form, control, isSubmitting, submit } = useServerForm({
     schema: identitySchema,
@@ -43,7 +43,12 @@ export function EditProfileScreen(): ReactElement {
       }
     >
       <IdentityFields control={control}>
-        <Field label={t('identity.team')} hint={t('identity.teamHint')}>
+        <Field
+          label={t('identity.team')}
+          hint={t(
+            role === 'hr' ? 'identity.teamHintForHr' : 'identity.teamHint',
+          )}
+        >
           <Text className="px-1">{teamName}</Text>
         </Field>
       </IdentityFields>

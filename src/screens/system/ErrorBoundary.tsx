@@ -11,7 +11,7 @@ function CrashScreen({ onRestart }: { onRestart: () => void }): ReactElement {
   const { t } = useTranslation('errors');
   const queryClient = useQueryClient();
 
-  function restart(): void {
+  function restartApp(): void {
     // Cached data may have caused the error, and would cause it again.
     removeOrganizationQueries(queryClient);
     void queryClient.refetchQueries({ queryKey: queryKeys.me });
@@ -24,7 +24,7 @@ function CrashScreen({ onRestart }: { onRestart: () => void }): ReactElement {
         illustration={adhesiveBandage}
         title={t('crash.title')}
         message={t('crash.message')}
-        action={{ label: t('crash.action'), onPress: restart }}
+        action={{ label: t('crash.action'), onPress: restartApp }}
       />
     </MessageScreen>
   );

@@ -1,11 +1,11 @@
+import lockedWithKey from '@iconify-icons/fluent-emoji-flat/locked-with-key';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { FormError } from '../../../components/FormError';
-import { Text } from '../../../components/Text';
+import { IntroCard } from '../../../components/IntroCard';
 import { showToast } from '../../../components/Toast';
 import { useSetPasswordMutation } from '../../../hooks/account';
 import { useServerForm } from '../../../hooks/useServerForm';
@@ -35,7 +35,11 @@ export function ChangePasswordForm(): ReactElement {
     },
   });
   return (
-    <Card>
+    <IntroCard
+      illustration={lockedWithKey}
+      title={t('auth:setPassword.resetTitle')}
+      message={t('auth:setPassword.resetMessage')}
+    >
       <CurrentPasswordField
         control={control}
         name="currentPassword"
@@ -55,15 +59,12 @@ export function ChangePasswordForm(): ReactElement {
         isLoading={isSubmitting}
         onPress={submit}
       />
-      <Text variant="caption" className="text-center">
-        {t('auth:setPassword.resetMessage')}
-      </Text>
       <SendResetCodeButton
         label={t('password.forgot')}
         variant="text"
         size="small"
         className="-my-2"
       />
-    </Card>
+    </IntroCard>
   );
 }

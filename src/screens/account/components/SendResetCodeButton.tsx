@@ -10,13 +10,13 @@ export function SendResetCodeButton(
   props: Omit<ComponentProps<typeof Button>, 'onPress'>,
 ): ReactElement {
   const { email } = useMe();
-  const { send, pendingRequest } = useSignInEmail();
+  const { sendEmail, pendingRequest } = useSignInEmail();
   return (
     <Button
       {...props}
       isLoading={pendingRequest !== undefined}
       onPress={() =>
-        send({ email, isReset: true }).catch(error =>
+        sendEmail({ email, isReset: true }).catch(error =>
           showToast(getErrorMessage(error), 'error'),
         )
       }

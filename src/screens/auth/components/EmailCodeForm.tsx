@@ -25,7 +25,7 @@ interface EmailCodeFormProps {
   onResend: () => Promise<unknown>;
 }
 
-/** Takes an e-mailed code, and submits it as soon as it is complete. */
+/** A form for an e-mailed code. It submits once the code has `CODE_LENGTH` digits. */
 export function EmailCodeForm({
   message,
   onVerify,

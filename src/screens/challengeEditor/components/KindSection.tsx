@@ -35,7 +35,7 @@ export function KindSection(): ReactElement {
               label={t(`units:kind.${kind}`)}
               isSelected={kind === field.value}
               onPress={() => field.onChange(kind)}
-              className="w-1/4 py-1"
+              className="min-w-[25%] py-1"
               borderClassName="rounded-card"
             >
               <KindTile kind={kind} size={52} />

@@ -33,7 +33,7 @@ export function TemplateCard({
       onPress={onPress}
       className={clsx(
         'overflow-hidden rounded-card bg-surface active:opacity-70',
-        isLargeText ? 'w-64' : 'w-[10.25rem]',
+        isLargeText ? 'w-64' : 'w-[10.5rem]',
       )}
     >
       <View

@@ -19,7 +19,7 @@ import { usePreviewInvitationsMutation } from '../../../hooks/invitations';
 import { useFilePreview } from '../useFilePreview';
 import type { PreviewedList } from './PreviewStep';
 
-/** The field scrolls beyond this height, so that a long list does not push the rest away. */
+/** The field scrolls beyond `maxHeight`, so that the controls below it stay in view. */
 const FIELD_STYLE = { minHeight: 140, maxHeight: 220 };
 
 interface AddressListStepProps {

@@ -29,6 +29,7 @@ export function DeleteTeamSheet({
       {(team.memberCount > 0 || mutation.isError) && (
         <SelectField
           label={t('teams.moveTo')}
+          placeholder={t('teams.moveToPlaceholder')}
           options={otherTeams}
           value={moveToTeamId}
           onChange={setMoveToTeamId}

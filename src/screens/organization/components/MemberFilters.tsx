@@ -22,6 +22,7 @@ export function MemberFilters({
     <>
       <SearchField
         label={t('members.search')}
+        variant="surface"
         value={filter.search ?? ''}
         onChangeText={search => onChange({ ...filter, search })}
       />

@@ -6,18 +6,48 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OrganizationOverview } from '../../../api/organizationAdmin';
 import { SummaryCard } from '../../../components/SummaryCard';
+import type { QueryStatus } from '../../../components/QueryState';
 import { StatTiles } from '../../../components/StatTiles';
+import { StatTilesFallback } from '../../../components/StatTilesFallback';
 import { useMembership } from '../../../hooks/me';
 import { formatDate } from '../../../lib/format';
 
+function OverviewTiles({
+  memberCount,
+  teamCount,
+  activeInviteCount,
+}: OrganizationOverview): ReactElement {
+  const { t } = useTranslation('organization');
+  return (
+    <StatTiles
+      stats={[
+        {
+          illustration: wavingHand,
+          value: memberCount,
+          label: t('stats.members', { count: memberCount }),
+        },
+        {
+          illustration: triangularFlag,
+          value: teamCount,
+          label: t('stats.teams', { count: teamCount }),
+        },
+        {
+          illustration: admissionTickets,
+          value: activeInviteCount,
+          label: t('stats.invites', { count: activeInviteCount }),
+        },
+      ]}
+    />
+  );
+}
+
 export function OverviewCard({
-  overview,
+  query,
 }: {
-  overview: OrganizationOverview;
+  query: QueryStatus<OrganizationOverview>;
 }): ReactElement {
   const { t } = useTranslation('organization');
   const { organization } = useMembership();
-  const { memberCount, teamCount, activeInviteCount } = overview;
   return (
     <SummaryCard
       illustration={officeBuilding}
@@ -26,25 +56,11 @@ export function OverviewCard({
         date: formatDate(organization.createdAt, 'medium'),
       })}
     >
-      <StatTiles
-        stats={[
-          {
-            illustration: wavingHand,
-            value: memberCount,
-            label: t('stats.members', { count: memberCount }),
-          },
-          {
-            illustration: triangularFlag,
-            value: teamCount,
-            label: t('stats.teams', { count: teamCount }),
-          },
-          {
-            illustration: admissionTickets,
-            value: activeInviteCount,
-            label: t('stats.invites', { count: activeInviteCount }),
-          },
-        ]}
-      />
+      {query.data ? (
+        <OverviewTiles {...query.data} />
+      ) : (
+        <StatTilesFallback query={query} errorMessage={t('stats.failed')} />
+      )}
     </SummaryCard>
   );
 }

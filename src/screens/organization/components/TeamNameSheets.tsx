@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import type { Team } from '../../../api/teams';
 import type { SheetControlProps } from '../../../components/Sheet';
 import { TextPromptSheet } from '../../../components/TextPromptSheet';
@@ -8,9 +9,14 @@ import {
   useCreateTeamMutation,
   useRenameTeamMutation,
 } from '../../../hooks/teams';
+import { i18n } from '../../../i18n';
 import { createTextSchema } from '../../../i18n/schemas';
 
-const teamNameSchema = createTextSchema({ min: 1, max: 40 });
+const teamNameSchema = z
+  .string()
+  .trim()
+  .min(1, i18n.t('organization:teams.nameRequired'))
+  .pipe(createTextSchema({ min: 1, max: 40 }));
 
 export function AddTeamSheet(sheetProps: SheetControlProps): ReactElement {
   const { t } = useTranslation('organization');

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 
-/** A team's initial. It is decorative: the name stands beside it. */
+/** A team's initial. It is decorative: the name is rendered next to it. */
 export function TeamTile({ name }: { name: string }): ReactElement {
   const [initial = ''] = Array.from(name);
   return (
@@ -10,7 +10,7 @@ export function TeamTile({ name }: { name: string }): ReactElement {
       aria-hidden
       className="h-11 w-11 items-center justify-center rounded-field bg-primarySoft"
     >
-      <Text variant="compact" weight="semibold" color="primary">
+      <Text variant="label" weight="semibold" color="primary">
         {initial.toUpperCase()}
       </Text>
     </View>

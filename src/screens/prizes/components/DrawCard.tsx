@@ -39,9 +39,11 @@ function ConfirmDrawSheet({
 
 export function DrawCard({
   challengeId,
+  challengeTitle,
   candidateCount,
 }: {
   challengeId: string;
+  challengeTitle: string;
   candidateCount: number;
 }): ReactElement {
   const { t } = useTranslation('prizes');
@@ -69,7 +71,7 @@ export function DrawCard({
         <IntroCard
           illustration={gameDie}
           title={t('draw.candidates', toCountOptions(candidateCount))}
-          message={t('draw.candidatesMessage')}
+          message={t('draw.candidatesMessage', { title: challengeTitle })}
         >
           <FormTextField
             control={control}
