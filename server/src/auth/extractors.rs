@@ -162,7 +162,7 @@ async fn find_caller(state: &AppState, claims: &Claims) -> sqlx::Result<Option<C
         FROM auth.sessions
         JOIN members ON members.account_id = sessions.account_id AND members.access_ended_at IS NULL
         JOIN organizations ON organizations.id = members.organization_id
-        WHERE sessions.id = $1"#,
+        WHERE sessions.id = $1 AND organizations.closed_at IS NULL"#,
         claims.session_id,
         claims.expires_at,
     )

@@ -114,8 +114,10 @@ pub async fn update_challenge(
         .to_date(stored.published_at.unwrap_or(now));
     let definition = validate_definition(&definition, today, publication_date)?;
     let changed_fields = definition.list_changed_fields(&stored_definition);
-    let usage = queries::get_usage(&mut transaction, id).await?;
-    ensure_fields_are_editable(&changed_fields, stored_state, &usage)?;
+    if stored_state != ChallengeState::Draft {
+        let usage = queries::get_usage(&mut transaction, id).await?;
+        ensure_fields_are_editable(&changed_fields, stored_state, &usage)?;
+    }
 
     // An HR admin from another team can be an editor, and does not move the challenge.
     let team_id = if changed_fields.contains(&"scope") {

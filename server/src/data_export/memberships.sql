@@ -7,7 +7,7 @@ SELECT jsonb_build_object(
     'role', members.role,
     'timeZone', members.time_zone,
     'joinedAt', members.joined_at,
-    'endedAt', members.access_ended_at,
+    'endedAt', coalesce(members.access_ended_at, organizations.closed_at),
     'isBlocked', EXISTS (
         SELECT FROM member_blocks
         WHERE organization_id = members.organization_id

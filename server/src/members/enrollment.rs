@@ -29,6 +29,7 @@ pub async fn insert_member(
     member: &NewMember,
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
+    queries::end_closed_membership(connection, member.account_id).await?;
     let result = queries::insert_member(connection, member, now).await;
     match result
         .as_ref()

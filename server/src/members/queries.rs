@@ -31,6 +31,22 @@ pub async fn insert_member(
     Ok(())
 }
 
+/// Ends the account's membership of a deleted organization whose rows are not yet erased.
+pub async fn end_closed_membership(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE members SET access_ended_at = closed_at FROM organizations
+         WHERE account_id = $1 AND access_ended_at IS NULL
+           AND organizations.id = organization_id AND closed_at IS NOT NULL",
+        account_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
 pub async fn is_alias_taken(
     executor: impl PgExecutor<'_>,
     organization_id: Uuid,
@@ -100,8 +116,9 @@ pub async fn list_hr_account_ids(
     organization_id: Uuid,
 ) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
-        "SELECT account_id FROM members
-         WHERE organization_id = $1 AND role = 'hr' AND access_ended_at IS NULL",
+        "SELECT account_id FROM members JOIN organizations ON organizations.id = organization_id
+         WHERE organization_id = $1 AND role = 'hr' AND access_ended_at IS NULL
+           AND closed_at IS NULL",
         organization_id,
     )
     .fetch_all(executor)

@@ -18,9 +18,8 @@ pub async fn close_organization(
     organization_id: Uuid,
     now: DateTime<Utc>,
 ) -> anyhow::Result<()> {
-    // This waits for the joins in progress, so the next statement sees their members.
     queries::delete_invites(connection, organization_id).await?;
-    queries::end_all_access(connection, organization_id, now).await?;
+    queries::mark_closed(connection, organization_id, now).await?;
     jobs::enqueue(connection, Job::PurgeOrganization { organization_id }).await
 }
 

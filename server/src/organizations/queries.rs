@@ -92,14 +92,13 @@ pub async fn delete_invites(
     Ok(())
 }
 
-pub async fn end_all_access(
+pub async fn mark_closed(
     connection: &mut PgConnection,
     organization_id: Uuid,
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE members SET access_ended_at = $2
-         WHERE organization_id = $1 AND access_ended_at IS NULL",
+        "UPDATE organizations SET closed_at = $2 WHERE id = $1",
         organization_id,
         now,
     )

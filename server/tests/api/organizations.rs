@@ -194,6 +194,33 @@ async fn deletion_keeps_the_accounts_of_members() {
 }
 
 #[tokio::test]
+async fn deletion_ends_access_before_the_purge() {
+    let app = TestApp::start().await;
+    let organization = app.create_organization().await;
+    let member = app.create_employee(&organization).await;
+
+    organization
+        .hr
+        .delete("/organizations/current")
+        .await
+        .expect_status(204);
+
+    member
+        .get("/home")
+        .await
+        .expect_problem(403, "membershipRequired");
+}
+
+#[tokio::test]
+async fn last_hr_admin_can_delete_their_account_before_the_purge() {
+    let app = TestApp::start().await;
+    let hr = app.create_organization().await.hr;
+    hr.delete("/organizations/current").await.expect_status(204);
+
+    hr.delete("/me").await.expect_status(204);
+}
+
+#[tokio::test]
 async fn deletion_disables_invites_at_once() {
     let app = TestApp::start().await;
     let organization = app.create_organization().await;

@@ -16,11 +16,13 @@ pub async fn find_profile(
         Profile,
         r#"SELECT members.id, members.organization_id AS org_id, alias, avatar AS "avatar: Avatar",
                   role AS "role: Role", team_id, teams.name AS team_name,
-                  time_zone AS "time_zone: TimeZone", is_hidden,
+                  members.time_zone AS "time_zone: TimeZone", is_hidden,
                   consented_at IS NOT NULL AS "has_consented!", push_token, start_reminder_enabled,
                   end_reminder_enabled, start_email_enabled, joined_at
-           FROM members JOIN teams ON teams.id = members.team_id
-           WHERE account_id = $1 AND access_ended_at IS NULL"#,
+           FROM members
+           JOIN teams ON teams.id = members.team_id
+           JOIN organizations ON organizations.id = members.organization_id
+           WHERE account_id = $1 AND access_ended_at IS NULL AND closed_at IS NULL"#,
         account_id,
     )
     .fetch_optional(executor)

@@ -81,7 +81,7 @@ pub async fn list_challenges_near_reminder(
         r#"SELECT challenges.id, organization_id, organizations.name AS organization_name, team_id,
                   title, start_date, end_date, published_at AS "published_at!"
            FROM challenges JOIN organizations ON organizations.id = challenges.organization_id
-           WHERE published_at IS NOT NULL
+           WHERE published_at IS NOT NULL AND closed_at IS NULL
              AND (start_date BETWEEN $1::date AND $1 + 2 OR end_date BETWEEN $1 + 1 AND $1 + 3)"#,
         utc_date,
     )

@@ -80,3 +80,15 @@ async fn truncated_unsubscribe_link_is_not_found() {
         .await
         .expect_status(404);
 }
+
+#[tokio::test]
+async fn deleted_organization_gets_no_mail_before_its_purge() {
+    let fixture = ReminderFixture::start().await;
+    let hr = &fixture.organization.hr;
+    hr.delete("/organizations/current").await.expect_status(204);
+
+    fixture.run_job_at(START_REMINDER_TIME).await;
+
+    assert_eq!(fixture.app.count_table_rows("reminder_emails").await, 0);
+    assert!(fixture.app.take_mails().await.is_empty());
+}
