@@ -5,6 +5,7 @@ import { SelectField } from './Select';
 const TEAMS = Array.from({ length: 40 }, (_, index) => ({
   value: index,
   label: `Team ${index}`,
+  description: index === 12 ? 'Night shift' : undefined,
 }));
 
 async function searchTeams(text: string) {
@@ -29,6 +30,12 @@ test('search ignores case and surrounding spaces', async () => {
   await user.press(screen.getByRole('radio'));
 
   expect(onChange).toHaveBeenCalledWith(37);
+});
+
+test('search matches an option’s description', async () => {
+  await searchTeams('night');
+
+  expect(screen.getByRole('radio')).toHaveAccessibleName('Team 12');
 });
 
 test('a search without matches shows an empty state', async () => {

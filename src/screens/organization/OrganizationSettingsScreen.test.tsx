@@ -21,6 +21,15 @@ test('saves the name, time zone and headcount', async () => {
   });
 });
 
+test('lists the current time zone first', async () => {
+  const app = await openOrganization('Organization settings');
+
+  await app.press('Time zone: UTC');
+
+  await screen.findByRole('radio', { name: 'London' });
+  expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('UTC');
+});
+
 test('clears the headcount when its field is emptied', async () => {
   const app = await openOrganization('Organization settings', ({ server }) => {
     server.accounts.me.organization!.headcount = 200;

@@ -6,7 +6,6 @@ import { Header } from '../../components/Header';
 import { ProgressBar } from '../../components/ProgressBar';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { SkeletonRows } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useAchievementsQuery } from '../../hooks/achievements';
 import { toCountOptions } from '../../i18n/countOptions';
@@ -17,7 +16,7 @@ export function BadgesScreen(): ReactElement {
   const query = useAchievementsQuery();
   return (
     <Screen header={<Header title={t('title')} />} onRefresh={query.refetch}>
-      <QueryState query={query} skeleton={<SkeletonRows />}>
+      <QueryState query={query}>
         {({ badges, cheerCount, longestStreakDays }) => {
           const count = badges.filter(badge => badge.isEarned).length;
           const progressText = t('progress', { count, total: badges.length });

@@ -68,6 +68,9 @@ export function MemberSheet({
           {mutation.error && (
             <Notice tone="danger" message={getErrorMessage(mutation.error)} />
           )}
+          {isCaller && role !== 'hr' && !mutation.error && (
+            <Notice tone="warning" message={t('members.selfDemotion')} />
+          )}
           <Button
             label={t('members.save')}
             isDisabled={role === member.role && teamId === member.teamId}
@@ -104,9 +107,6 @@ export function MemberSheet({
           onChange={setRole}
         />
       </Field>
-      {isCaller && role !== 'hr' && !mutation.error && (
-        <Notice tone="warning" message={t('members.selfDemotion')} />
-      )}
     </Sheet>
   );
 }
