@@ -8,7 +8,7 @@ export const LIST_STATES = ['empty', 'loading', 'error', 'offline'] as const;
 export async function openOrganization(
   page: Page,
   ...buttonNames: (string | RegExp)[]
-) {
+): Promise<void> {
   await page.getByRole('tab', { name: 'Profile' }).click();
   for (const name of [/^Organization/, ...buttonNames]) {
     await tapButton(page, name);
@@ -28,7 +28,7 @@ export function captureAdminScreen(
     arrange?: (hrAdmin: TestAccount) => Promise<unknown>;
     act?: (page: Page) => Promise<unknown>;
   } = {},
-) {
+): void {
   captureScreen(name, {
     ...options,
     login: 'hr',
