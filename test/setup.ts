@@ -1,4 +1,5 @@
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -15,6 +16,9 @@ jest.mock('react-native-reanimated', () => ({
 
 setUpTests();
 configure({ asyncUtilTimeout: 30_000 });
+
+// TanStack Query notifies from a timer, which can fire between two steps of a test.
+notifyManager.setNotifyFunction(notify => act(notify));
 
 // React records a stack for every element, and Jest's depth of 100 makes that slow.
 Error.stackTraceLimit = 10;

@@ -1,4 +1,7 @@
 import {
+  createContext,
+  useCallback,
+  useContext,
   useEffect,
   useImperativeHandle,
   useRef,
@@ -12,9 +15,13 @@ import {
   View,
   type ScrollViewProps,
 } from 'react-native';
+import { getVisibleSheetCount } from './sheetDismissal';
 
 /** Space below the focused input, for its error or hint. */
 const INPUT_CLEARANCE = 56;
+
+/** The number of sheets around a component. */
+export const SheetDepthContext = createContext(0);
 
 interface KeyboardScrollViewProps extends Omit<
   ScrollViewProps,
@@ -31,29 +38,37 @@ export function KeyboardScrollView({
 }: KeyboardScrollViewProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const sheetDepth = useContext(SheetDepthContext);
   const viewport = useRef({ offset: 0, height: 0 });
   useImperativeHandle(ref, () => scrollRef.current as ScrollView);
 
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      const input = TextInput.State.currentlyFocusedInput();
-      const content = contentRef.current;
-      if (!input || !content) {
-        return;
+  const revealFocusedInput = useCallback(() => {
+    const input = TextInput.State.currentlyFocusedInput();
+    const content = contentRef.current;
+    // An input in a sheet above this view is measured from that sheet's origin.
+    const isCovered = getVisibleSheetCount() > sheetDepth;
+    if (!input || !content || isCovered) {
+      return;
+    }
+    // The callback does not run for an input outside `content`.
+    input.measureLayout(content, (_left, top, _width, height) => {
+      const minimumOffset = Math.min(
+        top + height + INPUT_CLEARANCE - viewport.current.height,
+        top,
+      );
+      if (viewport.current.offset < minimumOffset) {
+        scrollRef.current?.scrollTo({ y: minimumOffset });
       }
-      // The callback does not run for an input outside `content`.
-      input.measureLayout(content, (_left, top, _width, height) => {
-        const minimumOffset = Math.min(
-          top + height + INPUT_CLEARANCE - viewport.current.height,
-          top,
-        );
-        if (viewport.current.offset < minimumOffset) {
-          scrollRef.current?.scrollTo({ y: minimumOffset });
-        }
-      });
     });
+  }, [sheetDepth]);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener(
+      'keyboardDidShow',
+      revealFocusedInput,
+    );
     return () => subscription.remove();
-  }, []);
+  }, [revealFocusedInput]);
 
   return (
     <ScrollView
@@ -64,7 +79,13 @@ export function KeyboardScrollView({
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
       onLayout={({ nativeEvent }) => {
-        viewport.current.height = nativeEvent.layout.height;
+        const { height } = nativeEvent.layout;
+        const hasShrunk = height < viewport.current.height;
+        viewport.current.height = height;
+        // On Android, `KeyboardAvoidingView` shrinks this view after `keyboardDidShow`.
+        if (hasShrunk && Keyboard.isVisible()) {
+          revealFocusedInput();
+        }
       }}
       onScroll={({ nativeEvent }) => {
         viewport.current.offset = nativeEvent.contentOffset.y;

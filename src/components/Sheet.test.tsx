@@ -1,24 +1,32 @@
-import { act, render } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { render, screen } from '@testing-library/react-native';
+import { Keyboard, KeyboardAvoidingView, Platform, View } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import {
+  hideKeyboard,
+  setLayoutHeight,
+  showKeyboard,
+} from '../../test/keyboard';
 import '../i18n';
-import { runAfterSheetCloses } from './sheetDismissal';
 import { Sheet } from './Sheet';
 
+const WINDOW_HEIGHT = 800;
+const KEYBOARD_HEIGHT = 300;
+const INSETS = { top: 40, right: 0, bottom: 24, left: 0 };
+
 function createSheet(isOpen: boolean) {
-  return <Sheet title="Menu" isOpen={isOpen} onClose={jest.fn()} />;
+  return (
+    <SafeAreaInsetsContext value={INSETS}>
+      <Sheet title="Menu" isOpen={isOpen} onClose={jest.fn()} />
+    </SafeAreaInsetsContext>
+  );
 }
 
-function advanceTime() {
-  return act(() => jest.advanceTimersByTimeAsync(1_000));
+function getContainer() {
+  return screen.UNSAFE_getByType(KeyboardAvoidingView).findByType(View)
+    .children[0] as typeof screen.root;
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
-afterEach(() => {
-  jest.useRealTimers();
-});
+afterEach(() => jest.restoreAllMocks());
 
 test('opening a sheet dismisses the keyboard', () => {
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
@@ -29,28 +37,29 @@ test('opening a sheet dismisses the keyboard', () => {
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
-describe('runAfterSheetCloses', () => {
-  test('waits for the render that removes the sheet, however late', async () => {
-    const callback = jest.fn();
-    const { rerender } = render(createSheet(true));
-
-    runAfterSheetCloses(callback);
-    await advanceTime();
-    expect(callback).not.toHaveBeenCalled();
-    rerender(createSheet(false));
-    await advanceTime();
-
-    expect(callback).toHaveBeenCalledTimes(1);
+describe.each(['android', 'ios'] as const)('on %s', platform => {
+  beforeEach(async () => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    render(createSheet(true));
+    await setLayoutHeight(getContainer(), WINDOW_HEIGHT);
+    await showKeyboard(WINDOW_HEIGHT - KEYBOARD_HEIGHT);
   });
 
-  test('does not wait for a sheet that has already closed', async () => {
-    const callback = jest.fn();
-    const { rerender } = render(createSheet(true));
-    rerender(createSheet(false));
+  test('the keyboard raises the sheet, and covers only its bottom inset', () => {
+    expect(getContainer()).toHaveStyle({
+      paddingBottom: KEYBOARD_HEIGHT - INSETS.bottom,
+    });
+  });
 
-    runAfterSheetCloses(callback);
-    await advanceTime();
+  test('the sheet is not raised twice if the system resizes its window', async () => {
+    await setLayoutHeight(getContainer(), WINDOW_HEIGHT - KEYBOARD_HEIGHT);
 
-    expect(callback).toHaveBeenCalledTimes(1);
+    expect(getContainer()).toHaveStyle({ paddingBottom: 0 });
+  });
+
+  test('the sheet returns to the bottom when the keyboard closes', async () => {
+    await hideKeyboard();
+
+    expect(getContainer()).toHaveStyle({ paddingBottom: 0 });
   });
 });

@@ -1,5 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
@@ -18,7 +23,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCRIM_COLOR } from '../themes/palettes';
 import { ThemeScope } from '../themes/ThemeProvider';
 import { IconButton } from './IconButton';
-import { KeyboardScrollView } from './KeyboardScrollView';
+import { KeyboardScrollView, SheetDepthContext } from './KeyboardScrollView';
 import { SCREEN_MARGIN } from './Screen';
 import { useSheetDismissal } from './sheetDismissal';
 import { Text } from './Text';
@@ -55,6 +60,7 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation('components');
   const insets = useSafeAreaInsets();
+  const parentDepth = useContext(SheetDepthContext);
   // A modal covers every screen, including one that a link opens. The sheet is
   // hidden rather than closed, so that its form keeps the typed text.
   const isScreenFocused = useIsScreenFocused();
@@ -93,6 +99,7 @@ export function Sheet({
               className="flex-1"
             />
           </Animated.View>
+          {/* An edge-to-edge modal is not resized on Android, so both platforms need padding. */}
           <KeyboardAvoidingView
             behavior="padding"
             keyboardVerticalOffset={-insets.bottom}
@@ -135,20 +142,22 @@ export function Sheet({
                     </View>
                   </View>
                 </GestureDetector>
-                {isScrollable ? (
-                  <KeyboardScrollView
-                    alwaysBounceVertical={false}
-                    className="grow-0"
-                    contentContainerClassName="px-5"
-                  >
-                    {children}
-                  </KeyboardScrollView>
-                ) : (
-                  children
-                )}
-                {footer ? (
-                  <View className="gap-2 px-5 pt-4">{footer}</View>
-                ) : null}
+                <SheetDepthContext value={parentDepth + 1}>
+                  {isScrollable ? (
+                    <KeyboardScrollView
+                      alwaysBounceVertical={false}
+                      className="grow-0"
+                      contentContainerClassName="px-5"
+                    >
+                      {children}
+                    </KeyboardScrollView>
+                  ) : (
+                    children
+                  )}
+                  {footer ? (
+                    <View className="gap-2 px-5 pt-4">{footer}</View>
+                  ) : null}
+                </SheetDepthContext>
               </View>
             </Animated.View>
           </KeyboardAvoidingView>

@@ -23,7 +23,11 @@ export function runAfterSheetCloses(callback: () => void): void {
   }
 }
 
-/** Reports a sheet's visibility to `runAfterSheetCloses`. */
+export function getVisibleSheetCount(): number {
+  return visibleSheetCount;
+}
+
+/** Reports a sheet's visibility to `runAfterSheetCloses` and `getVisibleSheetCount`. */
 export function useSheetDismissal(isVisible: boolean): void {
   useEffect(() => {
     if (!isVisible) {

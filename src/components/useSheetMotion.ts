@@ -30,24 +30,29 @@ export function useSheetMotion(
 ): SheetMotion {
   const { height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
-  const [wasOpen, setWasOpen] = useState(isOpen);
+  const [hasPendingExit, setHasPendingExit] = useState(false);
   const openness = useSharedValue(0);
   const dragOffset = useSharedValue(0);
 
+  if (isOpen && !isMotionReduced && !hasPendingExit) {
+    setHasPendingExit(true);
+  }
+
   useEffect(() => {
-    if (isOpen) {
-      setWasOpen(true);
-      openness.set(withSpring(1, SPRING_CONFIG));
+    openness.set(
+      isOpen
+        ? withSpring(1, SPRING_CONFIG)
+        : withTiming(0, { duration: EXIT_DURATION_MS }),
+    );
+  }, [isOpen, openness]);
+
+  useEffect(() => {
+    if (isOpen || !hasPendingExit) {
       return undefined;
     }
-    openness.set(withTiming(0, { duration: EXIT_DURATION_MS }));
-    if (isMotionReduced || !wasOpen) {
-      setWasOpen(false);
-      return undefined;
-    }
-    const timer = setTimeout(() => setWasOpen(false), EXIT_DURATION_MS);
+    const timer = setTimeout(() => setHasPendingExit(false), EXIT_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [isOpen, wasOpen, isMotionReduced, openness]);
+  }, [isOpen, hasPendingExit]);
 
   const panGesture = usePanGesture({
     runOnJS: true,
@@ -73,5 +78,10 @@ export function useSheetMotion(
     opacity: openness.get(),
   }));
 
-  return { isVisible: isOpen || wasOpen, panGesture, panelStyle, scrimStyle };
+  return {
+    isVisible: isOpen || hasPendingExit,
+    panGesture,
+    panelStyle,
+    scrimStyle,
+  };
 }
