@@ -1,9 +1,8 @@
-export type Kind =
-  'steps' | 'running' | 'cycling' | 'meditation' | 'sleep' | 'reading' | 'quiz';
+import type { ChallengeKind } from '../../src/lib/challengeKinds';
 
 export interface DemoChallenge {
   title: string;
-  kind: Kind;
+  kind: ChallengeKind;
   goal: number;
   /** The first and last date, in days from today. */
   dayOffsets: [number, number];
@@ -118,7 +117,7 @@ const SCHEDULED_CHALLENGES: DemoChallenge[] = [
   { title: 'Well Rested', kind: 'sleep', goal: 100, dayOffsets: [25, 38] },
 ];
 
-const DRAFT_GOALS: [title: string, kind: Kind, goal: number][] = [
+const DRAFT_GOALS: [title: string, kind: ChallengeKind, goal: number][] = [
   ['Park Laps', 'steps', 150_000],
   ['Trail Days', 'running', 30],
   ['Weekend Wheels', 'cycling', 80],

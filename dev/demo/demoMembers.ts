@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import type { ChallengeKind, ManualKind } from '../../src/lib/challengeKinds';
 import { isWeekend, listDayOffsets } from './dates';
-import type { Kind } from './demoChallenges';
+
 import type { DemoOrganization } from './demoOrganizations';
 import { getDemoEmail, ROLES, type Role } from './logins';
 import type { SeededRandom } from './SeededRandom';
@@ -17,8 +18,6 @@ const ANIMALS =
     ' ',
   );
 
-type ActivityKind = Exclude<Kind, 'quiz'>;
-
 interface ActivityModel {
   /** The share of members who do this activity. */
   popularity: number;
@@ -30,7 +29,7 @@ interface ActivityModel {
 }
 
 // prettier-ignore
-const ACTIVITY_MODELS: Record<ActivityKind, ActivityModel> = {
+const ACTIVITY_MODELS: Record<ManualKind, ActivityModel> = {
   steps: { popularity: 0.75, frequency: 0.9, range: [4_500, 13_500], extremeRange: [80_000, 100_000], decimalCount: 0 },
   running: { popularity: 0.35, frequency: 0.45, range: [3, 10], extremeRange: [80, 100], decimalCount: 1 },
   cycling: { popularity: 0.18, frequency: 0.4, range: [8, 32], extremeRange: [300, 400], decimalCount: 1 },
@@ -49,7 +48,7 @@ export interface DemoMember {
   teamName: string;
   isTestLogin: boolean;
   /** The value of each day offset, for each kind that the member does. */
-  activity: Partial<Record<Kind, Map<number, number>>>;
+  activity: Partial<Record<ChallengeKind, Map<number, number>>>;
 }
 
 function generateActivity(
@@ -79,7 +78,7 @@ function generateActivity(
         values.set(dayOffset, Number(value.toFixed(model.decimalCount)));
       }
     }
-    activity[kind as ActivityKind] = values;
+    activity[kind as ManualKind] = values;
   }
   return activity;
 }

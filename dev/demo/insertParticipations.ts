@@ -45,7 +45,7 @@ function generateParticipation(
   organization: InsertedOrganization,
   challenge: DemoChallenge,
   member: DemoMember,
-  position: number,
+  ordinal: number,
 ): Participation {
   const [startDayOffset, endDayOffset] = challenge.dayOffsets;
   const pastDayOffsets = listDayOffsets(
@@ -54,7 +54,7 @@ function generateParticipation(
   );
   const hasStarted = pastDayOffsets.length > 0;
   const hasChangedTeam =
-    hasStarted && !challenge.isForTeam && position % TEAM_CHANGE_INTERVAL === 0;
+    hasStarted && !challenge.isForTeam && ordinal % TEAM_CHANGE_INTERVAL === 0;
   const teamName = hasChangedTeam
     ? organization.members[0]!.teamName
     : member.teamName;
@@ -79,12 +79,12 @@ function generateParticipation(
     const score = DEMO_QUESTIONS.filter(
       (question, index) => question.correctIndex === quizAnswers[index],
     ).length;
-    const dayOffset = pastDayOffsets[position % pastDayOffsets.length]!;
+    const dayOffset = pastDayOffsets[ordinal % pastDayOffsets.length]!;
     return { ...participation, quizAnswers, values: [[dayOffset, score]] };
   }
 
   const leftDayOffset =
-    position % LEAVING_INTERVAL === 0
+    ordinal % LEAVING_INTERVAL === 0
       ? pastDayOffsets[Math.floor(pastDayOffsets.length / 2)]!
       : null;
   const lastDayOffset = leftDayOffset ?? endDayOffset;

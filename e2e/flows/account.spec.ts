@@ -10,7 +10,7 @@ import {
 } from '../support/accounts';
 import { openApp } from '../support/app';
 import { waitForMail } from '../support/inbox';
-import { enterEmailedCode, tapButton } from '../support/steps';
+import { enterEmailedCode, tapButton, tapTab } from '../support/steps';
 
 const NEW_PASSWORD = 'lantern otter meadow';
 
@@ -23,7 +23,7 @@ async function signInWithPassword(page: Page, email: string, password: string) {
 async function openAccountScreen(page: Page): Promise<TestAccount> {
   const member = await addMember(await createHrAdmin(), { alias: 'BlueFox' });
   await openApp(page, member);
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await tapTab(page, 'Profile');
   await tapButton(page, 'Privacy and account');
   return member;
 }

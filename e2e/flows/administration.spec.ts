@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { expect, test, type Page } from '@playwright/test';
 import { getRelativeDate } from '../../dev/demo/dates';
@@ -6,30 +5,23 @@ import {
   addMember,
   createEmailAddress,
   createHrAdmin,
+  joinChallenge,
   publishChallenge,
+  putEntry,
   type TestAccount,
 } from '../support/accounts';
 import { openApp } from '../support/app';
 import { listMail } from '../support/inbox';
-import { signUp, tapButton } from '../support/steps';
+import {
+  createOrganization,
+  openOrganization,
+  signUp,
+  tapButton,
+  tapTab,
+} from '../support/steps';
 
 async function listOpenChallenges(account: TestAccount) {
   return (await account.call('GET', '/challenges')).items;
-}
-
-async function logValue(
-  account: TestAccount,
-  challengeId: string,
-  value: number,
-) {
-  await account.call('POST', `/challenges/${challengeId}/join`);
-  await account.call('PUT', '/entries', {
-    clientId: randomUUID(),
-    challengeId,
-    date: getRelativeDate(0),
-    value,
-    recordedAt: new Date().toISOString(),
-  });
 }
 
 async function pickCsvFile(page: Page, text: string) {
@@ -55,13 +47,13 @@ test('acceptance check 4: creating a team challenge', async ({ page }) => {
     alias: 'BlueFox',
     teamName: 'Sales',
   });
-  const outsider = await addMember(hrAdmin, {
+  const otherTeamMember = await addMember(hrAdmin, {
     alias: 'CalmOwl',
     teamName: 'Support',
   });
   await openApp(page, leader);
 
-  await page.getByRole('tab', { name: 'Browse' }).click();
+  await tapTab(page, 'Browse');
   await tapButton(page, 'New challenge');
   await tapButton(page, /^Start from scratch/);
   await page.getByRole('radio', { name: 'Reading' }).click();
@@ -82,7 +74,7 @@ test('acceptance check 4: creating a team challenge', async ({ page }) => {
       teamName: 'Sales',
     },
   ]);
-  expect(await listOpenChallenges(outsider)).toEqual([]);
+  expect(await listOpenChallenges(otherTeamMember)).toEqual([]);
 });
 
 test('acceptance check 10: CSV report', async ({ page }) => {
@@ -92,19 +84,17 @@ test('acceptance check 10: CSV report', async ({ page }) => {
     kind: 'reading',
     goal: 300,
   });
-  await logValue(
-    await addMember(hrAdmin, { alias: 'BlueFox', teamName: 'Sales' }),
-    challenge.id,
-    40,
-  );
-  await logValue(
-    await addMember(hrAdmin, { alias: 'CalmOwl', teamName: 'Support' }),
-    challenge.id,
-    25,
-  );
+  for (const [alias, teamName, value] of [
+    ['BlueFox', 'Sales', 40],
+    ['CalmOwl', 'Support', 25],
+  ] as const) {
+    const member = await addMember(hrAdmin, { alias, teamName });
+    await joinChallenge(member, challenge.id);
+    await putEntry(member, challenge.id, value);
+  }
   await openApp(page, hrAdmin);
 
-  await page.getByRole('tab', { name: 'Analytics' }).click();
+  await tapTab(page, 'Analytics');
   await tapButton(page, 'Reports');
   for (const name of ['CSV', 'Team', 'Last 7 days']) {
     await page.getByRole('radio', { name, exact: true }).click();
@@ -132,9 +122,7 @@ test('a new HR admin launches with a template and 50 invitations', async ({
   await openApp(page);
 
   await signUp(page, createEmailAddress());
-  await page.getByRole('tab', { name: 'I’m setting up' }).click();
-  await page.getByLabel('Organization name').fill('Acme Ops');
-  await tapButton(page, 'Create organization');
+  await createOrganization(page, 'Acme Ops');
 
   await tapButton(page, /^Invite colleagues/);
   await tapButton(page, /^Invite by e-mail/);
@@ -157,15 +145,14 @@ test('a new HR admin launches with a template and 50 invitations', async ({
   }
 });
 
-test('an HR admin who steps down leaves the admin screens', async ({
+test('an HR admin who gives up the role leaves the admin screens', async ({
   page,
 }) => {
   const hrAdmin = await createHrAdmin();
   await addMember(hrAdmin, { alias: 'CalmOwl', role: 'hr' });
   await openApp(page, hrAdmin);
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await tapButton(page, /^Organization/);
+  await openOrganization(page);
   await tapButton(page, 'Members');
   await tapButton(page, /\(you\)/);
   await page.getByRole('radio', { name: 'Employee' }).click();

@@ -1,12 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
-import { getRelativeDate } from '../../dev/demo/dates';
 import {
   addMember,
   createHrAdmin,
+  joinChallenge,
   publishChallenge,
+  putEntry,
 } from '../support/accounts';
 import { openApp } from '../support/app';
+import { tapTab } from '../support/steps';
 
 test('acceptance check 9: participation rate', async ({ page }) => {
   const hrAdmin = await createHrAdmin();
@@ -21,18 +22,12 @@ test('acceptance check 9: participation rate', async ({ page }) => {
     ),
   );
   for (const colleague of colleagues.slice(0, 4)) {
-    await colleague.call('POST', `/challenges/${id}/join`);
-    await colleague.call('PUT', '/entries', {
-      clientId: randomUUID(),
-      challengeId: id,
-      date: getRelativeDate(0),
-      value: 20,
-      recordedAt: new Date().toISOString(),
-    });
+    await joinChallenge(colleague, id);
+    await putEntry(colleague, id, 20);
   }
 
   await openApp(page, hrAdmin);
-  await page.getByRole('tab', { name: 'Analytics' }).click();
+  await tapTab(page, 'Analytics');
 
   await expect(page.getByText('4 of 10 people')).toBeVisible();
   await expect(page.getByText('40.0%').first()).toBeVisible();

@@ -7,7 +7,13 @@ import {
   queryDatabase,
 } from '../support/accounts';
 import { openApp } from '../support/app';
-import { signUp, tapButton } from '../support/steps';
+import {
+  createOrganization,
+  openOrganization,
+  signUp,
+  tapButton,
+  tapTab,
+} from '../support/steps';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -20,11 +26,9 @@ test('acceptance check 1: organization creation', async ({ page }) => {
   const account = await createAccount();
   await openApp(page, account);
 
-  await page.getByRole('tab', { name: 'I’m setting up' }).click();
-  await page.getByLabel('Organization name').fill('Acme Ops');
-  await tapButton(page, 'Create organization');
+  await createOrganization(page, 'Acme Ops');
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await tapTab(page, 'Profile');
   await expect(page.getByText('HR admin', { exact: true })).toBeVisible();
   await expect(page.getByText('Trial, 14 days left')).toBeVisible();
   const { organization } = await account.call('GET', '/me');
@@ -52,8 +56,7 @@ test('acceptance check 2: joining with a valid code', async ({
 
   const hrPage = await browser.newPage();
   await openApp(hrPage, hrAdmin);
-  await hrPage.getByRole('tab', { name: 'Profile' }).click();
-  await tapButton(hrPage, /^Organization/);
+  await openOrganization(hrPage);
   await tapButton(hrPage, /^Members/);
   await expect(hrPage.getByRole('button', { name: /BlueFox/ })).toContainText(
     'Sales',
@@ -78,7 +81,7 @@ test('acceptance check 3: rejecting an expired code', async ({ page }) => {
   expect(await account.call('GET', '/me')).toMatchObject({ member: null });
 });
 
-test('an invite link outlasts creating an account', async ({ page }) => {
+test('an invite link is kept while an account is created', async ({ page }) => {
   const { code } = await createInvite(await createHrAdmin());
   await openApp(page, undefined, `/invite/${code}`);
 

@@ -1,19 +1,12 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import {
   addMember,
   createHrAdmin,
   publishChallenge,
-  type TestAccount,
 } from '../support/accounts';
 import { openApp } from '../support/app';
 import { controlBilling } from '../support/billing';
-import { tapButton } from '../support/steps';
-
-async function openOrganization(page: Page, hrAdmin: TestAccount) {
-  await openApp(page, hrAdmin);
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await tapButton(page, /^Organization/);
-}
+import { openOrganization, tapButton } from '../support/steps';
 
 test('acceptance check 11: expired plan', async ({ page }) => {
   const hrAdmin = await createHrAdmin();
@@ -39,7 +32,8 @@ test('acceptance check 11: expired plan', async ({ page }) => {
 test('subscribing reactivates an expired plan', async ({ page }) => {
   const hrAdmin = await createHrAdmin();
   await controlBilling(hrAdmin, '/plan/expired');
-  await openOrganization(page, hrAdmin);
+  await openApp(page, hrAdmin);
+  await openOrganization(page);
 
   await tapButton(page, 'Subscribe');
 
@@ -49,7 +43,8 @@ test('subscribing reactivates an expired plan', async ({ page }) => {
 test('a refused purchase leaves the plan unchanged', async ({ page }) => {
   const hrAdmin = await createHrAdmin();
   await controlBilling(hrAdmin, '/behavior/refuse');
-  await openOrganization(page, hrAdmin);
+  await openApp(page, hrAdmin);
+  await openOrganization(page);
 
   await tapButton(page, 'Subscribe');
 

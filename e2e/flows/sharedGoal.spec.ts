@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
-import { addMember, queryDatabase } from '../support/accounts';
+import { addMember, joinChallenge, queryDatabase } from '../support/accounts';
 import { openApp } from '../support/app';
 import { joinNewChallenge, logAmount } from '../support/challenges';
-import { tapButton } from '../support/steps';
+import { openOrganization, tapButton } from '../support/steps';
 
 /** Moves the challenge's dates back until its standings are final. */
 async function endChallenge(challengeId: string) {
@@ -14,7 +14,7 @@ async function endChallenge(challengeId: string) {
   );
 }
 
-test('a shared goal runs through to a verified claim code', async ({
+test('a reached shared goal gives a claim code that HR can redeem', async ({
   page,
   browser,
 }) => {
@@ -29,7 +29,7 @@ test('a shared goal runs through to a verified claim code', async ({
 
   await test.step('two members reach the goal together', async () => {
     const colleague = await addMember(hrAdmin, { alias: 'CalmOwl' });
-    await colleague.call('POST', `/challenges/${challengeId}/join`);
+    await joinChallenge(colleague, challengeId);
     const colleaguePage = await browser.newPage();
     await openApp(colleaguePage, colleague, path);
     await logAmount(colleaguePage, '8');
@@ -58,8 +58,7 @@ test('a shared goal runs through to a verified claim code', async ({
   await test.step('HR verifies and redeems the code', async () => {
     const hrPage = await browser.newPage();
     await openApp(hrPage, hrAdmin);
-    await hrPage.getByRole('tab', { name: 'Profile' }).click();
-    await tapButton(hrPage, /^Organization/);
+    await openOrganization(hrPage);
     await tapButton(hrPage, /^Prize/);
     await hrPage.getByRole('textbox', { name: 'Claim code' }).fill(claimCode);
     await tapButton(hrPage, 'Check code');

@@ -1,7 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test, type Page } from '@playwright/test';
-import { getRelativeDate } from '../../dev/demo/dates';
-import { addMember, type TestAccount } from '../support/accounts';
+import {
+  addMember,
+  joinChallenge,
+  putEntry,
+  type TestAccount,
+} from '../support/accounts';
 import { openApp } from '../support/app';
 import { joinNewChallenge, logAmount } from '../support/challenges';
 import {
@@ -10,11 +13,11 @@ import {
   TestAthlete,
 } from '../support/connections';
 import { getStackUrls } from '../support/stackUrls';
-import { tapButton } from '../support/steps';
+import { tapButton, tapTab } from '../support/steps';
 
 const READING = { title: 'Ten Pages', kind: 'reading', goal: 300 };
 
-async function getTotal(member: TestAccount, challengeId: string) {
+async function fetchTotal(member: TestAccount, challengeId: string) {
   const challenge = await member.call('GET', `/challenges/${challengeId}`);
   return challenge.participation.total;
 }
@@ -54,7 +57,7 @@ test('acceptance check 7: Strava sync', async ({ page }) => {
   await secondSync;
 
   await tapButton(page, 'Back');
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await tapTab(page, 'Home');
   await tapButton(page, /^First 40K/);
   await expect(page.getByLabel('5.2 of 40 km', { exact: true })).toBeVisible();
   const days = await member.call('GET', `/challenges/${challengeId}/days`);
@@ -72,7 +75,7 @@ test('a run deleted on Strava is removed, across an expired token', async ({
 
   await tapButton(page, 'Sync Strava now');
 
-  await expect.poll(() => getTotal(member, challengeId)).toBe(0);
+  await expect.poll(() => fetchTotal(member, challengeId)).toBe(0);
 });
 
 test('a revoked Strava grant prompts for reconnection', async ({ page }) => {
@@ -84,7 +87,7 @@ test('a revoked Strava grant prompts for reconnection', async ({ page }) => {
 
   await connectStrava(page, athlete);
 
-  await expect.poll(() => getTotal(member, challengeId)).toBe(5.2);
+  await expect.poll(() => fetchTotal(member, challengeId)).toBe(5.2);
 });
 
 test('steps from the health store reach My days', async ({ page }) => {
@@ -141,26 +144,20 @@ test('a cold start without the server keeps the cache and the queue', async ({
   await expect(page.getByRole('button', { name: /^Ten Pages/ })).toBeVisible();
   await page.unroute(apiPattern);
 
-  await expect.poll(() => getTotal(member, challengeId)).toBe(25);
+  await expect.poll(() => fetchTotal(member, challengeId)).toBe(25);
 });
 
 test("a colleague's entry changes an open leaderboard", async ({ page }) => {
   const { challengeId, hrAdmin, member } = await joinNewChallenge(READING);
   const colleague = await addMember(hrAdmin, { alias: 'CalmOwl' });
-  await colleague.call('POST', `/challenges/${challengeId}/join`);
+  await joinChallenge(colleague, challengeId);
   await openApp(page, member, `/challenge/${challengeId}`);
   await page.getByRole('tab', { name: 'People' }).waitFor();
   await page
     .getByRole('progressbar', { name: 'Loading' })
     .waitFor({ state: 'hidden' });
 
-  await colleague.call('PUT', '/entries', {
-    challengeId,
-    clientId: randomUUID(),
-    date: getRelativeDate(0),
-    recordedAt: new Date().toISOString(),
-    value: 45,
-  });
+  await putEntry(colleague, challengeId, 45);
 
   await expect(
     page.getByRole('button', { name: /1st.*CalmOwl.*45 min/ }),

@@ -7,6 +7,7 @@ import {
 } from '../support/accounts';
 import { openApp } from '../support/app';
 import { joinNewChallenge, logAmount } from '../support/challenges';
+import { tapButton } from '../support/steps';
 
 async function openJoinedChallenge(
   page: Page,
@@ -53,7 +54,7 @@ test('acceptance check 12: quiz submitted once', async ({ page }) => {
     goal: 4,
     questions: DEMO_QUESTIONS,
   });
-  await page.getByRole('button', { name: 'Take quiz' }).click();
+  await tapButton(page, 'Take quiz');
 
   for (const [index, { options, correctIndex }] of DEMO_QUESTIONS.entries()) {
     const optionIndex =
@@ -65,7 +66,7 @@ test('acceptance check 12: quiz submitted once', async ({ page }) => {
   }
 
   await expect(page.getByText('3 of 5 correct')).toBeVisible();
-  await page.getByRole('button', { name: 'Done' }).click();
+  await tapButton(page, 'Done');
   await expect(
     page.getByRole('button', { name: 'Quiz submitted' }),
   ).toBeDisabled();
@@ -86,12 +87,12 @@ test('a colleague consents, joins and logs, and HR sees the standings', async ({
   });
   await openApp(page, member);
 
-  await page.getByRole('button', { name: 'Browse challenges' }).click();
+  await tapButton(page, 'Browse challenges');
   await page
     .getByRole('button', { name: /^Step It Up/ })
     .click({ position: { x: 40, y: 40 } });
-  await page.getByRole('button', { name: 'Join challenge' }).click();
-  await page.getByRole('button', { name: 'Agree and continue' }).click();
+  await tapButton(page, 'Join challenge');
+  await tapButton(page, 'Agree and continue');
   await logAmount(page, '10,000');
 
   await expect(

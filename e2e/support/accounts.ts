@@ -141,3 +141,25 @@ export async function publishChallenge(
   });
   return author.call('POST', `/challenges/${draft.id}/publish`);
 }
+
+/** Stores a manual entry for today, in a challenge that `member` has joined. */
+export async function putEntry(
+  member: TestAccount,
+  challengeId: string,
+  value: number,
+): Promise<void> {
+  await member.call('PUT', '/entries', {
+    clientId: randomUUID(),
+    challengeId,
+    date: getRelativeDate(0),
+    value,
+    recordedAt: new Date().toISOString(),
+  });
+}
+
+export async function joinChallenge(
+  member: TestAccount,
+  challengeId: string,
+): Promise<void> {
+  await member.call('POST', `/challenges/${challengeId}/join`);
+}

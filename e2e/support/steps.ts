@@ -16,12 +16,32 @@ export function tapFirstButton(
   return page.getByRole('button', { name }).first().click();
 }
 
+export function tapTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}
+
+/** Goes from any tab to the Organization screen of an HR admin. */
+export async function openOrganization(page: Page): Promise<void> {
+  await tapTab(page, 'Profile');
+  await tapButton(page, /^Organization/);
+}
+
 export function scrollToHeading(page: Page, name: string): Promise<void> {
   return page
     .getByRole('heading', { name, exact: true })
     .evaluate(element =>
       (element as unknown as { scrollIntoView(): void }).scrollIntoView(),
     );
+}
+
+/** Goes from Welcome to Home, as the HR admin of a new organization. */
+export async function createOrganization(
+  page: Page,
+  name: string,
+): Promise<void> {
+  await tapTab(page, 'I’m setting up');
+  await page.getByLabel('Organization name').fill(name);
+  await tapButton(page, 'Create organization');
 }
 
 export async function enterEmailedCode(
