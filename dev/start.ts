@@ -7,6 +7,7 @@ import { isDemoDataLoaded, loadDemoData } from './demo/loadDemoData';
 import { DEMO_PASSWORD, getDemoEmail, ROLES } from './demo/logins';
 import { startLivePreview } from './preview/server';
 import { createDatabaseIfMissing, getDatabaseUrl } from './stack/database';
+import { getListenEnvironment } from './stack/listenAddress';
 import { findFreePort, getLoopbackUrl } from './stack/ports';
 import {
   buildServer,
@@ -23,8 +24,7 @@ const PORTS = {
   preview: 8080,
   metro: 8081,
 };
-/** Lets a phone on the local network reach the server, as in `0.0.0.0:3000`. */
-const { LISTEN_ADDRESS } = process.env;
+
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/dev');
 
 async function prepareDatabase(
@@ -74,6 +74,10 @@ Invite code: ${DEMO_ORGANIZATION.inviteCode}
 }
 
 async function runDevelopmentStack(): Promise<void> {
+  const environment = getListenEnvironment(
+    process.env.LISTEN_ADDRESS,
+    PORTS.api,
+  );
   const databaseUrl = getDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
   await Promise.all(Object.values(PORTS).map(port => findFreePort(port)));
@@ -87,7 +91,7 @@ async function runDevelopmentStack(): Promise<void> {
     databaseUrl,
     reportDirectory: path.join(OUTPUT_DIRECTORY, 'reports'),
     ports: PORTS,
-    environment: LISTEN_ADDRESS ? { LISTEN_ADDRESS } : {},
+    environment,
   });
   const stopSignal = Promise.race([
     once(process, 'SIGINT'),
