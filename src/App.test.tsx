@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { suppressConsole } from '../test/console';
+import { setLaunchUrl } from '../test/links';
 import { renderApp } from '../test/renderApp';
 import { createProblem } from '../test/server/Router';
 
@@ -34,6 +35,22 @@ test('a screen that fails to render offers a recovery action', async () => {
   await app.press('Back to the start');
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('recovery does not reopen a launch link whose screen fails to render', async () => {
+  suppressConsole('error');
+  setLaunchUrl('tallywell://challenge/challenge-1');
+  const app = await renderApp({
+    prepare: ({ server }) =>
+      server.route('get', '/challenges/{id}', () => ({}) as never),
+  });
+
+  await app.press('Back to the start');
+
+  expect(await screen.findByText(/No challenges yet/)).toBeVisible();
+  expect(
+    app.server.findRequests('get', '/challenges/challenge-1'),
+  ).toHaveLength(1);
 });
 
 test('a removed member is taken to Welcome', async () => {

@@ -9,12 +9,15 @@ import { RuntimeContext } from './hooks/runtime';
 import { useAppSelector } from './hooks/store';
 import { i18n } from './i18n';
 import { AppNavigator } from './navigation/AppNavigator';
+import { useAppLinks } from './navigation/useAppLinks';
 import { restoreRuntime, type Runtime } from './runtime';
 import { ErrorBoundary } from './screens/system/ErrorBoundary';
 import { ThemeProvider } from './themes/ThemeProvider';
 
 function ThemedApp(): ReactElement {
   const { colorMode, accent } = useAppSelector(state => state.preferences);
+  // Outside the error boundary, whose remount would open the launch URL again.
+  useAppLinks();
   return (
     <ThemeProvider mode={colorMode} accent={accent}>
       <ErrorBoundary>

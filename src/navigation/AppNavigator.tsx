@@ -4,13 +4,11 @@ import { UpdateRequiredScreen } from '../screens/system/UpdateRequiredScreen';
 import { AccountGate } from './AccountGate';
 import { RootNavigation } from './RootNavigation';
 import { StoredDataGate } from './StoredDataGate';
-import { useAppLinks } from './useAppLinks';
 
 export function AppNavigator(): ReactElement {
   const { accountId, isUpdateRequired } = useAppSelector(
     state => state.session,
   );
-  useAppLinks();
 
   if (isUpdateRequired) {
     return <UpdateRequiredScreen />;
