@@ -19,6 +19,17 @@ export interface Runtime {
   sync: SyncController;
 }
 
+/** Removes the shared files and the reminders, which are not stored by account. */
+async function clearDeviceData({
+  fileSharing,
+  pushService,
+}: Services): Promise<void> {
+  await Promise.allSettled([
+    fileSharing.deleteSharedFiles(),
+    pushService.clearMessages(),
+  ]);
+}
+
 export function createRuntime(services: Services): Runtime {
   const { config, secureStorage } = services;
   const store = createStore();
@@ -26,13 +37,19 @@ export function createRuntime(services: Services): Runtime {
   const transport = createTransport(config, () =>
     store.dispatch(updateRequired()),
   );
-  const session = new Session({ queryClient, secureStorage, store, transport });
+  const session = new Session({
+    clearDeviceData: () => clearDeviceData(services),
+    queryClient,
+    secureStorage,
+    store,
+    transport,
+  });
   const api = createApiClient(config.apiUrl, transport, session);
   const sync = new SyncController(
     { api, queryClient, services, store },
     session,
   );
-  session.onSignOut(() => services.fileSharing.deleteSharedFiles());
+
   return { api, queryClient, services, session, store, sync };
 }
 

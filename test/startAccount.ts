@@ -8,6 +8,8 @@ import {
 
 export interface TestAccount
   extends TestEnvironment, Omit<Runtime, 'services' | 'sync'> {
+  controller: Runtime['sync'];
+  /** The sync of the account that `startAccount` signed in. */
   sync: AccountSync;
 }
 
@@ -23,5 +25,5 @@ export async function startAccount(
   await runtime.session.start(server.accounts.issueTokens());
   const sync = runtime.sync.account!;
   await sync.restoration;
-  return { ...runtime, server, services, sync };
+  return { ...runtime, controller: runtime.sync, server, services, sync };
 }

@@ -34,15 +34,16 @@ export class ApiError extends Error {
     const { status, data } = response;
     return new ApiError(status, data && typeof data === 'object' ? data : {});
   }
+}
 
-  /** Whether the same request can succeed later. */
-  get isRetryable(): boolean {
-    return (
-      this.status === null ||
-      this.status >= 500 ||
-      RETRYABLE_CLIENT_STATUSES.includes(this.status)
-    );
-  }
+/** Whether the server refused the request's content, so that a retry would fail too. */
+export function isRefusal(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError &&
+    error.status !== null &&
+    error.status < 500 &&
+    !RETRYABLE_CLIENT_STATUSES.includes(error.status)
+  );
 }
 
 export function hasStatus(error: unknown, status: number): error is ApiError {

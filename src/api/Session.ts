@@ -11,9 +11,11 @@ import type { Transport } from './transport';
 /** An access token is refreshed this long before it expires. */
 const EXPIRY_MARGIN_MS = 30_000;
 
-type SignOutListener = (accountId: string) => Promise<void> | void;
+type SignOutListener = () => Promise<void>;
 
 interface SessionDependencies {
+  /** Removes the data that the device stores without an account id. Never rejects. */
+  clearDeviceData: () => Promise<void>;
   queryClient: QueryClient;
   secureStorage: KeyValueStorage;
   store: AppStore;
@@ -47,25 +49,20 @@ export class Session {
   async restore(): Promise<void> {
     // The keychain is unreadable until the first unlock after a restart.
     const tokens = await this.storedTokens.read().catch(() => null);
-    if (this.tokens) {
-      return;
-    }
-    if (tokens) {
+    if (tokens && !this.tokens) {
       this.activateTokens(tokens);
-    } else {
-      this.dependencies.store.dispatch(signedOut());
     }
   }
 
   /** Starts a session, replacing the active one if there is one. */
   async start(tokens: Tokens): Promise<void> {
-    const { accountId } = this;
-    if (accountId && accountId !== decodeClaims(tokens.accessToken).sub) {
+    if (this.hasOtherAccount(tokens.accessToken)) {
       await this.end(sessionExpired());
     }
     await this.storedTokens.write(tokens);
     if (!this.tokens) {
-      // A response of the previous session can have arrived after its end.
+      // Work of the previous session can have finished after its end.
+      await this.dependencies.clearDeviceData();
       this.dependencies.queryClient.clear();
     }
     this.activateTokens(tokens);
@@ -101,22 +98,27 @@ export class Session {
     return this.pendingRefresh;
   }
 
+  /** Throws if an account other than that of `accessToken` is now signed in. */
+  assertNoOtherAccount(accessToken: string): void {
+    if (this.hasOtherAccount(accessToken)) {
+      throw createSessionEndedError();
+    }
+  }
+
   /**
    * Adds a listener that removes an account's data from the device. It runs at
-   * sign-out but not on expiry. Returns a function that removes the listener.
+   * sign-out but not on expiry.
    */
-  onSignOut(listener: SignOutListener): () => void {
+  onSignOut(listener: SignOutListener): void {
     this.signOutListeners.add(listener);
-    return () => this.signOutListeners.delete(listener);
   }
 
   async signOut(): Promise<void> {
-    const { accountId } = this;
-    if (accountId === null) {
+    if (!this.tokens) {
       return;
     }
     await Promise.allSettled(
-      [...this.signOutListeners].map(async listener => listener(accountId)),
+      [...this.signOutListeners].map(listener => listener()),
     );
     this.revokeOnServer();
     await this.end(signedOut());
@@ -124,6 +126,11 @@ export class Session {
 
   private get accountId(): string | null {
     return this.tokens && decodeClaims(this.tokens.accessToken).sub;
+  }
+
+  private hasOtherAccount(accessToken: string): boolean {
+    const { accountId } = this;
+    return accountId !== null && accountId !== decodeClaims(accessToken).sub;
   }
 
   private activateTokens(tokens: Tokens): void {
@@ -167,10 +174,10 @@ export class Session {
   private async end(
     action: ReturnType<typeof signedOut | typeof sessionExpired>,
   ): Promise<void> {
-    const { queryClient, store } = this.dependencies;
+    const { clearDeviceData, queryClient, store } = this.dependencies;
     this.tokens = null;
     store.dispatch(action);
     queryClient.clear();
-    await this.storedTokens.remove();
+    await Promise.all([this.storedTokens.remove(), clearDeviceData()]);
   }
 }

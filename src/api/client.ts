@@ -30,15 +30,18 @@ export function createApiClient(
     if (accessToken === null) {
       return transport(request);
     }
-    try {
-      return await transport({ ...request, accessToken });
-    } catch (error) {
-      if (!hasStatus(error, 401)) {
-        throw error;
-      }
-      const newToken = await session.replaceAccessToken(accessToken);
-      return transport({ ...request, accessToken: newToken });
-    }
+    const body = await transport<Body>({ ...request, accessToken }).catch(
+      async error => {
+        if (!hasStatus(error, 401)) {
+          throw error;
+        }
+        const newToken = await session.replaceAccessToken(accessToken);
+        return transport<Body>({ ...request, accessToken: newToken });
+      },
+    );
+    // A slow response must not be cached or shared under the next account.
+    session.assertNoOtherAccount(accessToken);
+    return body;
   }
 
   function createMethod<Method extends HttpMethod>(

@@ -1,4 +1,11 @@
-import { QueryClient } from '@tanstack/react-query';
+import {
+  matchQuery,
+  MutationCache,
+  QueryCache,
+  QueryClient,
+} from '@tanstack/react-query';
+import { hasStatus } from './ApiError';
+import { queryKeys } from './queryKeys';
 
 /** The event stream invalidates sooner whatever changes within this time. */
 const STALE_TIME_MS = 30_000;
@@ -18,7 +25,22 @@ declare module '@tanstack/react-query' {
 }
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  /** A 403 can mean that the member was removed or demoted, or that the plan has ended. */
+  function reloadAccountIfForbidden(error: unknown): void {
+    if (hasStatus(error, 403)) {
+      void queryClient.invalidateQueries({ queryKey: queryKeys.me });
+    }
+  }
+
+  const queryClient: QueryClient = new QueryClient({
+    mutationCache: new MutationCache({ onError: reloadAccountIfForbidden }),
+    queryCache: new QueryCache({
+      onError(error, query) {
+        if (!matchQuery({ queryKey: queryKeys.me }, query)) {
+          reloadAccountIfForbidden(error);
+        }
+      },
+    }),
     defaultOptions: {
       queries: {
         // A failed query keeps its data and is refetched on reconnection.
@@ -35,4 +57,5 @@ export function createQueryClient(): QueryClient {
       },
     },
   });
+  return queryClient;
 }

@@ -4,7 +4,7 @@ export const queryKeys = {
   achievements: ['achievements'],
   connections: ['connections'],
   inbox: ['inbox'],
-  /** A setting of the phone, not of the server. */
+  /** A value that a device service reports. */
   device: (name: string) => ['device', name],
   home: ['home'],
   challengeLists: ['challengeLists'],

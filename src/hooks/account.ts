@@ -54,8 +54,13 @@ export function useDeleteAccountMutation(
   const { api, session, sync } = useRuntime();
   return useMutation({
     async mutationFn() {
-      const stravaToken = await sync.account?.activity.readStravaRefreshToken();
-      await deleteAccount(api, stravaToken);
+      const { account } = sync;
+      await deleteAccount(
+        api,
+        await account?.activity.readStravaRefreshToken(),
+      );
+      // A concurrent request can have ended the session as expired, which keeps its data.
+      await account?.erase();
       await session.signOut();
     },
     onSuccess,

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import {
   logIn,
   sendSignInEmail,
@@ -7,6 +7,7 @@ import {
   type EmailSecret,
 } from '../api/auth';
 import { emailVerified, signInEmailSent } from '../store/onboardingSlice';
+import type { Mutation } from './invalidatingMutation';
 import { useRuntime } from './runtime';
 
 export type SignInEmailRequest = {
@@ -15,11 +16,7 @@ export type SignInEmailRequest = {
   isReset: boolean;
 };
 
-export function useSignInMutation(): UseMutationResult<
-  void,
-  Error,
-  Credentials
-> {
+export function useSignInMutation(): Mutation<Credentials> {
   const { api, session } = useRuntime();
   return useMutation({
     mutationFn: async credentials =>
@@ -27,11 +24,7 @@ export function useSignInMutation(): UseMutationResult<
   });
 }
 
-export function useSendSignInEmailMutation(): UseMutationResult<
-  void,
-  Error,
-  SignInEmailRequest
-> {
+export function useSendSignInEmailMutation(): Mutation<SignInEmailRequest> {
   const { api, store } = useRuntime();
   return useMutation({
     mutationFn: async ({ email, isReset }) => {
@@ -41,11 +34,7 @@ export function useSendSignInEmailMutation(): UseMutationResult<
   });
 }
 
-export function useVerifyEmailMutation(): UseMutationResult<
-  void,
-  Error,
-  EmailSecret
-> {
+export function useVerifyEmailMutation(): Mutation<EmailSecret> {
   const { api, session, store } = useRuntime();
   return useMutation({
     mutationFn: async secret => {
@@ -55,7 +44,7 @@ export function useVerifyEmailMutation(): UseMutationResult<
   });
 }
 
-export function useSignOutMutation(): UseMutationResult<void, Error, void> {
+export function useSignOutMutation(): Mutation<void> {
   const { session } = useRuntime();
   return useMutation({ mutationFn: () => session.signOut() });
 }

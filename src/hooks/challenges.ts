@@ -4,7 +4,6 @@ import {
   useQuery,
   useQueryClient,
   type QueryClient,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -19,10 +18,11 @@ import {
 } from '../api/challenges';
 import type { ApiClient } from '../api/client';
 import { queryKeys } from '../api/queryKeys';
+import type { Mutation } from './invalidatingMutation';
 import { usePagedQuery, type PagedQuery } from './pagedQuery';
 import { useApi } from './runtime';
 
-type ParticipationMutation = UseMutationResult<Challenge, Error, string>;
+type ParticipationMutation = Mutation<string, Challenge>;
 
 /** Refetches a challenge, everything under it, and the screens that list it. */
 export async function invalidateChallenge(

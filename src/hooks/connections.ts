@@ -3,7 +3,6 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +21,7 @@ import {
 } from '../store/connectionsSlice';
 import { useAccountSync } from './accountSync';
 import { useDeviceQuery } from './deviceQuery';
+import type { Mutation } from './invalidatingMutation';
 import { useApi, useRuntime, useServices } from './runtime';
 import { useAppSelector } from './store';
 
@@ -56,21 +56,13 @@ export function useHealthAvailabilityQuery(): UseQueryResult<HealthAvailability>
   );
 }
 
-export function useConnectHealthStoreMutation(): UseMutationResult<
-  void,
-  Error,
-  void
-> {
+export function useConnectHealthStoreMutation(): Mutation<void> {
   const { activity } = useAccountSync();
   return useMutation({ mutationFn: () => activity.connectHealthStore() });
 }
 
 /** Opens Strava's consent page. `useConnectStravaMutation` handles its redirect. */
-export function useAuthorizeStravaMutation(): UseMutationResult<
-  void,
-  Error,
-  void
-> {
+export function useAuthorizeStravaMutation(): Mutation<void> {
   const { api, services } = useRuntime();
   return useMutation({
     mutationFn: async () =>
@@ -80,11 +72,7 @@ export function useAuthorizeStravaMutation(): UseMutationResult<
   });
 }
 
-export function useConnectStravaMutation(): UseMutationResult<
-  void,
-  Error,
-  StravaAuthorization
-> {
+export function useConnectStravaMutation(): Mutation<StravaAuthorization> {
   const { activity } = useAccountSync();
   const queryClient = useQueryClient();
   return useMutation({
@@ -99,9 +87,7 @@ export function useIsConnectingStrava(): boolean {
   return useIsMutating({ mutationKey: CONNECT_STRAVA_KEY }) > 0;
 }
 
-export function useDisconnectMutation(
-  provider: Provider,
-): UseMutationResult<void, Error, void> {
+export function useDisconnectMutation(provider: Provider): Mutation<void> {
   const { activity } = useAccountSync();
   const queryClient = useQueryClient();
   return useMutation({

@@ -4,12 +4,12 @@ import {
   useQuery,
   useQueryClient,
   type QueryClient,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 import { fetchMe, updateMe, type Me, type ProfileChanges } from '../api/me';
 import { queryKeys } from '../api/queryKeys';
+import type { Mutation } from './invalidatingMutation';
 import { useApi } from './runtime';
 
 export interface Membership {
@@ -28,11 +28,7 @@ export function useMeQuery(): UseQueryResult<Me> {
   return useQuery({ queryKey: queryKeys.me, queryFn: () => fetchMe(api) });
 }
 
-export function useUpdateMeMutation(): UseMutationResult<
-  Me,
-  Error,
-  ProfileChanges
-> {
+export function useUpdateMeMutation(): Mutation<ProfileChanges, Me> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { hasCode } from '../api/ApiError';
 import type { ApiClient } from '../api/client';
 import { fetchMe } from '../api/me';
@@ -13,13 +13,14 @@ import {
 } from '../api/membership';
 import { queryKeys } from '../api/queryKeys';
 import { membershipChanged } from '../store/onboardingSlice';
+import type { Mutation } from './invalidatingMutation';
 import { removeOrganizationQueries } from './me';
 import { useApi, useRuntime, useServices } from './runtime';
 
 /** Runs `changeMembership`, then loads the account, which selects the screens. */
 function useMembershipMutation<Values>(
   changeMembership: (api: ApiClient, values: Values) => Promise<void>,
-): UseMutationResult<void, Error, Values> {
+): Mutation<Values> {
   const { api, queryClient, store } = useRuntime();
   return useMutation({
     async mutationFn(values) {
@@ -37,18 +38,12 @@ function useMembershipMutation<Values>(
   });
 }
 
-export function useLookUpInviteMutation(): UseMutationResult<
-  InviteLookup,
-  Error,
-  string
-> {
+export function useLookUpInviteMutation(): Mutation<string, InviteLookup> {
   const api = useApi();
   return useMutation({ mutationFn: code => lookUpInvite(api, code) });
 }
 
-export function useJoinOrganizationMutation(): UseMutationResult<
-  void,
-  Error,
+export function useJoinOrganizationMutation(): Mutation<
   Omit<JoinRequest, 'timeZone'>
 > {
   const { locale } = useServices();
@@ -57,9 +52,7 @@ export function useJoinOrganizationMutation(): UseMutationResult<
   );
 }
 
-export function useCreateOrganizationMutation(): UseMutationResult<
-  void,
-  Error,
+export function useCreateOrganizationMutation(): Mutation<
   Omit<NewOrganization, 'timeZone'>
 > {
   const { locale } = useServices();
@@ -68,10 +61,6 @@ export function useCreateOrganizationMutation(): UseMutationResult<
   );
 }
 
-export function useLeaveOrganizationMutation(): UseMutationResult<
-  void,
-  Error,
-  void
-> {
+export function useLeaveOrganizationMutation(): Mutation<void> {
   return useMembershipMutation(leaveOrganization);
 }

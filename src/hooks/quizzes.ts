@@ -2,7 +2,6 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { queryKeys } from '../api/queryKeys';
@@ -13,6 +12,7 @@ import {
   type QuizAttempt,
 } from '../api/quizzes';
 import { invalidateActivityQueries } from '../sync/queryInvalidation';
+import type { Mutation } from './invalidatingMutation';
 import { useApi } from './runtime';
 
 export function useQuizQuery(challengeId: string): UseQueryResult<Quiz> {
@@ -25,7 +25,7 @@ export function useQuizQuery(challengeId: string): UseQueryResult<Quiz> {
 
 export function useSubmitQuizMutation(
   challengeId: string,
-): UseMutationResult<QuizAttempt, Error, number[]> {
+): Mutation<number[], QuizAttempt> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({

@@ -1,4 +1,4 @@
-import type { Metric } from './challengeKinds';
+import { isDecimalMetric, type Metric } from './challengeKinds';
 import { countDates, type IsoDate } from './dates';
 
 /** A challenge with a daily goal scores in days, whatever its metric. */
@@ -55,7 +55,7 @@ export function getPace({
   const dayCount = Math.max(countDates(startDate, endDate), 1);
   const daysLeft = Math.min(Math.max(countDates(today, endDate), 1), dayCount);
   const expectedTotal = (goal * (dayCount - daysLeft)) / dayCount;
-  const precision = unit === 'km' || unit === 'hours' ? 10 : 1;
+  const precision = unit !== 'days' && isDecimalMetric(unit) ? 10 : 1;
   // Totals have at most three decimals; rounding drops the binary error of the subtraction.
   const remainder = Math.round((goal - total) * 1000);
   return {

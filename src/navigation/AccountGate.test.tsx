@@ -22,6 +22,16 @@ describe('the end of a membership', () => {
     expect(app.runtime.queryClient.getQueryData(queryKey)).toBeUndefined();
   });
 
+  test('deletes the shared files', async () => {
+    const app = await renderApp({ role: 'hr' });
+    const { deleteSharedFiles } = app.services.fileSharing;
+    deleteSharedFiles.mockClear();
+
+    await endMembership(app);
+
+    expect(deleteSharedFiles).toHaveBeenCalled();
+  });
+
   test('revokes the Strava grant', async () => {
     const app = await renderApp();
     await act(() =>

@@ -2,15 +2,22 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useAccountSync } from '../hooks/accountSync';
 import { MeContext, removeOrganizationQueries, useMeQuery } from '../hooks/me';
+import { useServices } from '../hooks/runtime';
 import { AccountLoadingScreen } from '../screens/system/AccountLoadingScreen';
 
-/** Removes the organization's data, the reminders and the Strava grant when the membership ends. */
+/** Removes the organization's data, the shared files, the reminders and the Strava grant when the membership ends. */
 function useMembershipCleanup(hasNoMembership: boolean): void {
   const queryClient = useQueryClient();
+  const { fileSharing } = useServices();
   const { activity, reminders } = useAccountSync();
   useEffect(() => {
     if (hasNoMembership) {
       removeOrganizationQueries(queryClient);
+      fileSharing
+        .deleteSharedFiles()
+        .catch(error =>
+          console.warn('Deleting the shared files failed', error),
+        );
       reminders
         .clear()
         .catch(error => console.warn('Clearing the reminders failed', error));
@@ -20,7 +27,7 @@ function useMembershipCleanup(hasNoMembership: boolean): void {
           console.warn('Revoking the Strava grant failed', error),
         );
     }
-  }, [activity, hasNoMembership, queryClient, reminders]);
+  }, [activity, fileSharing, hasNoMembership, queryClient, reminders]);
 }
 
 /** Renders `children` once the signed-in account is known. */

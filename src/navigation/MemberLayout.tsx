@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { useAccessCheck } from './useAccessCheck';
 import { useMemberSync } from './useMemberSync';
 import { useUnusedInviteNotice } from './useUnusedInviteNotice';
 
 /** Runs the effects that last for as long as a member uses the app. */
 export function MemberLayout({ children }: { children: ReactNode }): ReactNode {
-  useAccessCheck();
   useMemberSync();
   useUnusedInviteNotice();
   return children;

@@ -21,7 +21,7 @@ export function useAppLinks(): void {
 
   function signInWithToken(token: string): void {
     const { session, onboarding } = store.getState();
-    if (session.status === 'signedIn' && !onboarding.isResettingPassword) {
+    if (session.accountId !== null && !onboarding.isResettingPassword) {
       showToast(t('link.alreadySignedIn'), 'info');
       return;
     }

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { sessionExpired, signedOut } from './sessionSlice';
+import { isSessionEnd } from './sessionSlice';
 
 export type Provider = 'healthStore' | 'strava';
 
@@ -66,9 +66,7 @@ export const connectionsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder
-      .addCase(signedOut, () => initialState)
-      .addCase(sessionExpired, () => initialState),
+    builder.addMatcher(isSessionEnd, () => initialState),
   selectors: {
     selectConnections: state => state.byProvider,
     selectSyncingProvider: state => state.syncingProvider,

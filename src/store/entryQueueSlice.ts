@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { sessionExpired, signedOut } from './sessionSlice';
+import { isSessionEnd } from './sessionSlice';
 
 export interface EntryDraft {
   challengeId: string;
@@ -63,9 +63,7 @@ export const entryQueueSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder
-      .addCase(signedOut, () => initialState)
-      .addCase(sessionExpired, () => initialState),
+    builder.addMatcher(isSessionEnd, () => initialState),
   selectors: {
     selectPendingEntries: state => state.pendingEntries,
     selectPendingEntryCount: state => state.pendingEntries.length,

@@ -1,7 +1,7 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 interface SessionState {
-  status: 'restoring' | 'signedOut' | 'signedIn';
+  /** Null when nobody is signed in. */
   accountId: string | null;
   /** Whether the server ended the last session. */
   hasExpired: boolean;
@@ -10,7 +10,6 @@ interface SessionState {
 }
 
 const initialState: SessionState = {
-  status: 'restoring',
   accountId: null,
   hasExpired: false,
   isUpdateRequired: false,
@@ -21,16 +20,13 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     signedIn(state, action: PayloadAction<{ accountId: string }>) {
-      state.status = 'signedIn';
       state.accountId = action.payload.accountId;
       state.hasExpired = false;
     },
     signedOut(state) {
-      state.status = 'signedOut';
       state.accountId = null;
     },
     sessionExpired(state) {
-      state.status = 'signedOut';
       state.accountId = null;
       state.hasExpired = true;
     },
@@ -42,3 +38,5 @@ export const sessionSlice = createSlice({
 
 export const { signedIn, signedOut, sessionExpired, updateRequired } =
   sessionSlice.actions;
+
+export const isSessionEnd = isAnyOf(signedOut, sessionExpired);

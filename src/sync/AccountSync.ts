@@ -86,9 +86,9 @@ export class AccountSync {
     this.scope.close();
   }
 
-  /** Stops all work and removes the account's data from the phone. */
+  /** Stops all work and removes the account's data from the phone. Never rejects. */
   async erase(): Promise<void> {
-    await Promise.all([
+    await Promise.allSettled([
       this.scope.erase(),
       this.reminders.clear(),
       this.scope.services.backgroundScheduler.cancel(),

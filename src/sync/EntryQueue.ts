@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { v4 as createUuid } from 'uuid';
-import { ApiError } from '../api/ApiError';
+import { ApiError, isRefusal } from '../api/ApiError';
 import { putEntry } from '../api/entries';
 import { getErrorMessage } from '../api/errorMessages';
 import { getRetryDelayMs } from '../lib/backoff';
@@ -116,7 +116,7 @@ export class EntryQueue {
       const body = { challengeId, clientId, date, recordedAt, value };
       await putEntry(scope.api, body, scope.signal);
     } catch (error) {
-      if (!(error instanceof ApiError) || error.isRetryable) {
+      if (!isRefusal(error)) {
         throw error;
       }
       result = error;

@@ -1,13 +1,10 @@
 import { syncHealthStore, type HealthItem, type SyncWindow } from '../api/sync';
 import type { StoredDocument } from '../lib/StoredDocument';
 import { getInstallationId } from '../services/installationId';
+import type { SyncFailure } from '../store/connectionsSlice';
 import type { AccountScope } from './AccountScope';
 import { findChallengeIds, isVoidTotal, readHealthItems } from './healthItems';
-import {
-  countChanges,
-  isWorkoutWindow,
-  type ProviderSyncResult,
-} from './providerSync';
+import { countChanges, isWorkoutWindow } from './providerSync';
 
 const BATCH_SIZE = 500;
 
@@ -20,7 +17,11 @@ interface UploadLog {
   deletionCursor: string | null;
 }
 
-interface HealthUploadResult extends ProviderSyncResult {
+interface HealthUploadResult {
+  /** The number of entries that the server stored or deleted. */
+  changeCount: number;
+  skipMessages: string[];
+  failure: SyncFailure | null;
   hasData: boolean;
 }
 

@@ -6,7 +6,7 @@ import {
   type InfiniteData,
   type Query,
 } from '@tanstack/react-query';
-import { ApiError } from '../api/ApiError';
+import { isRefusal } from '../api/ApiError';
 import { queryKeys } from '../api/queryKeys';
 import type { StoredDocument } from '../lib/StoredDocument';
 import type { AccountScope } from './AccountScope';
@@ -21,10 +21,9 @@ const MAX_CHARACTER_COUNT = 600_000;
 type StoredQuery = DehydratedState['queries'][number];
 
 function isStorable({ meta, state }: Query): boolean {
-  const isRefused = state.error instanceof ApiError && !state.error.isRetryable;
   return (
     state.data !== undefined &&
-    !isRefused &&
+    !isRefusal(state.error) &&
     !meta?.isTransient &&
     Date.now() - state.dataUpdatedAt < MAX_AGE_MS
   );

@@ -1,4 +1,4 @@
-import { ApiError, hasCode } from '../api/ApiError';
+import { hasCode, isRefusal } from '../api/ApiError';
 import {
   disconnectStrava,
   exchangeStravaCode,
@@ -56,7 +56,7 @@ export class StravaClient {
     try {
       await this.disconnect();
     } catch (error) {
-      if (!(error instanceof ApiError) || error.isRetryable) {
+      if (!isRefusal(error)) {
         throw error;
       }
       await this.storedTokens.remove();

@@ -13,7 +13,7 @@ export class SyncController {
     private readonly session: Session,
   ) {
     dependencies.store.subscribe(() => this.followSession());
-    session.onSignOut(() => this.currentAccount?.erase());
+    session.onSignOut(async () => this.currentAccount?.erase());
   }
 
   get account(): AccountSync | null {

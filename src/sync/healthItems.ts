@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { HealthItem, SyncWindow } from '../api/sync';
 import {
   sumMindfulMinutesByDate,
@@ -7,7 +6,7 @@ import {
   type DailyTotals,
 } from '../lib/activity/dailyTotals';
 import type { TimeSpan } from '../lib/activity/timeSpans';
-import { getToday, toIsoDate } from '../lib/dates';
+import { addDays, getToday, toIsoDate, toLocalDate } from '../lib/dates';
 import type { HealthSource } from '../services/HealthSource';
 
 type Kind = SyncWindow['kind'];
@@ -26,14 +25,14 @@ function getReadSpan(windows: readonly SyncWindow[]): TimeSpan | null {
     .filter(({ from }) => from <= today)
     .flatMap(({ from, to }) => [from, to < today ? to : today])
     .sort();
-  if (dates.length === 0) {
+  const firstDate = dates.at(0);
+  const lastDate = dates.at(-1);
+  if (!firstDate || !lastDate) {
     return null;
   }
   return {
-    startedAt: dayjs(dates[0]).subtract(1, 'day').toDate(),
-    endedAt: dayjs(dates[dates.length - 1])
-      .add(2, 'day')
-      .toDate(),
+    startedAt: toLocalDate(addDays(firstDate, -1)),
+    endedAt: toLocalDate(addDays(lastDate, 2)),
   };
 }
 

@@ -1,4 +1,4 @@
-import { ApiError } from '../api/ApiError';
+import { isRefusal } from '../api/ApiError';
 import { updateMe, type Me } from '../api/me';
 import { queryKeys } from '../api/queryKeys';
 import type { AccountScope } from './AccountScope';
@@ -21,7 +21,7 @@ export async function updateTimeZone(scope: AccountScope): Promise<void> {
     );
   } catch (error) {
     // A zone that the server does not know must not block uploads.
-    if (!(error instanceof ApiError) || error.isRetryable) {
+    if (!isRefusal(error)) {
       throw error;
     }
   }

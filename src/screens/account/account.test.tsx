@@ -124,6 +124,23 @@ test('deleting the account leaves no session on the phone', async () => {
   expect(app.services.secureStorage.items.size).toBe(0);
 });
 
+test('deleting the account removes its data even if the session ends first', async () => {
+  const app = await openAccount();
+  const { runtime, server, services } = app;
+  await act(() =>
+    runtime.sync.account!.activity.connectStrava(STRAVA_AUTHORIZATION),
+  );
+  server.route('delete', '/me', async () => {
+    server.accounts.revokeSession();
+    await runtime.queryClient.refetchQueries({ queryKey: queryKeys.me });
+  });
+
+  await deleteAccount(app);
+
+  await screen.findByText('Your account has been deleted');
+  expect(services.secureStorage.items.size).toBe(0);
+});
+
 test('deleting the account sends the Strava token for revocation', async () => {
   const app = await openAccount();
   await act(() =>

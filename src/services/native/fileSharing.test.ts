@@ -63,6 +63,19 @@ test('deletes an error response instead of sharing it', async () => {
   expect(Share.open).not.toHaveBeenCalled();
 });
 
+test('discards a download that finishes after the shared files were deleted', async () => {
+  jest.mocked(exists).mockResolvedValue(true);
+  mockFetch.mockImplementation(async () => {
+    await nativeFileSharing.deleteSharedFiles();
+    return { info: () => ({ status: 200 }) };
+  });
+
+  await nativeFileSharing.shareRemoteFile(REPORT);
+
+  expect(unlink).toHaveBeenLastCalledWith('/cache/shared/report.csv');
+  expect(Share.open).not.toHaveBeenCalled();
+});
+
 test('writes a text file as UTF-8', async () => {
   await nativeFileSharing.shareTextFile({
     text: '{}',

@@ -17,10 +17,19 @@ import {
 /** The cache directory is excluded from backups, and react-native-share's FileProvider serves it. */
 const SHARE_DIRECTORY = `${CachesDirectoryPath}/shared`;
 
+/** Lets a download detect that `deleteSharedFiles` ran while it was in progress. */
+let deletionCount = 0;
+
 /** Creates the directory if it is missing, since the system can purge it at any time. */
 async function prepareFilePath(fileName: string): Promise<string> {
   await mkdir(SHARE_DIRECTORY);
   return `${SHARE_DIRECTORY}/${fileName}`;
+}
+
+async function deletePath(path: string): Promise<void> {
+  if (await exists(path)) {
+    await unlink(path);
+  }
 }
 
 async function openShareSheet(path: string, mimeType: string): Promise<void> {
@@ -38,6 +47,7 @@ export const nativeFileSharing: FileSharing = {
     fileName,
     mimeType,
   }: RemoteFile): Promise<void> {
+    const initialDeletionCount = deletionCount;
     const path = await prepareFilePath(fileName);
     const response = await ReactNativeBlobUtil.config({ path }).fetch(
       'GET',
@@ -46,6 +56,11 @@ export const nativeFileSharing: FileSharing = {
         Authorization: `Bearer ${accessToken}`,
       },
     );
+    if (deletionCount !== initialDeletionCount) {
+      // The session that requested the file has ended.
+      await deletePath(path);
+      return;
+    }
     const { status } = response.info();
     if (status !== 200) {
       // react-native-blob-util writes the body to `path` whatever the status.
@@ -62,8 +77,7 @@ export const nativeFileSharing: FileSharing = {
   },
 
   async deleteSharedFiles(): Promise<void> {
-    if (await exists(SHARE_DIRECTORY)) {
-      await unlink(SHARE_DIRECTORY);
-    }
+    deletionCount += 1;
+    await deletePath(SHARE_DIRECTORY);
   },
 };
