@@ -11,6 +11,7 @@ import { IllustrationTile } from '../../components/Illustration';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useMembership } from '../../hooks/me';
+import { usePlanStatusCheck } from '../../hooks/plan';
 import { formatDate } from '../../lib/format';
 import { countDaysLeft } from '../../lib/plan';
 import { PlanActions } from './PlanActions';
@@ -29,6 +30,7 @@ export function PlanCard(): ReactElement {
   const { t } = useTranslation('plan');
   const { planStatus, planEndsAt, subscriptionRequestedAt } =
     useMembership().organization;
+  usePlanStatusCheck();
   const { illustration, tone } = STATUS_STYLES[planStatus];
   const dayCount = countDaysLeft(planEndsAt);
   return (

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openOrganization } from '../../../test/openOrganization';
+import { renderApp } from '../../../test/renderApp';
 import { BillingError, type Billing } from '../../services/Billing';
 import { createInvoiceBilling } from '../../services/invoiceBilling';
 
@@ -11,6 +12,16 @@ function openPlan(overrides: Partial<Billing> = {}) {
     });
   });
 }
+
+test('opening the plan shows a status that changed since the app started', async () => {
+  const app = await renderApp({ role: 'hr' });
+  await app.press('Profile', 'tab');
+  app.server.accounts.me.organization!.planStatus = 'active';
+
+  await app.press(/^Organization/);
+
+  expect(await screen.findByText(/^Paid until/)).toBeVisible();
+});
 
 test('Subscribe confirms the request for an invoice', async () => {
   const app = await openPlan();
@@ -31,7 +42,7 @@ test('a refused purchase is explained', async () => {
 });
 
 test('Restore shows a subscription that the operator extended', async () => {
-  const app = await openPlan();
+  const app = await openPlan({ status: async () => 'trial' });
   app.server.accounts.me.organization!.planStatus = 'active';
 
   await app.press('Restore');
