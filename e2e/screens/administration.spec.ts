@@ -14,6 +14,12 @@ const ADDRESS_LIST = [
   'one@example.com, Sales',
   'Front Desk <front.desk@example.com>, Facilities',
 ].join('\n');
+const TRIAL_INVITATION_LIMIT = 500;
+const OVERSIZED_FILE = {
+  name: 'All staff.csv',
+  mimeType: 'text/csv',
+  buffer: Buffer.alloc(4 * 1024 * 1024, 'a'),
+};
 
 function blockAddress(hrAdmin: TestAccount) {
   return hrAdmin.call('POST', '/members/removals', {
@@ -157,6 +163,26 @@ captureAdminScreen('invitations-invalid', ['Invites', /^Invite by e-mail/], {
   act: async page => {
     await page.getByLabel('E-mail addresses').fill('three at example.com');
     await tapButton(page, 'Review');
+  },
+});
+captureScreen('invitations-over-limit', {
+  login: 'newOrganization',
+  async open(page) {
+    const addresses = Array.from(
+      { length: TRIAL_INVITATION_LIMIT + 1 },
+      (_, index) => `invitee${index}@example.com`,
+    );
+    await openOrganization(page, 'Invites', /^Invite by e-mail/);
+    await page.getByLabel('E-mail addresses').fill(addresses.join('\n'));
+    await tapButton(page, 'Review');
+  },
+});
+captureAdminScreen('invitations-file-error', ['Invites', /^Invite by e-mail/], {
+  act: async page => {
+    const fileChooser = page.waitForEvent('filechooser');
+    await tapButton(page, 'Pick a CSV file');
+    await (await fileChooser).setFiles(OVERSIZED_FILE);
+    await page.getByText(/is larger than/).scrollIntoViewIfNeeded();
   },
 });
 captureAdminScreen('invitations-sent', ['Invites', /^Invite by e-mail/], {

@@ -109,6 +109,15 @@ captureScreen('editor-active', {
     await selectMenuAction(page, challengeId, 'Edit');
   },
 });
+captureScreen('editor-scheduled-quiz', {
+  login: 'hr',
+  states: ['loading', 'error'],
+  dataPath: /^\/quiz\//,
+  async open(page, { account }) {
+    const challengeId = await findChallengeId(account!, 'Night Owl Quiz');
+    await selectMenuAction(page, challengeId, 'Edit');
+  },
+});
 captureScreen('editor-delete-draft', {
   login: 'hr',
   async open(page, { account }) {
