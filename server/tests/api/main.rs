@@ -34,3 +34,4 @@ mod scoring;
 mod strava;
 mod support;
 mod teams;
+mod upgrade;

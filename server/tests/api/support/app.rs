@@ -52,10 +52,14 @@ impl TestApp {
 
     /// Starts a server with additional environment variables.
     pub async fn start_with(variables: &[(&str, &str)]) -> Self {
-        let database = Arc::new(TestDatabase::create().await);
+        Self::start_on(TestDatabase::create().await, variables).await
+    }
+
+    /// Starts a server on `database`, without migrating it.
+    pub async fn start_on(database: TestDatabase, variables: &[(&str, &str)]) -> Self {
         let report_directory = Arc::new(TempDir::new().unwrap());
         Self::serve(
-            database,
+            Arc::new(database),
             Arc::default(),
             SmtpServer::start().await,
             report_directory,

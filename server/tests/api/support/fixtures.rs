@@ -71,6 +71,20 @@ impl TestApp {
         TestAccount { id, email, client }
     }
 
+    /// Returns a client for the stored session of `member_id`.
+    pub async fn build_member_client(&self, member_id: Uuid) -> Client {
+        let (account_id, session_id) = sqlx::query_as(
+            "SELECT account_id, sessions.id FROM members JOIN auth.sessions USING (account_id)
+            WHERE members.id = $1",
+        )
+        .bind(member_id)
+        .fetch_one(&self.pool)
+        .await
+        .unwrap();
+        self.build_anonymous_client()
+            .with_session(self.state.clone(), account_id, session_id)
+    }
+
     pub async fn create_organization(&self) -> TestOrganization {
         let id = sqlx::query_scalar(
             "INSERT INTO organizations (name, time_zone, trial_ends_at, created_at)
