@@ -23,6 +23,8 @@ services:
 
   database:
     image: postgres:15
+    # Parallel queries share memory through /dev/shm, which has 64 MB by default.
+    shm_size: 256m
     restart: unless-stopped
     environment:
       POSTGRES_USER: tallywell

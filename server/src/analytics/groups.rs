@@ -1,6 +1,6 @@
 //! The figures of a report, for each group of one grouping.
 
-use std::collections::{BTreeMap, HashMap};
+use std::collections::BTreeMap;
 
 use chrono::NaiveDate;
 use rust_decimal::Decimal;
@@ -123,17 +123,10 @@ async fn load_teams(
         challenge_id: None,
         team_id: None,
     };
-    let (counts, team_totals) = tokio::try_join!(
+    let (counts, mut totals_by_team) = tokio::try_join!(
         queries::list_team_counts(pool, &filter),
-        group_queries::list_team_totals(pool, organization_id, range),
+        group_queries::load_team_totals(pool, organization_id, range),
     )?;
-    let mut totals_by_team = HashMap::<_, BTreeMap<_, _>>::new();
-    for row in team_totals {
-        totals_by_team
-            .entry(row.team_id)
-            .or_default()
-            .insert(row.kind, row.sum_value);
-    }
     let groups = counts.into_iter().map(|team| {
         let totals = totals_by_team.remove(&team.team_id).unwrap_or_default();
         let key = GroupKey::Team {
@@ -150,14 +143,21 @@ async fn load_challenges(
     organization_id: Uuid,
     range: DateRange,
 ) -> sqlx::Result<Vec<GroupFigures>> {
-    let rows = group_queries::list_challenge_figures(pool, organization_id, range).await?;
-    let groups = rows.into_iter().map(|row| {
+    let challenges = queries::list_challenges_in_range(pool, organization_id, range).await?;
+    let ids: Vec<_> = challenges.iter().map(|challenge| challenge.id).collect();
+    let (counts_by_id, totals_by_id) = tokio::try_join!(
+        group_queries::load_challenge_counts(pool, organization_id, &ids, range),
+        group_queries::load_challenge_totals(pool, &ids, range),
+    )?;
+    let groups = challenges.into_iter().map(|challenge| {
+        let counts = counts_by_id.get(&challenge.id).copied().unwrap_or_default();
+        let total = totals_by_id.get(&challenge.id).copied().unwrap_or_default();
         let key = GroupKey::Challenge {
-            id: row.id,
-            title: row.title,
+            id: challenge.id,
+            title: challenge.title,
         };
-        let totals = BTreeMap::from([(row.kind, row.sum_value)]);
-        GroupFigures::new(key, row.member_count, row.active_member_count, totals)
+        let totals = BTreeMap::from([(challenge.kind, total)]);
+        GroupFigures::new(key, counts.member_count, counts.active_member_count, totals)
     });
     Ok(groups.collect())
 }

@@ -9,6 +9,7 @@ mod team_ranking;
 mod trend;
 
 pub use groups::{GroupBy, GroupFigures, GroupKey, load_groups};
+pub use queries::list_challenges_in_range;
 use rates::get_participation_rate;
 pub use trend::{TrendPoint, load_trend};
 use utoipa_axum::{router::OpenApiRouter, routes};

@@ -7,6 +7,8 @@ use uuid::Uuid;
 
 use super::AnalyticsFilter;
 use crate::challenges::{Challenge, ChallengeKind};
+use crate::database::begin_scan;
+use crate::dates::DateRange;
 
 /// Finds a published challenge of the whole organization or, when given, of `team_id`.
 pub async fn find_challenge(
@@ -66,6 +68,23 @@ pub async fn list_challenges(
     .await
 }
 
+/// Lists the published challenges whose dates overlap `range`, by start date.
+pub async fn list_challenges_in_range(
+    pool: &PgPool,
+    organization_id: Uuid,
+    range: DateRange,
+) -> sqlx::Result<Vec<Challenge>> {
+    sqlx::query_scalar!(
+        r#"SELECT c AS "challenge!: Challenge"
+           FROM list_challenges_in_range($1, $2) AS c
+           ORDER BY start_date, title, id"#,
+        organization_id,
+        PgRange::from(range),
+    )
+    .fetch_all(pool)
+    .await
+}
+
 /// A team's current members, and how many of them were active.
 pub struct TeamCounts {
     pub team_id: Uuid,
@@ -113,7 +132,7 @@ pub async fn list_team_counts(
         PgRange::from(filter.range),
         PgRange::from(filter.range.get_previous()),
     )
-    .fetch_all(pool)
+    .fetch_all(&mut *begin_scan(pool).await?)
     .await
 }
 
@@ -152,7 +171,7 @@ pub async fn list_team_scores(
         filter.range.from,
         filter.range.to,
     )
-    .fetch_all(pool)
+    .fetch_all(&mut *begin_scan(pool).await?)
     .await
 }
 
@@ -171,25 +190,33 @@ pub async fn count_members_with_goal_met(
     pool: &PgPool,
     filter: &AnalyticsFilter,
 ) -> sqlx::Result<i64> {
-    sqlx::query_scalar!(
-        r#"WITH candidates AS MATERIALIZED (
-               SELECT id, is_shared_goal_met(c) AS is_shared_goal_met
-               FROM challenges c
-               WHERE organization_id = $1 AND ($2::uuid IS NULL OR id = $2)
-                 AND daterange(start_date, end_date, '[]') && $3
-           )
-           SELECT count(*) AS "count!"
-           FROM (
-               SELECT DISTINCT member_id
-               FROM candidates
-               JOIN participations p ON p.challenge_id = candidates.id
-               WHERE (goal_met_at IS NOT NULL OR is_shared_goal_met) AND active_dates && $3
-                 AND exclusion_reason IS NULL AND current_team_id IS NOT NULL
-           ) AS members_with_goal_met"#,
+    // With the ids as parameters, the planner knows how many participations the count reads.
+    let challenges = sqlx::query!(
+        r#"SELECT coalesce(array_agg(id), '{}') AS "ids!",
+                  coalesce(array_agg(id) FILTER (WHERE is_shared_goal_met(c)), '{}')
+                      AS "met_shared_goal_ids!"
+           FROM list_challenges_in_range($1, $3) AS c
+           WHERE $2::uuid IS NULL OR id = $2"#,
         filter.organization_id,
         filter.challenge_id,
         PgRange::from(filter.range),
     )
     .fetch_one(pool)
+    .await?;
+    sqlx::query_scalar!(
+        r#"SELECT count(*) AS "count!"
+           FROM (
+               SELECT member_id
+               FROM participations
+               WHERE (goal_met_at IS NOT NULL AND challenge_id = ANY($1) OR challenge_id = ANY($2))
+                 AND exclusion_reason IS NULL AND current_team_id IS NOT NULL
+                 AND active_dates && $3::daterange
+               GROUP BY member_id
+           ) AS members_with_goal_met"#,
+        &challenges.ids,
+        &challenges.met_shared_goal_ids,
+        PgRange::from(filter.range),
+    )
+    .fetch_one(&mut *begin_scan(pool).await?)
     .await
 }

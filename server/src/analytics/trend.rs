@@ -10,6 +10,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::AnalyticsFilter;
+use crate::database::begin_scan;
 
 #[derive(Clone, Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -58,7 +59,7 @@ async fn list_challenge_points(
         filter.range.to,
         filter.team_id,
     )
-    .fetch_all(pool)
+    .fetch_all(&mut *begin_scan(pool).await?)
     .await
 }
 
@@ -78,6 +79,6 @@ async fn list_activity_points(
         filter.range.to,
         filter.team_id,
     )
-    .fetch_all(pool)
+    .fetch_all(&mut *begin_scan(pool).await?)
     .await
 }

@@ -1,6 +1,7 @@
 use std::collections::HashMap;
 
 use chrono::{DateTime, Utc};
+use futures_util::TryStreamExt;
 use sqlx::PgExecutor;
 use uuid::Uuid;
 
@@ -53,10 +54,13 @@ pub async fn list_participants(
     executor: impl PgExecutor<'_>,
     challenge_id: Uuid,
     member_ids: Option<&[Uuid]>,
-    hidden_member_ids: &[Uuid],
+    version: &Version,
 ) -> sqlx::Result<Vec<Participant>> {
+    let hidden_member_ids = &version.hidden_member_ids;
+    let participation_count = usize::try_from(version.participation_count).unwrap_or_default();
+    let mut participants = Vec::with_capacity(member_ids.map_or(participation_count, <[_]>::len));
     // Each branch has its own best plan, and only one of them returns rows.
-    sqlx::query!(
+    let mut rows = sqlx::query!(
         r#"SELECT member_id AS "member_id!", team_id AS "team_id!", total AS "total!",
                   left_at IS NULL AS "is_joined!", is_counted AS "is_counted!"
            FROM (
@@ -76,8 +80,11 @@ pub async fn list_participants(
         is_counted: row.is_counted,
         is_hidden: hidden_member_ids.binary_search(&row.member_id).is_ok(),
     })
-    .fetch_all(executor)
-    .await
+    .fetch(executor);
+    while let Some(participant) = rows.try_next().await? {
+        participants.push(participant);
+    }
+    Ok(participants)
 }
 
 /// What a leaderboard row shows besides its rank and total.

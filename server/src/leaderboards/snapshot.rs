@@ -90,8 +90,7 @@ impl Snapshot {
         let mut standings = self.standings.clone();
         if !member_ids.is_empty() {
             let changes =
-                queries::list_participants(pool, challenge.id, Some(&member_ids), hidden_ids)
-                    .await?;
+                queries::list_participants(pool, challenge.id, Some(&member_ids), version).await?;
             standings = Arc::new(standings.with_participants(changes));
         }
         let is_current = standings.scoring == challenge.scoring
@@ -114,9 +113,7 @@ async fn load_all_participants(
     challenge: &Challenge,
     version: &Version,
 ) -> sqlx::Result<Standings> {
-    let participants =
-        queries::list_participants(executor, challenge.id, None, &version.hidden_member_ids)
-            .await?;
+    let participants = queries::list_participants(executor, challenge.id, None, version).await?;
     Ok(Standings::new(challenge.scoring, participants))
 }
 

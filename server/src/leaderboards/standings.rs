@@ -84,17 +84,12 @@ pub struct Standings {
 }
 
 impl Standings {
-    pub fn new(scoring: Scoring, participants: Vec<Participant>) -> Self {
-        let empty = Self {
-            scoring,
-            participants: Vec::new(),
-            individuals: Vec::new(),
-            tallies: HashMap::new(),
-            teams: Vec::new(),
-            joined_count: 0,
-            shared_total: Decimal::ZERO,
-        };
-        empty.with_participants(participants)
+    pub fn new(scoring: Scoring, mut participants: Vec<Participant>) -> Self {
+        participants.sort_unstable_by_key(|participant| participant.member_id);
+        let individuals = list_rows(&participants);
+        let mut tallies = HashMap::new();
+        add_to_tallies(&mut tallies, &participants);
+        Self::from_parts(scoring, participants, individuals, tallies)
     }
 
     /// Returns a copy in which each of `changes` is added, or replaces the same member's row.
@@ -113,17 +108,7 @@ impl Standings {
                 .or_default()
                 .subtract(*participant);
         }
-        for participant in &changes {
-            tallies
-                .entry(participant.team_id)
-                .or_default()
-                .add(*participant);
-        }
-        let mut teams: Vec<_> = tallies
-            .iter()
-            .filter_map(|(id, tally)| tally.to_row(*id, self.scoring))
-            .collect();
-        teams.sort_unstable();
+        add_to_tallies(&mut tallies, &changes);
 
         let individuals = replace_sorted(
             &self.individuals,
@@ -133,8 +118,22 @@ impl Standings {
         );
         let participants =
             replace_sorted(&self.participants, &replaced, &changes, |row| row.member_id);
+        Self::from_parts(self.scoring, participants, individuals, tallies)
+    }
+
+    fn from_parts(
+        scoring: Scoring,
+        participants: Vec<Participant>,
+        individuals: Vec<Scored>,
+        tallies: HashMap<Uuid, TeamTally>,
+    ) -> Self {
+        let mut teams: Vec<_> = tallies
+            .iter()
+            .filter_map(|(id, tally)| tally.to_row(*id, scoring))
+            .collect();
+        teams.sort_unstable();
         Self {
-            scoring: self.scoring,
+            scoring,
             joined_count: participants
                 .iter()
                 .filter(|participant| participant.is_joined)
@@ -231,12 +230,19 @@ impl Standings {
     }
 }
 
+fn add_to_tallies(tallies: &mut HashMap<Uuid, TeamTally>, participants: &[Participant]) {
+    for participant in participants {
+        tallies
+            .entry(participant.team_id)
+            .or_default()
+            .add(*participant);
+    }
+}
+
 /// The sorted rows of `participants` on the individual leaderboard.
 fn list_rows(participants: &[Participant]) -> Vec<Scored> {
-    let mut rows: Vec<_> = participants
-        .iter()
-        .filter_map(|row| row.to_listed_row())
-        .collect();
+    let mut rows = Vec::with_capacity(participants.len());
+    rows.extend(participants.iter().filter_map(|row| row.to_listed_row()));
     rows.sort_unstable();
     rows
 }

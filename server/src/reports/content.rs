@@ -1,16 +1,18 @@
 //! The figures of a report, independent of its file format.
 
+use std::sync::Arc;
+
 use chrono::NaiveDate;
 use rust_decimal::Decimal;
 use uuid::Uuid;
 
 use super::model::{ReportGrouping, ReportMetric};
 use crate::analytics::{GroupFigures, TrendPoint};
-use crate::challenges::ChallengeKind;
+use crate::challenges::{Challenge, ChallengeKind};
 use crate::quantity::format_quantity;
 
 /// The number of members that `topMembers` lists per challenge.
-pub const TOP_MEMBER_COUNT: i64 = 3;
+pub const TOP_MEMBER_COUNT: u8 = 3;
 
 pub struct ReportContent {
     pub organization_name: String,
@@ -46,15 +48,14 @@ pub struct ReportRow {
 /// The leading members of one challenge, by their whole-challenge totals.
 #[derive(Clone)]
 pub struct Ranking {
-    pub challenge_id: Uuid,
-    pub challenge_title: String,
-    pub unit: &'static str,
+    pub challenge: Arc<Challenge>,
     pub members: Vec<TopMember>,
 }
 
 #[derive(Clone)]
 pub struct TopMember {
-    pub alias: String,
+    pub id: Uuid,
+    pub alias: Box<str>,
     pub total: Decimal,
 }
 

@@ -7,11 +7,15 @@ use super::model::ReportMetric;
 
 /// Excel reads a CSV file as UTF-8 only if it starts with this.
 const BYTE_ORDER_MARK: &str = "\u{feff}";
+/// Room for a record with a few rankings. Growing a large file's buffer would double its memory.
+const RESERVED_BYTES_PER_RECORD: usize = 512;
 
 pub fn render_csv(content: &ReportContent) -> anyhow::Result<Vec<u8>> {
+    let mut file = Vec::with_capacity(content.rows.len() * RESERVED_BYTES_PER_RECORD);
+    file.extend(BYTE_ORDER_MARK.as_bytes());
     let mut writer = csv::WriterBuilder::new()
         .terminator(csv::Terminator::CRLF)
-        .from_writer(Vec::from(BYTE_ORDER_MARK));
+        .from_writer(file);
     writer.write_record(build_header(content))?;
     for row in &content.rows {
         writer.write_record(build_record(content, row))?;
@@ -71,11 +75,11 @@ fn format_ranking(ranking: &Ranking) -> String {
             format!(
                 "{} ({})",
                 member.alias,
-                format_total(member.total, ranking.unit)
+                format_total(member.total, ranking.challenge.score_unit())
             )
         })
         .collect();
-    format!("{}: {}", ranking.challenge_title, members.join(", "))
+    format!("{}: {}", ranking.challenge.title, members.join(", "))
 }
 
 /// Puts an apostrophe before each character that would start a formula in a spreadsheet.

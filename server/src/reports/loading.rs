@@ -1,14 +1,14 @@
 //! Loads the content of a report. Its figures are those of `analytics`.
 
-use std::collections::{BTreeSet, HashMap};
+use std::collections::BTreeSet;
 
 use anyhow::Context;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::content::{Overview, Ranking, ReportContent, ReportRow, TopMember};
+use super::content::{Overview, Ranking, ReportContent, ReportRow};
 use super::model::{CreateReportRequest, ReportGrouping, ReportMetric};
-use super::ranking_queries::{self, TopMemberRow};
+use super::ranking_queries::{self, RankingsByTeam};
 use crate::analytics::{self, AnalyticsFilter, GroupBy, GroupKey};
 use crate::auth::Caller;
 use crate::challenges::Challenge;
@@ -16,9 +16,6 @@ use crate::dates::DateRange;
 use crate::error::ApiResult;
 use crate::organizations;
 use crate::state::AppState;
-
-/// Rankings by team id, or under `None` those of whole challenges. Each list is in challenge order.
-type RankingsByTeam<'a> = HashMap<Option<Uuid>, Vec<(&'a Challenge, Vec<TopMember>)>>;
 
 pub async fn load_content(
     state: &AppState,
@@ -28,20 +25,20 @@ pub async fn load_content(
 ) -> ApiResult<ReportContent> {
     let (pool, organization_id, now) = (&state.pool, caller.organization_id, state.clock.now());
     let organization = organizations::get_organization(pool, organization_id, now).await?;
-    let challenges = ranking_queries::list_challenges(pool, organization_id, range).await?;
+    let challenges = analytics::list_challenges_in_range(pool, organization_id, range).await?;
     let group_by = match request.group_by {
         ReportGrouping::Team => GroupBy::Team,
         ReportGrouping::Challenge => GroupBy::Challenge,
         ReportGrouping::Week => GroupBy::Week,
     };
-    let (groups, rankings) = tokio::try_join!(
+    let (groups, mut rankings) = tokio::try_join!(
         analytics::load_groups(pool, organization_id, range, group_by),
         load_rankings(pool, organization_id, request, &challenges),
     )?;
 
     let rows = groups.into_iter().map(|figures| ReportRow {
         label: format_label(&figures.key),
-        rankings: select_rankings(&rankings, &figures.key),
+        rankings: take_rankings(&mut rankings, &figures.key),
         figures,
     });
     let kinds: BTreeSet<_> = challenges.iter().map(|challenge| challenge.kind).collect();
@@ -78,71 +75,36 @@ pub async fn load_overview(
     })
 }
 
-async fn load_rankings<'a>(
+async fn load_rankings(
     pool: &PgPool,
     organization_id: Uuid,
     request: &CreateReportRequest,
-    challenges: &'a [Challenge],
-) -> sqlx::Result<RankingsByTeam<'a>> {
-    let mut rankings = RankingsByTeam::new();
+    challenges: &[Challenge],
+) -> sqlx::Result<RankingsByTeam> {
     if !request.metrics.contains(&ReportMetric::TopMembers) {
-        return Ok(rankings);
+        return Ok(RankingsByTeam::new());
     }
-    let challenge_ids: Vec<_> = challenges.iter().map(|challenge| challenge.id).collect();
     let is_by_team = request.group_by == ReportGrouping::Team;
-    let rows = ranking_queries::list_top_members(pool, organization_id, &challenge_ids, is_by_team)
-        .await?;
-
-    let mut members_by_challenge = HashMap::<_, HashMap<_, Vec<_>>>::new();
-    for TopMemberRow {
-        challenge_id,
-        team_id,
-        alias,
-        total,
-    } in rows
-    {
-        let members_by_team = members_by_challenge.entry(challenge_id).or_default();
-        members_by_team
-            .entry(team_id)
-            .or_default()
-            .push(TopMember { alias, total });
-    }
-    for challenge in challenges {
-        for (team_id, members) in members_by_challenge
-            .remove(&challenge.id)
-            .unwrap_or_default()
-        {
-            rankings
-                .entry(team_id)
-                .or_default()
-                .push((challenge, members));
-        }
-    }
-    Ok(rankings)
+    ranking_queries::load_rankings(pool, organization_id, challenges, is_by_team).await
 }
 
-fn select_rankings(rankings: &RankingsByTeam<'_>, key: &GroupKey) -> Vec<Ranking> {
-    let team_id = if let GroupKey::Team { id, .. } = key {
-        Some(*id)
-    } else {
-        None
-    };
+/// A team's rankings are moved out of `rankings`, since there can be thousands of teams. Those of
+/// whole challenges are copied, since several weeks share one.
+fn take_rankings(rankings: &mut RankingsByTeam, key: &GroupKey) -> Vec<Ranking> {
+    if let GroupKey::Team { id, .. } = key {
+        return rankings.remove(&Some(*id)).unwrap_or_default();
+    }
     let is_in_group = |challenge: &Challenge| match key {
         GroupKey::Challenge { id, .. } => challenge.id == *id,
         GroupKey::Week { from, to } => challenge.start_date <= *to && *from <= challenge.end_date,
         GroupKey::Team { .. } | GroupKey::Organization => true,
     };
     rankings
-        .get(&team_id)
+        .get(&None)
         .into_iter()
         .flatten()
-        .filter(|(challenge, _)| is_in_group(challenge))
-        .map(|(challenge, members)| Ranking {
-            challenge_id: challenge.id,
-            challenge_title: challenge.title.clone(),
-            unit: challenge.score_unit(),
-            members: members.clone(),
-        })
+        .filter(|ranking| is_in_group(&ranking.challenge))
+        .cloned()
         .collect()
 }
 

@@ -55,12 +55,27 @@ async fn search_matches_part_of_an_alias_ignoring_case() {
 #[tokio::test]
 async fn search_has_no_wildcards() {
     let app = TestApp::start().await;
-    let organization = create_directory(&app, &["100% Fox", "Owl"]).await;
+    let organization = create_directory(&app, &["100% Fox", "Red_Fox", r"Fox\Owl", "Owl"]).await;
 
-    assert_eq!(
-        list_aliases(&organization, "search=%25").await,
-        json!(["100% Fox"])
-    );
+    for (search, expected) in [("%25", "100% Fox"), ("_", "Red_Fox"), ("%5C", r"Fox\Owl")] {
+        assert_eq!(
+            list_aliases(&organization, &format!("search={search}")).await,
+            json!([expected])
+        );
+    }
+}
+
+#[tokio::test]
+async fn matches_of_a_search_are_paged_by_alias() {
+    let app = TestApp::start().await;
+    let organization = create_directory(&app, &["RedFox", "Owl", "foxTrot", "BlueFox"]).await;
+
+    let pages = organization
+        .hr
+        .collect_pages("/members?search=fox&limit=2", "/alias")
+        .await;
+
+    assert_eq!(pages, json!([["BlueFox", "foxTrot"], ["RedFox"]]));
 }
 
 #[tokio::test]

@@ -4,6 +4,7 @@ use uuid::Uuid;
 use super::model::{Member, MemberFilter, MemberPage, UpdateMemberRequest};
 use super::queries;
 use crate::auth::{HrAdmin, Role};
+use crate::database::begin_scan;
 use crate::error::{ApiError, ApiResult};
 use crate::event_stream::{Audience, Event};
 use crate::http::{Json, Path, Query};
@@ -35,10 +36,14 @@ pub async fn list_members(
         // Gives 404 for a team of another organization.
         teams::lock_team(&mut *state.pool.acquire().await?, organization_id, team_id).await?;
     }
+    let mut transaction = begin_scan(&state.pool).await?;
+    let total_count =
+        queries::count_matching_members(&mut *transaction, organization_id, &filter).await?;
     let rows = queries::list_members(
-        &state.pool,
+        &mut *transaction,
         organization_id,
         &filter,
+        total_count,
         &after_key,
         page.get_fetch_limit(),
     )
@@ -49,7 +54,7 @@ pub async fn list_members(
     Ok(Json(MemberPage {
         items: members.items,
         next_cursor: members.next_cursor,
-        total_count: queries::count_matching_members(&state.pool, organization_id, &filter).await?,
+        total_count,
     }))
 }
 

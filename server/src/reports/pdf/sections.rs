@@ -108,7 +108,7 @@ pub fn write_top_members_table(canvas: &mut Canvas, content: &ReportContent) {
         .rows
         .iter()
         .flat_map(|row| row.rankings.iter().map(move |ranking| (row, ranking)))
-        .filter(|(_, ranking)| is_by_team || listed_challenge_ids.insert(ranking.challenge_id))
+        .filter(|(_, ranking)| is_by_team || listed_challenge_ids.insert(ranking.challenge.id))
         .collect();
     let note = if rankings.len() > MAX_RANKING_COUNT {
         let (shown, total) = (
@@ -125,7 +125,7 @@ pub fn write_top_members_table(canvas: &mut Canvas, content: &ReportContent) {
         .into_iter()
         .take(MAX_RANKING_COUNT)
         .map(|(row, ranking)| {
-            let title = ranking.challenge_title.clone();
+            let title = ranking.challenge.title.clone();
             let label = if is_by_team {
                 Cell::Captioned(row.label.clone(), title)
             } else {
@@ -154,8 +154,8 @@ pub fn write_top_members_table(canvas: &mut Canvas, content: &ReportContent) {
 fn build_member_cells(ranking: &Ranking) -> impl Iterator<Item = Cell> {
     ranking.members.iter().map(|member| {
         Cell::Captioned(
-            member.alias.clone(),
-            format_total(member.total, ranking.unit),
+            member.alias.to_string(),
+            format_total(member.total, ranking.challenge.score_unit()),
         )
     })
 }

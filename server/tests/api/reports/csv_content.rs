@@ -1,3 +1,5 @@
+use std::cmp::Reverse;
+
 use chrono::TimeDelta;
 use serde_json::{Value, json};
 use tallywell_server::auth::Role;
@@ -115,6 +117,59 @@ async fn a_hidden_member_counts_for_the_team_but_is_not_named() {
         lines[3],
         "Sales,100.0,2,2,11000,\"Spring: CalmOwl (3,000 steps)\""
     );
+}
+
+#[tokio::test]
+async fn top_members_are_the_first_three_with_ties_in_order_of_id() {
+    let app = TestApp::start().await;
+    let organization = app.create_organization().await;
+    let challenge_id = app
+        .publish_challenge(&organization.hr, json!({ "title": "Calm" }))
+        .await;
+    let mut members = Vec::new();
+    for value in [10, 20, 20, 30, 20, 5] {
+        let member = app.create_employee(&organization).await;
+        member.join_challenge(challenge_id).await;
+        app.log_entry(&member, challenge_id, value).await;
+        members.push((Reverse(value), member.id, member.alias));
+    }
+    members.sort();
+    let [first, second, third] = [0, 1, 2].map(|index| &members[index].2);
+    let expected =
+        format!(",\"Calm: {first} (30 minutes), {second} (20 minutes), {third} (20 minutes)\"");
+
+    for group_by in ["team", "challenge"] {
+        let request = app.build_report_request(group_by, "csv");
+        let lines = generate_lines(&organization.hr, request).await;
+
+        assert!(lines[1].ends_with(&expected), "{lines:?}");
+    }
+}
+
+#[tokio::test]
+async fn a_team_challenge_counts_the_current_members_of_its_team() {
+    let app = TestApp::start().await;
+    let organization = app.create_organization().await;
+    let team_id = app.create_team(organization.id, "Sales").await;
+    let leader = app.create_member(team_id, Role::Leader).await;
+    let moved_member = app.create_member(team_id, Role::Employee).await;
+    app.create_member(team_id, Role::Employee).await;
+    let challenge_id = app
+        .publish_challenge(&leader, json!({ "title": "Calm", "scope": "team" }))
+        .await;
+    for member in [&leader, &moved_member] {
+        member.join_challenge(challenge_id).await;
+        app.log_entry(member, challenge_id, 20).await;
+    }
+    let hr = &organization.hr;
+    let path = format!("/members/{}", moved_member.id);
+    hr.patch(&path, json!({ "teamId": organization.team_id }))
+        .await
+        .expect_status(200);
+
+    let lines = generate_lines(hr, app.build_report_request("challenge", "csv")).await;
+
+    assert!(lines[1].starts_with("Calm,50.0,1,2,40,"), "{lines:?}");
 }
 
 #[tokio::test]
