@@ -25,6 +25,13 @@ const DATE_STYLES = {
   weekdayNarrow: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+export const NO_BREAK_SPACE = '\u00A0';
+
+/** Keeps a date or a time on one line. A line may still break before a year. */
+function preventLineBreaks(text: string): string {
+  return text.replace(/ (?!\d{4})/g, NO_BREAK_SPACE);
+}
+
 export function formatNumber(value: number): string {
   return NUMBER_FORMAT.format(value);
 }
@@ -48,19 +55,23 @@ export function formatDate(
   date: IsoDate,
   style: keyof typeof DATE_STYLES = 'short',
 ): string {
-  return toLocalDate(date).toLocaleDateString(undefined, DATE_STYLES[style]);
+  return preventLineBreaks(
+    toLocalDate(date).toLocaleDateString(undefined, DATE_STYLES[style]),
+  );
 }
 
 export function formatDateRange(from: IsoDate, to: IsoDate): string {
   const style = dayjs(from).isSame(to, 'year') ? 'short' : 'medium';
   return from === to
     ? formatDate(from)
-    : `${formatDate(from, style)} – ${formatDate(to, style)}`;
+    : `${formatDate(from, style)}${NO_BREAK_SPACE}– ${formatDate(to, style)}`;
 }
 
 export function formatTime(timestamp: string | number): string {
-  return new Date(timestamp).toLocaleTimeString(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+  return preventLineBreaks(
+    new Date(timestamp).toLocaleTimeString(undefined, {
+      hour: 'numeric',
+      minute: '2-digit',
+    }),
+  );
 }

@@ -2,8 +2,8 @@ import { formatGoal } from './goalRules';
 
 test.each([
   ['steps', 'total', 200_000, null, '200,000 steps each'],
-  ['sleep', 'daily', 10, 7, '7 h on 10 days'],
-  ['cycling', 'shared', 3300, null, '3,300 km together'],
+  ['sleep', 'daily', 10, 7, '7\u00A0h on 10\u00A0days'],
+  ['cycling', 'shared', 3300, null, '3,300\u00A0km together'],
   ['quiz', 'total', 4, null, 'Aim for 4 points'],
   ['sleep', 'daily', 10, null, null],
 ] as const)(
