@@ -41,8 +41,8 @@ module.exports = {
     ),
     fontSize: {
       display: ['34px', '40px'],
-      // No line height: with one, `adjustsFontSizeToFit` on iOS can shrink text to 4 points.
-      title: '28px',
+      title: ['28px', '34px'],
+      titleSmall: ['22px', '28px'],
       heading: ['1.25rem', '1.625rem'],
       subheading: ['1.0625rem', '1.375rem'],
       body: ['1rem', '1.375rem'],

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FittedTitle } from './FittedTitle';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -30,7 +31,6 @@ export function Header({
         variant="label"
         role="heading"
         numberOfLines={2}
-
         className="flex-1 text-center"
       >
         {title}
@@ -54,15 +54,7 @@ export function LargeHeader({
             {overline}
           </Text>
         )}
-        <Text
-          variant="title"
-          role="heading"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          minimumFontScale={0.7}
-        >
-          {title}
-        </Text>
+        <FittedTitle role="heading">{title}</FittedTitle>
       </View>
       {actions}
     </View>

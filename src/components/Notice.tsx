@@ -8,6 +8,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsLargeText } from './useIsLargeText';
 
 interface NoticeProps {
   message: string;
@@ -28,35 +29,38 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { backgroundClass, color } = TONES[tone];
+  const isLargeText = useIsLargeText();
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? message : undefined);
   return (
     <View
       className={clsx(
-        'min-h-11 flex-row items-center gap-2 rounded-field px-3.5',
+        'min-h-11 flex-row flex-wrap items-center justify-end gap-x-2 rounded-field px-3.5',
         backgroundClass,
       )}
     >
-      <Icon
-        icon={icon ?? (isAlert ? CircleAlert : Info)}
-        color={color}
-        size={16}
-      />
-      <Text
-        variant="caption"
-        color={color}
-        role={isAlert ? 'alert' : undefined}
-        className="flex-1 py-3"
+      <View
+        className={clsx(
+          'shrink grow flex-row items-center gap-2',
+          isLargeText ? 'basis-full' : 'basis-[9rem]',
+        )}
       >
-        {message}
-      </Text>
-      {detail !== undefined && (
+        <Icon
+          icon={icon ?? (isAlert ? CircleAlert : Info)}
+          color={color}
+          size={16}
+        />
         <Text
           variant="caption"
-          weight="medium"
           color={color}
-          className="max-w-[40%]"
+          role={isAlert ? 'alert' : undefined}
+          className="flex-1 py-3"
         >
+          {message}
+        </Text>
+      </View>
+      {detail !== undefined && (
+        <Text variant="caption" weight="medium" color={color} className="py-2">
           {detail}
         </Text>
       )}
@@ -64,7 +68,7 @@ export function Notice({
         <Pressable
           role="button"
           onPress={() => action.onPress()}
-          className="min-h-11 min-w-11 max-w-[40%] items-end justify-center active:opacity-70"
+          className="min-h-11 min-w-11 max-w-full items-end justify-center active:opacity-70"
         >
           <Text
             variant="caption"

@@ -69,23 +69,25 @@ export function SelectSheet<Value>({
         initialNumToRender={MAX_OPTIONS_WITHOUT_SEARCH}
         keyboardShouldPersistTaps="handled"
         className="grow-0"
-        contentContainerClassName="px-5"
         ListEmptyComponent={
-          <Text color="textMuted" className="py-6 text-center">
+          <Text color="textMuted" className="px-5 py-6 text-center">
             {t('noMatches')}
           </Text>
         }
         renderItem={({ item }) => (
-          <ChoiceRow
-            title={item.label}
-            subtitle={item.description}
-            leading={item.leading}
-            isSelected={item.value === value}
-            onPress={() => {
-              closeSheet();
-              onChange(item.value);
-            }}
-          />
+          // The rows have the padding: a list nested in another list ignores `contentContainerStyle`.
+          <View className="px-5">
+            <ChoiceRow
+              title={item.label}
+              subtitle={item.description}
+              leading={item.leading}
+              isSelected={item.value === value}
+              onPress={() => {
+                closeSheet();
+                onChange(item.value);
+              }}
+            />
+          </View>
         )}
       />
     </Sheet>

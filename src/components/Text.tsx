@@ -28,7 +28,7 @@ type TextWeight = keyof typeof WEIGHT_CLASSES;
 
 export const MAX_FONT_SCALE = 2;
 /** The limit for text that is already large, or that sits inside a drawing. */
-const LIMITED_FONT_SCALE = 1.3;
+export const LIMITED_FONT_SCALE = 1.3;
 
 interface Variant {
   sizeClass: string;
@@ -45,6 +45,11 @@ const VARIANTS = {
   },
   title: {
     sizeClass: 'text-title',
+    weight: 'semibold',
+    maxScale: LIMITED_FONT_SCALE,
+  },
+  titleSmall: {
+    sizeClass: 'text-titleSmall',
     weight: 'semibold',
     maxScale: LIMITED_FONT_SCALE,
   },
