@@ -1,7 +1,8 @@
-import bustInSilhouette from '@iconify-icons/fluent-emoji-flat/bust-in-silhouette';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AVATAR_STYLES, type AvatarName } from '../themes/avatars';
+import { Icon } from './Icon';
 import { IllustrationTile } from './Illustration';
 
 interface AvatarProps {
@@ -24,7 +25,11 @@ export function Avatar({ name, size = 40 }: AvatarProps): ReactElement {
   );
 }
 
-/** Stands in for the animal of a member who chose to be hidden. */
+/** Replaces the avatar of a member who chose to be hidden. */
 export function HiddenAvatar(): ReactElement {
-  return <IllustrationTile source={bustInSilhouette} size={40} isRound />;
+  return (
+    <View className="h-10 w-10 items-center justify-center rounded-full bg-field">
+      <Icon icon={EyeOff} color="textMuted" />
+    </View>
+  );
 }

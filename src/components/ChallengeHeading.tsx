@@ -8,6 +8,7 @@ interface ChallengeHeadingProps {
   kind: ChallengeKind;
   title: string;
   subtitle: string;
+  /** Follows the title, so that the subtitle keeps the full width. */
   trailing?: ReactNode;
 }
 
@@ -22,10 +23,14 @@ export function ChallengeHeading({
     <View className="flex-row items-center gap-3">
       <KindTile kind={kind} />
       <View className="flex-1">
-        <Text variant="subheading">{title}</Text>
+        <View className="flex-row items-start gap-2">
+          <Text variant="subheading" className="flex-1">
+            {title}
+          </Text>
+          {trailing}
+        </View>
         <Text variant="caption">{subtitle}</Text>
       </View>
-      {trailing}
     </View>
   );
 }

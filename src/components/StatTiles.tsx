@@ -8,7 +8,8 @@ import { useIsLargeText } from './useIsLargeText';
 
 export interface Stat {
   illustration: IllustrationSource;
-  value: number;
+  /** A number, or a formatted quantity. */
+  value: number | string;
   label: string;
 }
 
@@ -27,8 +28,12 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactElement {
           )}
         >
           <Illustration source={illustration} size={24} />
-          <Text variant="subheading" weight="semibold" className="pt-1">
-            {formatNumber(value)}
+          <Text
+            variant="subheading"
+            weight="semibold"
+            className="pt-1 text-center"
+          >
+            {typeof value === 'number' ? formatNumber(value) : value}
           </Text>
           <Text variant="footnote" className="text-center">
             {label}

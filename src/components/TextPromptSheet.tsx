@@ -19,7 +19,7 @@ interface TextPromptSheetProps extends SheetControlProps {
   initialText?: string;
   inputProps?: Pick<
     TextInputProps,
-    'autoCapitalize' | 'autoCorrect' | 'inputMode'
+    'autoCapitalize' | 'autoCorrect' | 'inputMode' | 'placeholder'
   >;
   schema: z.ZodType<string, string>;
   submitLabel: string;

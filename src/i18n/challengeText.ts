@@ -5,7 +5,7 @@ import {
   getToday,
   type IsoDate,
 } from '../lib/dates';
-import { formatDate } from '../lib/format';
+import { formatDate, formatNumber, NO_BREAK_SPACE } from '../lib/format';
 import { formatQuantity } from './formatters';
 import { i18n } from './index';
 
@@ -15,11 +15,11 @@ interface Schedule {
   endDate: IsoDate;
 }
 
-/** Joins the parts of a secondary line, skipping absent ones. */
+/** Joins the parts of a secondary line, skipping absent ones. No line starts with the separator. */
 export function joinDetails(
   ...parts: (string | false | null | undefined)[]
 ): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(`${NO_BREAK_SPACE}· `);
 }
 
 function describeStart(startDate: IsoDate): string {
@@ -68,6 +68,12 @@ export function describeGoal(
 
 /** The text after a total: "of 250,000 steps", "of 20 days on target". */
 export function describeGoalSuffix(challenge: Goal): string {
+  // "5 of 4 points" would read as a score out of 4.
+  if (challenge.metric === 'points' && challenge.goalType === 'total') {
+    return i18n.t('challenge:goalSuffix.quiz', {
+      goal: formatNumber(challenge.goal),
+    });
+  }
   return i18n.t(`challenge:goalSuffix.${challenge.goalType}`, {
     goal: formatQuantity(challenge.goal, getScoreUnit(challenge)),
   });

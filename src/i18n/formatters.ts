@@ -12,6 +12,11 @@ export function formatQuantity(value: number, unit: Unit): string {
   });
 }
 
+/** "6,840", "5.2 km": a step count omits its unit, which has no abbreviation. */
+export function formatShortQuantity(value: number, unit: Unit): string {
+  return unit === 'steps' ? formatNumber(value) : formatQuantity(value, unit);
+}
+
 /** "1st", "22nd". */
 export function formatRank(rank: number): string {
   return i18n.t('units:rank', {

@@ -39,6 +39,14 @@ test('a leader gets neither the team filter nor reports', async () => {
   ).not.toBeOnTheScreen();
 });
 
+test('a single team is not ranked by participation', async () => {
+  await openAnalytics({
+    prepare: ({ server }) => server.analytics.teams.splice(1),
+  });
+
+  expect(screen.queryByText('Team ranking')).not.toBeOnTheScreen();
+});
+
 test('the change from the previous period is shown', async () => {
   await openAnalytics();
 
@@ -124,7 +132,7 @@ test('a touch on the chart selects the nearest date', async () => {
   });
 
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
-    text: `${formatDate(getRelativeDate(0))} · 2`,
+    text: `${formatDate(getRelativeDate(0))}\u00A0· 2`,
   });
 });
 
@@ -136,7 +144,7 @@ test('a screen reader steps through the dates of the chart', async () => {
   });
 
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
-    text: `${formatDate(getRelativeDate(-2))} · 1`,
+    text: `${formatDate(getRelativeDate(-2))}\u00A0· 1`,
   });
 });
 

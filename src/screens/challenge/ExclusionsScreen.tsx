@@ -5,15 +5,17 @@ import {
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { getErrorMessage } from '../../api/errorMessages';
 import type { Exclusion } from '../../api/exclusions';
 import { Avatar, HiddenAvatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { List } from '../../components/List';
-import { ActionRow } from '../../components/Row';
 import { ScreenFrame } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { useChallengeQuery } from '../../hooks/challenges';
 import { useExclusionsQuery, useRestoreMutation } from '../../hooks/exclusions';
@@ -39,22 +41,20 @@ export function ExclusionsScreen({
   return (
     <ScreenFrame header={<Header title={t('title')} />}>
       <List
-        isGrouped
         query={query}
         items={getPagedItems(query)}
         getKey={exclusion => exclusion.participationId}
         renderItem={exclusion => (
-          <ActionRow
-            title={getName(exclusion)}
-            subtitle={exclusion.reason}
-            leading={
-              exclusion.avatar ? (
+          <Card>
+            <View className="flex-row items-center gap-3">
+              {exclusion.avatar ? (
                 <Avatar name={exclusion.avatar} />
               ) : (
                 <HiddenAvatar />
-              )
-            }
-            action={
+              )}
+              <Text weight="medium" numberOfLines={1} className="flex-1">
+                {getName(exclusion)}
+              </Text>
               <Button
                 size="small"
                 variant="secondary"
@@ -68,8 +68,9 @@ export function ExclusionsScreen({
                 }
                 onPress={() => restoreRanking(exclusion)}
               />
-            }
-          />
+            </View>
+            <Text variant="caption">{exclusion.reason}</Text>
+          </Card>
         )}
         footer={
           challenge &&

@@ -107,12 +107,13 @@ function IndividualBoard({
 function TeamBoard({ challenge }: { challenge: Challenge }): ReactElement {
   const query = useTeamStandingsQuery(challenge.id);
   const teams = getPagedItems(query);
-  const ownTeam = useLeaderboardQuery(challenge.id).data?.currentTeam;
+  const leaderboard = useLeaderboardQuery(challenge.id).data;
+  const ownTeam = leaderboard?.currentTeam;
   const { selectTeam, teamSheet } = useTeamSheet();
   const rowProps = {
     unit: getScoreUnit(challenge),
     isAverage: challenge.scoring === 'teamAverage',
-    topScore: teams[0]?.score ?? 0,
+    topScore: (teams[0] ?? leaderboard?.teams.items[0])?.score ?? 0,
     onSelect: selectTeam,
   };
   return (

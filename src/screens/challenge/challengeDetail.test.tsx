@@ -74,6 +74,15 @@ test('an ended challenge accepts entries until its standings are final', async (
   expect(screen.getByRole('button', { name: 'Log entry' })).toBeVisible();
 });
 
+test('a deadline at midnight is shown as the last minute of the day before', async () => {
+  await openJoinedChallenge({
+    state: 'ended',
+    finalAt: new Date('2099-01-13T00:00').toISOString(),
+  });
+
+  expect(screen.getByText(/until Jan 12, 11:59 PM/)).toBeVisible();
+});
+
 test('final standings offer no entry', async () => {
   await openJoinedChallenge({
     state: 'ended',

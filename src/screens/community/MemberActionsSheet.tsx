@@ -22,7 +22,7 @@ interface MemberActionsSheetProps extends SheetControlProps {
   children?: ReactNode;
 }
 
-/** What a member can do about a colleague: cheer a teammate, or report an alias. */
+/** The actions on another member: cheer a teammate, or report an alias. */
 export function MemberActionsSheet({
   member,
   children,

@@ -47,7 +47,7 @@ export function NewAnnouncementScreen({
   const hour = useController({ control, name: 'hour' }).field;
   const isScheduled = timing.value === 'later';
 
-  // Leaving waits for the render in which `DiscardGuard` is switched off.
+  // `goBack` must run after the render that disables `DiscardGuard`.
   useEffect(() => {
     if (create.isSuccess) {
       navigation.goBack();

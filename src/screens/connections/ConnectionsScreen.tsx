@@ -1,11 +1,14 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
 import { Header } from '../../components/Header';
+import { Icon } from '../../components/Icon';
 import { QueryFallback, StaleDataNotice } from '../../components/QueryState';
-import { Row, RowGroup } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SkeletonCards } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
 import { useSyncActivity } from '../../hooks/accountSync';
 import { useServerConnectionsQuery } from '../../hooks/connections';
 import { HealthStoreCard } from './components/HealthStoreCard';
@@ -29,13 +32,15 @@ export function ConnectionsScreen(): ReactElement {
       {query.data?.isStravaAvailable && (
         <StravaCard serverStatus={query.data.strava.status} />
       )}
-      <RowGroup>
-        <Row
-          icon={ShieldCheck}
-          title={t('connections.privacy.title')}
-          subtitle={t('connections.privacy.message')}
-        />
-      </RowGroup>
+      <Card>
+        <View className="flex-row items-center gap-2">
+          <Icon icon={ShieldCheck} color="primary" />
+          <Text weight="medium" role="heading" className="flex-1">
+            {t('connections.privacy.title')}
+          </Text>
+        </View>
+        <Text variant="caption">{t('connections.privacy.message')}</Text>
+      </Card>
     </Screen>
   );
 }

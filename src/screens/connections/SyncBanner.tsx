@@ -21,7 +21,7 @@ import {
 } from '../../store/connectionsSlice';
 import { selectPendingEntryCount } from '../../store/entryQueueSlice';
 
-/** One line with the most urgent fact about the freshness of `query`'s screen. */
+/** Shows the sync status with the highest priority. `query` is the screen's main query. */
 export function SyncBanner({ query }: { query: QueryStatus }): ReactElement {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
@@ -29,7 +29,7 @@ export function SyncBanner({ query }: { query: QueryStatus }): ReactElement {
   const getProviderName = useProviderName();
   const syncActivity = useSyncActivity();
   const isStale = useIsStale(query);
-  const count = useAppSelector(selectPendingEntryCount);
+  const pendingCount = useAppSelector(selectPendingEntryCount);
   const syncingProvider = useAppSelector(selectSyncingProvider);
   const { healthStore, strava } = useAppSelector(selectConnections);
 
@@ -51,7 +51,10 @@ export function SyncBanner({ query }: { query: QueryStatus }): ReactElement {
   );
 
   if (isStale) {
-    const detail = count > 0 ? t('banner.waiting', { count }) : undefined;
+    const detail =
+      pendingCount > 0
+        ? t('banner.waiting', { count: pendingCount })
+        : undefined;
     return <StaleDataNotice query={query} detail={detail} />;
   }
   if (syncingProvider) {
@@ -60,12 +63,12 @@ export function SyncBanner({ query }: { query: QueryStatus }): ReactElement {
     });
     return <Notice tone="surface" icon={RefreshCw} message={message} />;
   }
-  if (count > 0) {
+  if (pendingCount > 0) {
     return (
       <Notice
         tone="warning"
         icon={CloudUpload}
-        message={t('banner.uploading', { count })}
+        message={t('banner.uploading', { count: pendingCount })}
         action={{ label: t('banner.retry'), onPress: syncActivity }}
       />
     );

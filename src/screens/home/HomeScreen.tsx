@@ -11,6 +11,7 @@ import { PlanExpiredNotice } from '../../components/PlanExpiredNotice';
 import { QueryFallback, StaleDataNotice } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import { useHomeQuery } from '../../hooks/home';
 import { useMembership } from '../../hooks/me';
 import { useSyncActivity } from '../../hooks/accountSync';
@@ -55,6 +56,7 @@ function HomeHeader({ unreadCount }: { unreadCount?: number }): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { member } = useMembership();
+  const isNarrow = useIsNarrowWindow();
   return (
     <LargeHeader
       overline={formatDate(getToday(), 'long')}
@@ -62,14 +64,17 @@ function HomeHeader({ unreadCount }: { unreadCount?: number }): ReactElement {
       actions={
         <>
           <InboxButton unreadCount={unreadCount} />
-          <Pressable
-            role="button"
-            aria-label={t('openProfile')}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Profile' })}
-            className="active:opacity-70"
-          >
-            <Avatar name={member.avatar} size={44} />
-          </Pressable>
+          {/* The Profile tab duplicates this button, so a narrow window gives its width to the greeting. */}
+          {!isNarrow && (
+            <Pressable
+              role="button"
+              aria-label={t('openProfile')}
+              onPress={() => navigation.navigate('Tabs', { screen: 'Profile' })}
+              className="active:opacity-70"
+            >
+              <Avatar name={member.avatar} size={44} />
+            </Pressable>
+          )}
         </>
       }
     />

@@ -1,4 +1,5 @@
 import bellWithSlash from '@iconify-icons/fluent-emoji-flat/bell-with-slash';
+import dayjs from 'dayjs';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Mail from 'lucide-react-native/icons/mail';
@@ -18,6 +19,10 @@ import {
   useAllowPushMutation,
   usePushPermissionQuery,
 } from '../../hooks/notifications';
+import { formatTime } from '../../lib/format';
+
+/** The local hour at which the server schedules reminders. */
+const REMINDER_HOUR = 9;
 
 const SETTING_ICONS = {
   startReminderEnabled: AlarmClock,
@@ -46,7 +51,9 @@ function SettingSwitch({
     <SwitchRow
       icon={SETTING_ICONS[name]}
       title={t(`${name}.title`)}
-      subtitle={t(`${name}.subtitle`)}
+      subtitle={t(`${name}.subtitle`, {
+        time: formatTime(dayjs().hour(REMINDER_HOUR).minute(0).valueOf()),
+      })}
       value={update.isPending ? Boolean(update.variables[name]) : member[name]}
       onChange={saveSetting}
     />

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openJoinedChallenge } from '../../../test/openChallenge';
 import type { TestApp } from '../../../test/renderApp';
+import { createParticipation } from '../../../test/server/challengeFixtures';
 
 const QUIZ = {
   title: 'Sleep Myths',
@@ -82,6 +83,25 @@ test('leaving with answers requires confirmation', async () => {
   await app.press('Back');
 
   expect(await screen.findByRole('button', { name: 'Discard' })).toBeVisible();
+});
+
+test('a score above the goal is not shown as a fraction of it', async () => {
+  await openJoinedChallenge({
+    ...QUIZ,
+    goal: 1,
+    quizScore: 2,
+    participation: createParticipation({ total: 2 }),
+  });
+
+  expect(screen.getByLabelText('2 correct, with a goal of 1')).toBeVisible();
+});
+
+test('an ended quiz does not offer Take quiz', async () => {
+  await openJoinedChallenge({ ...QUIZ, state: 'ended' });
+
+  expect(
+    screen.queryByRole('button', { name: 'Take quiz' }),
+  ).not.toBeOnTheScreen();
 });
 
 test('the answers are reviewed once the challenge has ended', async () => {

@@ -22,7 +22,7 @@ export function ParticipationCard({
     activeMemberCount,
     memberCount,
   } = analytics;
-  // A change from nothing, as before a challenge's start, only repeats the rate.
+  // A change from 0, as before a challenge's start, only repeats the rate.
   const hasPreviousActivity = Boolean(analytics.previousParticipationRate);
   return (
     <Card className="flex-row items-center">
@@ -55,7 +55,7 @@ function RateChange({ change }: { change: number }): ReactElement {
   const { t } = useTranslation('analytics', { keyPrefix: 'participation' });
   const value = formatNumber(Math.abs(change));
   return (
-    <View className="flex-row flex-wrap items-center gap-x-1.5 pt-2">
+    <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1 pt-2">
       {change > 0 && (
         <Badge
           tone="success"

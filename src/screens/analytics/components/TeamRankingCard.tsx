@@ -21,33 +21,41 @@ interface TeamRankingCardProps {
 export function TeamRankingCard({
   teams,
   isRankedByScore,
-}: TeamRankingCardProps): ReactElement {
+}: TeamRankingCardProps): ReactElement | null {
   const { t } = useTranslation('analytics');
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const fullValue = isRankedByScore ? (teams[0]?.score ?? 0) : 100;
+  const maxValue = isRankedByScore ? (teams[0]?.score ?? 0) : 100;
   const formatValue = (value: number): string =>
     isRankedByScore ? formatNumber(roundScore(value)) : formatPercent(value);
+  const isSingleTeam = teams.length === 1;
+  // A single team's rate would repeat the participation card.
+  if (isSingleTeam && !isRankedByScore) {
+    return null;
+  }
   return (
     <Card>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
         <Text variant="subheading" role="heading">
-          {t('teams.title')}
+          {t(isSingleTeam ? 'teams.scoreTitle' : 'teams.title')}
         </Text>
-        <Text variant="footnote">
-          {t(isRankedByScore ? 'teams.byScore' : 'teams.byRate')}
-        </Text>
+        {!isSingleTeam && (
+          <Text variant="footnote">
+            {t(isRankedByScore ? 'teams.byScore' : 'teams.byRate')}
+          </Text>
+        )}
       </View>
       {teams
         .slice(0, rowCount)
         .map(({ teamId, rank, name, score, participationRate }) => {
           const value = isRankedByScore ? score : participationRate;
+          const rankText = rank === null ? '' : formatNumber(rank);
           return (
             <BarRow
               key={teamId}
-              prefix={rank === null ? '' : formatNumber(rank)}
+              prefix={isSingleTeam ? undefined : rankText}
               label={name}
               value={value === null ? t('noValue') : formatValue(value)}
-              progress={(value ?? 0) / fullValue}
+              progress={(value ?? 0) / maxValue}
             />
           );
         })}

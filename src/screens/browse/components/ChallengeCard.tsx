@@ -14,7 +14,7 @@ import {
   describeTiming,
   joinDetails,
 } from '../../../i18n/challengeText';
-import { formatNumber } from '../../../lib/format';
+import { toCountOptions } from '../../../i18n/countOptions';
 
 export interface ChallengeCardProps {
   challenge: Challenge;
@@ -38,10 +38,11 @@ export function ChallengeCard({
       ? t('questionCount', { count: challenge.questionCount })
       : describeGoal(challenge),
     describeTiming(challenge),
+    teamName && t('teamOnly', { team: teamName }),
   );
   return (
     <View className="rounded-card bg-surface">
-      {/* This button lies behind the content, so that Join is not nested inside it. */}
+      {/* This button is rendered behind the content, so that Join is not nested inside it. */}
       <Pressable
         role="button"
         aria-label={joinDetails(title, subtitle)}
@@ -58,7 +59,7 @@ export function ChallengeCard({
         >
           <View
             pointerEvents="none"
-            className="flex-1 flex-row items-center gap-2"
+            className="flex-1 flex-row flex-wrap items-center gap-x-2"
           >
             {participantAvatars.length > 0 && (
               <View className="flex-row">
@@ -76,13 +77,7 @@ export function ChallengeCard({
               </View>
             )}
             <Text variant="caption" className="shrink">
-              {joinDetails(
-                t('participants', {
-                  count: participantCount,
-                  value: formatNumber(participantCount),
-                }),
-                teamName && t('teamOnly', { team: teamName }),
-              )}
+              {t('participants', toCountOptions(participantCount))}
             </Text>
           </View>
           {isJoined && (

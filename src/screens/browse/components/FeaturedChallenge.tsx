@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,18 +6,19 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Illustration } from '../../../components/Illustration';
 import { Text } from '../../../components/Text';
+import { useIsNarrowWindow } from '../../../components/useIsNarrowWindow';
 import {
   describeGoal,
   describeTiming,
   joinDetails,
 } from '../../../i18n/challengeText';
+import { toCountOptions } from '../../../i18n/countOptions';
 import { formatQuantity } from '../../../i18n/formatters';
 import { countDates } from '../../../lib/dates';
-import { formatNumber } from '../../../lib/format';
 import { KIND_STYLES } from '../../../themes/challengeKinds';
 import type { ChallengeCardProps } from './ChallengeCard';
 
-const MAX_LARGE_TITLE_LENGTH = 20;
+const MAX_SHORT_TITLE_LENGTH = 20;
 
 /** A banner in the kind's color, for the next challenge to start. */
 export function FeaturedChallenge({
@@ -28,24 +30,28 @@ export function FeaturedChallenge({
   const { t } = useTranslation('browse');
   const { title, goalType, participantCount, startDate, endDate } = challenge;
   const { bannerColor, illustration } = KIND_STYLES[challenge.kind];
+  const isNarrow = useIsNarrowWindow();
+  const shortTitleVariant = isNarrow ? 'titleSmall' : 'title';
   const timing = describeTiming(challenge);
   const duration = formatQuantity(countDates(startDate, endDate), 'days');
   const goal =
     goalType === 'daily'
       ? describeGoal(challenge)
       : t('featured.goal', { goal: describeGoal(challenge), duration });
-  const action = t('featured.join', {
-    count: participantCount,
-    value: formatNumber(participantCount),
-  });
+  const joinText = t('featured.join', toCountOptions(participantCount));
   return (
     <View
       className="overflow-hidden rounded-card"
       style={{ backgroundColor: bannerColor }}
     >
       <View className="absolute -right-9 bottom-0 top-0 justify-center">
-        <View className="h-48 w-48 items-center justify-center rounded-full bg-white/15 pr-6">
-          <Illustration source={illustration} size={96} />
+        <View
+          className={clsx(
+            'items-center justify-center rounded-full bg-white/15',
+            isNarrow ? 'h-36 w-36 pr-8' : 'h-48 w-48 pr-6',
+          )}
+        >
+          <Illustration source={illustration} size={isNarrow ? 72 : 96} />
         </View>
       </View>
       <Pressable
@@ -54,12 +60,18 @@ export function FeaturedChallenge({
         onPress={onOpen}
         className="absolute inset-0 active:bg-white/10"
       />
-      <View aria-hidden pointerEvents="none" className="gap-1 pl-5 pr-32 pt-5">
+      <View
+        aria-hidden
+        pointerEvents="none"
+        className={clsx('gap-1 pl-5 pt-5', isNarrow ? 'pr-28' : 'pr-32')}
+      >
         <Text variant="footnote" weight="medium" color="white">
           {timing}
         </Text>
         <Text
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'label' : 'title'}
+          variant={
+            title.length > MAX_SHORT_TITLE_LENGTH ? 'label' : shortTitleVariant
+          }
           color="white"
         >
           {title}
@@ -74,7 +86,7 @@ export function FeaturedChallenge({
         ) : (
           <Pressable
             role="button"
-            aria-label={t('featured.joinLabel', { action, title })}
+            aria-label={t('featured.joinLabel', { action: joinText, title })}
             aria-busy={isJoining}
             disabled={isJoining}
             onPress={onJoin}
@@ -87,7 +99,7 @@ export function FeaturedChallenge({
               className="shrink"
               style={{ color: bannerColor }}
             >
-              {action}
+              {joinText}
             </Text>
           </Pressable>
         )}

@@ -8,7 +8,7 @@ import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { useIsNarrowWindow } from '../../../components/useIsNarrowWindow';
-import { formatQuantity } from '../../../i18n/formatters';
+import { formatQuantity, formatShortQuantity } from '../../../i18n/formatters';
 import {
   DAILY_LIMITS,
   isDecimalMetric,
@@ -108,11 +108,7 @@ export function AmountInput({
           <Chip
             key={preset}
             variant="field"
-            label={
-              kind === 'steps'
-                ? formatNumber(preset)
-                : formatQuantity(preset, metric)
-            }
+            label={formatShortQuantity(preset, metric)}
             onPress={() => setAmount(preset)}
           />
         ))}

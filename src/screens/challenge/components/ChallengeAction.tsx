@@ -17,7 +17,7 @@ type MainAction = 'edit' | 'join' | 'awaitStart' | 'quiz' | 'log';
 
 /** The caller's next action in `challenge`, if any. */
 export function getMainAction(challenge: Challenge): MainAction | null {
-  const { state, kind, participation } = challenge;
+  const { state, kind, participation, quizScore } = challenge;
   if (state === 'draft') {
     return 'edit';
   }
@@ -25,7 +25,10 @@ export function getMainAction(challenge: Challenge): MainAction | null {
     return state === 'ended' ? null : 'join';
   }
   if (kind === 'quiz') {
-    return state === 'scheduled' ? 'awaitStart' : 'quiz';
+    if (state === 'scheduled') {
+      return 'awaitStart';
+    }
+    return state === 'ended' && quizScore === null ? null : 'quiz';
   }
   if (listLoggableDates(challenge, getToday()).length > 0) {
     return 'log';
@@ -92,22 +95,22 @@ function JoinButton({ challenge }: { challenge: Challenge }): ReactElement {
 function QuizButtons({ challenge }: { challenge: Challenge }): ReactElement {
   const { t } = useTranslation('challenge');
   const navigation = useNavigation();
-
-  const isSubmitted = challenge.quizScore !== null;
   const openQuiz = (): void =>
     navigation.navigate('Quiz', { challengeId: challenge.id });
+  if (challenge.quizScore === null) {
+    return <Button label={t('action.takeQuiz')} onPress={openQuiz} />;
+  }
   return (
     <>
-      {isSubmitted && (
-        <Button label={t('action.seeScore')} onPress={openQuiz} />
+      <Button label={t('action.seeScore')} onPress={openQuiz} />
+      {challenge.state === 'active' && (
+        <Button
+          isDisabled
+          icon={Check}
+          label={t('action.quizTaken')}
+          onPress={openQuiz}
+        />
       )}
-      <Button
-        label={t(isSubmitted ? 'action.quizTaken' : 'action.takeQuiz')}
-        icon={isSubmitted ? Check : undefined}
-
-        isDisabled={isSubmitted || challenge.state === 'ended'}
-        onPress={openQuiz}
-      />
     </>
   );
 }

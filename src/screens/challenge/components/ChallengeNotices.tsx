@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,8 @@ export function ChallengeNotices({
   const { state, kind, isFinal, finalAt, participation } = challenge;
   const acceptsLateEntries =
     state === 'ended' && !isFinal && kind !== 'quiz' && participation?.isJoined;
+  // `finalAt` is often midnight, and "until 13 Jan, 0:00" reads as including 13 January.
+  const lastMinute = dayjs(finalAt).subtract(1, 'minute');
   return (
     <>
       {state === 'draft' && <Notice message={t('draft')} />}
@@ -29,7 +32,9 @@ export function ChallengeNotices({
       {acceptsLateEntries && (
         <Notice
           icon={Clock}
-          message={t('lateEntries', { moment: formatMoment(finalAt) })}
+          message={t('lateEntries', {
+            moment: formatMoment(lastMinute.valueOf()),
+          })}
         />
       )}
     </>

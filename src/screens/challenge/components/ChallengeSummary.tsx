@@ -9,6 +9,7 @@ import type { Challenge } from '../../../api/challenges';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Confetti } from '../../../components/Confetti';
+import { FittedTitle } from '../../../components/FittedTitle';
 import { Illustration, KindTile } from '../../../components/Illustration';
 import { Notice } from '../../../components/Notice';
 import { ProgressRing } from '../../../components/ProgressRing';
@@ -18,9 +19,9 @@ import {
   describeGoal,
   describeGoalSuffix,
   describeTiming,
-  joinDetails,
 } from '../../../i18n/challengeText';
-import { formatQuantity } from '../../../i18n/formatters';
+import { toCountOptions } from '../../../i18n/countOptions';
+import { formatQuantity, formatShortQuantity } from '../../../i18n/formatters';
 import {
   getGoalPercentage,
   getGoalTotal,
@@ -36,7 +37,7 @@ import {
 } from '../../../lib/format';
 import { KIND_STYLES } from '../../../themes/challengeKinds';
 
-const PICTURE_SIZE = 108;
+const RING_SIZE = 108;
 
 export function showsProgress({ participation, state }: Challenge): boolean {
   return participation !== null && state !== 'scheduled';
@@ -76,10 +77,7 @@ function Introduction({ challenge }: { challenge: Challenge }): ReactElement {
           </Text>
           {state !== 'draft' && (
             <Text variant="footnote">
-              {t('participants', {
-                count: participantCount,
-                value: formatNumber(participantCount),
-              })}
+              {t('participants', toCountOptions(participantCount))}
             </Text>
           )}
         </View>
@@ -128,13 +126,16 @@ function Progress({
   const pace = findPace(challenge, total);
   const dailyText =
     dailyTarget === null
-      ? pace && t('dailyAmount', { amount: formatNumber(pace.dailyAmount) })
+      ? pace &&
+        t('dailyAmount', {
+          amount: formatShortQuantity(pace.dailyAmount, metric),
+        })
       : t('dailyTarget', { amount: formatQuantity(dailyTarget, metric) });
   return (
     <View className="flex-row flex-wrap items-center gap-4 rounded-card bg-surface p-4">
       <ProgressRing
         progress={total / goal}
-        size={PICTURE_SIZE}
+        size={RING_SIZE}
         color={color}
         label={t('progress')}
       >
@@ -149,12 +150,10 @@ function Progress({
           aria-label={`${formatNumber(total)} ${describeGoalSuffix(challenge)}`}
           role="summary"
         >
-          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
-            {formatNumber(total)}
-          </Text>
+          <FittedTitle>{formatNumber(total)}</FittedTitle>
           <Text variant="caption">{describeGoalSuffix(challenge)}</Text>
         </View>
-        <View className="flex-row flex-wrap gap-1.5">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           {isGoalMet && (
             <Badge tone="success" icon={PartyPopper} label={t('goalMet')} />
           )}
@@ -165,10 +164,9 @@ function Progress({
             <Badge tone="neutral" icon={TrendingDown} label={t('behind')} />
           )}
           {isPending && <Badge tone="warning" label={t('pending')} />}
+          <Text variant="footnote">{describeTiming(challenge)}</Text>
         </View>
-        <Text variant="footnote">
-          {joinDetails(describeTiming(challenge), dailyText)}
-        </Text>
+        {dailyText !== null && <Text variant="footnote">{dailyText}</Text>}
       </View>
       {isGoalMet && <Confetti />}
     </View>

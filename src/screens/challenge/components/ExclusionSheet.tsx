@@ -12,7 +12,6 @@ interface ExclusionSheetProps {
   alias: string;
   isOpen: boolean;
   onClose: () => void;
-  onExcluded?: () => void;
 }
 
 /** Prompts HR for a reason, and excludes a participation from the ranking. */
@@ -21,14 +20,12 @@ export function ExclusionSheet({
   alias,
   isOpen,
   onClose,
-  onExcluded,
 }: ExclusionSheetProps): ReactElement {
   const { t } = useTranslation('leaderboard', { keyPrefix: 'exclude' });
   const exclude = useExcludeMutation();
 
   const submitReason = async (reason: string): Promise<void> => {
     await exclude.mutateAsync({ participationId, reason });
-    onExcluded?.();
     showToast(t('done', { alias }));
   };
 
@@ -38,6 +35,7 @@ export function ExclusionSheet({
       title={t('title', { alias })}
       message={t('message')}
       label={t('reason')}
+      inputProps={{ placeholder: t('reasonPlaceholder') }}
       schema={REASON_SCHEMA}
       submitLabel={t('confirm')}
       isOpen={isOpen}

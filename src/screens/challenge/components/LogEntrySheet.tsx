@@ -96,7 +96,7 @@ function EntryForm({
       leading={<KindTile kind={kind} size={44} />}
       footer={
         <>
-          {/* Errors sit beside Save, where the keyboard cannot push them out of view. */}
+          {/* Errors render in the footer, which stays visible above the keyboard. */}
           {fieldError !== undefined && (
             <View className="items-center pb-1">
               <FieldError message={fieldError} />

@@ -15,7 +15,7 @@ export const PODIUM_SIZE = 3;
 /** Indexes into the standings, left to right. */
 const COLUMN_ORDER = [1, 0, 2];
 const BRONZE = { color: MEDAL_COLORS[2], pedestalHeight: 38, avatarSize: 44 };
-/** By rank, so that tied members stand equally high. */
+/** Indexed by rank, so that tied members get the same height. */
 const RANK_STYLES = [
   { color: MEDAL_COLORS[0], pedestalHeight: 64, avatarSize: 54 },
   { color: MEDAL_COLORS[1], pedestalHeight: 48, avatarSize: 44 },
@@ -84,10 +84,10 @@ function PodiumColumn({
       <Text
         variant="compact"
         color={isOwn ? 'primary' : 'text'}
-        numberOfLines={2}
+        numberOfLines={1}
         className="max-w-full text-center"
       >
-        {name}
+        {isOwn ? t('podiumYou') : alias}
       </Text>
       <Text variant="micro">{formatNumber(total)}</Text>
       <View

@@ -40,7 +40,7 @@ interface Point {
   y: number;
 }
 
-/** The point at `fraction` along a wave with a milestone at each crest and trough. */
+/** The point at `fraction` of a cosine curve with a milestone at each extremum. */
 function getPathPoint(fraction: number, width: number): Point {
   return {
     x: SIDE_MARGIN + fraction * (width - 2 * SIDE_MARGIN),
@@ -50,7 +50,7 @@ function getPathPoint(fraction: number, width: number): Point {
   };
 }
 
-function tracePath(endFraction: number, width: number): string {
+function getPolylinePoints(endFraction: number, width: number): string {
   return Array.from({ length: SEGMENT_COUNT + 1 }, (_, index) => {
     const { x, y } = getPathPoint((endFraction * index) / SEGMENT_COUNT, width);
     return `${x},${y}`;
@@ -91,7 +91,7 @@ function PathDrawing({
 }): ReactElement {
   const { colors } = useTheme();
   const position = getPathPoint(fraction, width);
-  const line = {
+  const lineProps = {
     fill: 'none',
     strokeLinecap: 'round',
     strokeLinejoin: 'round',
@@ -100,21 +100,21 @@ function PathDrawing({
     <>
       <Svg width={width} height={HEIGHT}>
         <Polyline
-          {...line}
-          points={tracePath(1, width)}
+          {...lineProps}
+          points={getPolylinePoints(1, width)}
           stroke={colors.surface}
           strokeWidth={14}
         />
         <Polyline
-          {...line}
-          points={tracePath(1, width)}
+          {...lineProps}
+          points={getPolylinePoints(1, width)}
           stroke={colors.textMuted}
           strokeWidth={2}
           strokeDasharray={[1, 7]}
         />
         <Polyline
-          {...line}
-          points={tracePath(fraction, width)}
+          {...lineProps}
+          points={getPolylinePoints(fraction, width)}
           stroke={color}
           strokeWidth={8}
         />

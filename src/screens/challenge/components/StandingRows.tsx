@@ -10,8 +10,10 @@ import type {
 import { Avatar } from '../../../components/Avatar';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { useIsNarrowWindow } from '../../../components/useIsNarrowWindow';
 import { joinDetails } from '../../../i18n/challengeText';
+import { toCountOptions } from '../../../i18n/countOptions';
 import { describeStanding, formatRank } from '../../../i18n/formatters';
 import { roundScore, type Unit } from '../../../lib/challengeProgress';
 import { formatNumber } from '../../../lib/format';
@@ -25,6 +27,9 @@ interface StandingContentProps {
   name: string;
   detail: string;
   score: number;
+  /** Longer text is truncated, so that the scores stay in one column. */
+  nameLineCount?: number;
+  detailLineCount?: number;
   leading?: ReactNode;
   children?: ReactNode;
 }
@@ -34,12 +39,15 @@ function StandingContent({
   name,
   detail,
   score,
+  nameLineCount = 1,
+  detailLineCount = 1,
   leading,
   children,
 }: StandingContentProps): ReactElement {
   const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const detailText = (
-    <Text variant="footnote" numberOfLines={2}>
+    <Text variant="footnote" numberOfLines={detailLineCount}>
       {detail}
     </Text>
   );
@@ -51,13 +59,18 @@ function StandingContent({
       {leading}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <View className="shrink">
-            <Text weight="medium">{name}</Text>
+          <View
+            className={clsx(
+              'grow',
+              isLargeText ? 'basis-full' : 'basis-[5.5rem]',
+            )}
+          >
+            <Text weight="medium" numberOfLines={nameLineCount}>
+              {name}
+            </Text>
             {!isNarrow && detailText}
           </View>
-          <Text weight="medium" className="grow text-right">
-            {formatNumber(score)}
-          </Text>
+          <Text weight="medium">{formatNumber(score)}</Text>
         </View>
         {isNarrow && detailText}
         {children}
@@ -132,6 +145,7 @@ export const OwnRow = memo(function OwnRowView({
         rank={rank}
         name={name}
         detail={detail}
+        detailLineCount={2}
         score={total}
         leading={<Avatar name={avatar} size={36} />}
       />
@@ -162,10 +176,7 @@ export const TeamRow = memo(function TeamRowView({
   const { rank, total, memberCount } = standing;
   const score = isAverage ? roundScore(standing.score) : standing.score;
   const name = isOwn ? t('yourTeam', { name: standing.name }) : standing.name;
-  const members = t('memberCount', {
-    count: memberCount,
-    value: formatNumber(memberCount),
-  });
+  const members = t('memberCount', toCountOptions(memberCount));
   const detail = isAverage
     ? t('average', { total: formatNumber(total), members })
     : members;
@@ -183,7 +194,14 @@ export const TeamRow = memo(function TeamRowView({
         isOwn && 'bg-primarySoft',
       )}
     >
-      <StandingContent rank={rank} name={name} detail={detail} score={score}>
+      <StandingContent
+        rank={rank}
+        name={name}
+        detail={detail}
+        score={score}
+        nameLineCount={2}
+        detailLineCount={2}
+      >
         <View className="pt-1.5">
           <ProgressBar progress={score / topScore} height={6} />
         </View>

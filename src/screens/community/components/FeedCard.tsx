@@ -60,6 +60,7 @@ function getHeadline(content: FeedItem['content'], isOwn: boolean): Headline {
       return {
         picture: renderTile(crown),
         title: t('leadChange', { teamName: content.teamName }),
+        detail: t('teamStandings'),
       };
     case 'memberLeadChange':
       return {

@@ -62,7 +62,11 @@ function ResultRow({
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
         <View className="shrink">
           <Text weight="medium">{name}</Text>
-          {detail !== undefined && <Text variant="footnote">{detail}</Text>}
+          {detail !== undefined && (
+            <Text variant="footnote" numberOfLines={1}>
+              {detail}
+            </Text>
+          )}
         </View>
         {score !== undefined && (
           <Text variant="caption" weight="medium" color="text">
@@ -133,7 +137,7 @@ export function WinnersCard({
   );
 }
 
-/** The first three teams, and the member's own team wherever it finished. */
+/** The first three teams, and the member's own team at any rank. */
 export function TeamsCard({
   results,
   unit,

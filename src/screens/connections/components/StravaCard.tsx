@@ -20,7 +20,7 @@ import { SyncDetails } from './SyncDetails';
 
 type ServerStatus = ServerConnections['strava']['status'];
 
-/** The tokens live on one phone, and the server learns of a revocation first. */
+/** The tokens are stored on one phone only, and the server detects a revocation first. */
 function resolveStatus(
   phoneStatus: ConnectionStatus,
   serverStatus: ServerStatus,
@@ -59,6 +59,7 @@ export function StravaCard({
       ) : (
         <Button
           label={t(status === 'error' ? 'reconnect' : 'connect')}
+          variant={status === 'error' ? 'primary' : 'secondary'}
           isLoading={authorize.isPending || isConnecting}
           onPress={() => requireConsent(authorize.mutate)}
         />

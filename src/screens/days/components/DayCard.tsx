@@ -9,9 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DayEntry } from '../../../api/entries';
 import { Badge } from '../../../components/Badge';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { formatQuantity } from '../../../i18n/formatters';
 import { KIND_METRICS, type Metric } from '../../../lib/challengeKinds';
@@ -43,9 +42,11 @@ function EntryLine({
   const source = t(`source.${entry.source}`);
   const quantity = formatQuantity(entry.value, metric);
   return (
-    <View accessible className="flex-row items-center gap-2">
-      <Icon icon={SOURCE_ICONS[entry.source]} color="textMuted" size={16} />
-      <View className="flex-1 flex-row flex-wrap justify-between gap-x-3">
+    <View accessible className="flex-row gap-2">
+      <View className="pt-0.5">
+        <Icon icon={SOURCE_ICONS[entry.source]} color="textMuted" size={16} />
+      </View>
+      <View className="flex-1 flex-row flex-wrap gap-x-2">
         <Text variant="caption">
           {entry.startedAt
             ? t('sourceAt', { source, time: formatTime(entry.startedAt) })
@@ -92,8 +93,10 @@ export function DayCard({
     );
   }
 
+  const hasActions = isEditable && Boolean(pendingValue ?? day.manualValue);
+
   return (
-    <Card>
+    <View className="gap-1 rounded-card bg-surface px-4 py-3">
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Text weight="medium" role="heading">
           {day.date === getToday() ? t('today') : date}
@@ -106,8 +109,8 @@ export function DayCard({
           {formatQuantity(day.countedValue, metric)}
         </Text>
       </View>
-      {day.entries.length > 0 && (
-        <View className="gap-1.5">
+      <View className="flex-row items-center">
+        <View className="flex-1 gap-1.5">
           {day.entries.map(entry => (
             <EntryLine
               key={entry.id}
@@ -117,9 +120,27 @@ export function DayCard({
             />
           ))}
         </View>
-      )}
+        {hasActions && (
+          <View className="-my-1 -mr-3 flex-row">
+            <IconButton
+              icon={Pencil}
+              label={t('correctLabel', { date })}
+              variant="plain"
+              color="primary"
+              onPress={onCorrect}
+            />
+            <IconButton
+              icon={Trash}
+              label={t('removeLabel', { date })}
+              variant="plain"
+              color="textMuted"
+              onPress={onRemove}
+            />
+          </View>
+        )}
+      </View>
       {reasons.length > 0 && (
-        <View className="gap-1 rounded-tile bg-field px-3 py-2">
+        <View className="my-1 gap-1 rounded-tile bg-field px-3 py-2">
           {reasons.map(reason => (
             <Text key={reason} variant="caption" color="text">
               {reason}
@@ -127,26 +148,6 @@ export function DayCard({
           ))}
         </View>
       )}
-      {isEditable && Boolean(pendingValue ?? day.manualValue) && (
-        <View className="-mx-2 -my-2 flex-row flex-wrap justify-end gap-x-2">
-          <Button
-            label={t('correct')}
-            accessibilityLabel={t('correctLabel', { date })}
-            icon={Pencil}
-            variant="text"
-            size="small"
-            onPress={onCorrect}
-          />
-          <Button
-            label={t('remove')}
-            accessibilityLabel={t('removeLabel', { date })}
-            icon={Trash}
-            variant="text"
-            size="small"
-            onPress={onRemove}
-          />
-        </View>
-      )}
-    </Card>
+    </View>
   );
 }

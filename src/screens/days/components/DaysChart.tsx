@@ -35,6 +35,9 @@ export function DaysChart({
   const barWidth = Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
   const getHeight = (value: number): number =>
     Math.max((value / maxValue) * (HEIGHT - 1), MIN_BAR_HEIGHT);
+  const labelledBars = bars.filter(
+    (_, index) => index === 0 || index === bars.length - 1,
+  );
 
   return (
     <View
@@ -70,9 +73,14 @@ export function DaysChart({
         )}
       </Svg>
       <View className="flex-row justify-between">
-        {[bars[0], bars[bars.length - 1]].map((bar, index) => (
-          <Text key={index} variant="micro">
-            {bar && formatDate(bar.date)}
+        {labelledBars.map(({ date }) => (
+          <Text
+            key={date}
+            variant="micro"
+            className="text-center"
+            style={{ minWidth: slotWidth }}
+          >
+            {formatDate(date)}
           </Text>
         ))}
       </View>

@@ -3,14 +3,14 @@ import glowingStar from '@iconify-icons/fluent-emoji-flat/glowing-star';
 import spiralCalendar from '@iconify-icons/fluent-emoji-flat/spiral-calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Challenge } from '../../../api/challenges';
 import type { Day } from '../../../api/entries';
 import { Card } from '../../../components/Card';
-import { KindTile } from '../../../components/Illustration';
+import { ChallengeHeading } from '../../../components/ChallengeHeading';
 import { StatTiles } from '../../../components/StatTiles';
 import { Text } from '../../../components/Text';
-import { formatQuantity } from '../../../i18n/formatters';
+import { joinDetails } from '../../../i18n/challengeText';
+import { formatQuantity, formatShortQuantity } from '../../../i18n/formatters';
 import { isDecimalMetric } from '../../../lib/challengeKinds';
 import { getToday, listDates } from '../../../lib/dates';
 import { formatDate } from '../../../lib/format';
@@ -50,23 +50,20 @@ export function DaysSummary({
   const average =
     activeDays.reduce((sum, day) => sum + day.countedValue, 0) /
     activeDays.length;
-  const limits = [
-    dailyTarget &&
+  const limitsText = joinDetails(
+    dailyTarget !== null &&
       t('target', { quantity: formatQuantity(dailyTarget, metric) }),
-    dailyCap && t('cap', { quantity: formatQuantity(dailyCap, metric) }),
-  ].filter(Boolean);
+    dailyCap !== null &&
+      t('cap', { quantity: formatQuantity(dailyCap, metric) }),
+  );
 
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <KindTile kind={kind} />
-        <View className="flex-1">
-          <Text variant="subheading" role="heading">
-            {challenge.title}
-          </Text>
-          <Text variant="caption">{t('private')}</Text>
-        </View>
-      </View>
+      <ChallengeHeading
+        kind={kind}
+        title={challenge.title}
+        subtitle={t('private')}
+      />
       <DaysChart
         bars={bars}
         target={dailyTarget}
@@ -76,9 +73,9 @@ export function DaysSummary({
           date: formatDate(bestDay.date),
         })}
       />
-      {limits.length > 0 && (
+      {limitsText !== '' && (
         <Text variant="caption" className="text-center">
-          {limits.join(' · ')}
+          {limitsText}
         </Text>
       )}
       <StatTiles
@@ -90,12 +87,15 @@ export function DaysSummary({
           },
           {
             illustration: chartIncreasing,
-            value: Number(average.toFixed(isDecimalMetric(metric) ? 1 : 0)),
+            value: formatShortQuantity(
+              Number(average.toFixed(isDecimalMetric(metric) ? 1 : 0)),
+              metric,
+            ),
             label: t('average'),
           },
           {
             illustration: glowingStar,
-            value: bestDay.countedValue,
+            value: formatShortQuantity(bestDay.countedValue, metric),
             label: t('best'),
           },
         ]}

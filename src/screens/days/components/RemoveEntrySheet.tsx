@@ -37,13 +37,16 @@ export function RemoveEntrySheet({
       {...sheet}
       isDestructive
       title={t('removeTitle')}
-      message={t('removeMessage', {
-        quantity: formatQuantity(
-          day.pendingValue ?? day.manualValue ?? 0,
-          challenge.metric,
-        ),
-        date: formatDate(day.date),
-      })}
+      message={t(
+        day.syncedValue ? 'removeMessageWithSynced' : 'removeMessage',
+        {
+          quantity: formatQuantity(
+            day.pendingValue ?? day.manualValue ?? 0,
+            challenge.metric,
+          ),
+          date: formatDate(day.date),
+        },
+      )}
       confirmLabel={t('removeConfirm')}
       isLoading={remove.isPending}
       error={remove.error}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import clsx from 'clsx';
 import type { TFunction } from 'i18next';
 import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactElement } from 'react';
@@ -10,6 +11,7 @@ import { PressableCard } from '../../../components/Card';
 import { ChallengeHeading } from '../../../components/ChallengeHeading';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { useChallengePrefetch } from '../../../hooks/challenges';
 import { usePendingEntries } from '../../../hooks/entries';
 import {
@@ -60,6 +62,7 @@ export const ProgressCard = memo(function ProgressCardView({
 }): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   useChallengePrefetch(challenge.id);
   const isPending = usePendingEntries(challenge.id).length > 0;
   const total = getGoalTotal(challenge, challenge.total);
@@ -98,8 +101,14 @@ export const ProgressCard = memo(function ProgressCardView({
         }
       />
       <View className="gap-2">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <Text variant="caption" className="shrink">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <Text
+            variant="caption"
+            className={clsx(
+              'grow',
+              isLargeText ? 'basis-full' : 'basis-[7.5rem]',
+            )}
+          >
             <Text variant="heading">{formatNumber(total)}</Text> {goalSuffix}
           </Text>
           <View className="max-w-full flex-row flex-wrap items-center gap-1.5">

@@ -98,7 +98,7 @@ export function NotificationRow({
             ? t('kind.cheer.bodyInChallenge', values)
             : t(`kind.${kind}.body`, values)}
         </Text>
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 pt-0.5">
           {!isRead && <Badge label={t('inbox.unread')} />}
           <Text variant="footnote">{ageText}</Text>
         </View>

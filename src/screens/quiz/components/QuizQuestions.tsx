@@ -13,6 +13,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useIsNarrowWindow } from '../../../components/useIsNarrowWindow';
 import { useSubmitQuizMutation } from '../../../hooks/quizzes';
 import { QuizOption } from './QuizOption';
 import { ReportQuestionButton } from './ReportQuestionButton';
@@ -20,15 +21,16 @@ import { ReportQuestionButton } from './ReportQuestionButton';
 export function QuizQuestions({ quiz }: { quiz: Quiz }): ReactElement {
   const { t } = useTranslation('quiz');
   const submitQuiz = useSubmitQuizMutation(quiz.challengeId);
+  const isNarrow = useIsNarrowWindow();
   const [questionIndex, setQuestionIndex] = useState(0);
   const [answers, setAnswers] = useState<number[]>([]);
   const question = quiz.questions[questionIndex];
   const isLast = questionIndex === quiz.questions.length - 1;
-  const position = t('position', {
+  const positionText = t('position', {
     number: questionIndex + 1,
     count: quiz.questions.length,
   });
-  useAnnouncement(`${position}. ${question?.text}`);
+  useAnnouncement(`${positionText}. ${question?.text}`);
 
   const scrollRef = useRef<ScrollView>(null);
   useEffect(() => {
@@ -106,8 +108,8 @@ export function QuizQuestions({ quiz }: { quiz: Quiz }): ReactElement {
         ))}
       </View>
       <Card className="items-center py-6">
-        <KindTile kind="quiz" size={72} />
-        <Text variant="caption">{position}</Text>
+        {!isNarrow && <KindTile kind="quiz" size={72} />}
+        <Text variant="caption">{positionText}</Text>
         <Text variant="heading" role="heading" className="text-center">
           {question?.text}
         </Text>

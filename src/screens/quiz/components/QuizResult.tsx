@@ -3,18 +3,21 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Quiz, QuizAttempt, QuizQuestion } from '../../../api/quizzes';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Confetti } from '../../../components/Confetti';
 import { Header } from '../../../components/Header';
+import { Illustration } from '../../../components/Illustration';
 import { Notice } from '../../../components/Notice';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { Screen } from '../../../components/Screen';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
-import { formatNumber } from '../../../lib/format';
+import { getGoalPercentage } from '../../../lib/challengeProgress';
+import { formatPercent } from '../../../lib/format';
 import { KIND_STYLES } from '../../../themes/challengeKinds';
 
 export function QuizResult({
@@ -48,12 +51,20 @@ export function QuizResult({
           thickness={12}
           color={KIND_STYLES.quiz.color}
         >
-          <Text variant="display">{formatNumber(attempt.score)}</Text>
+          <Illustration source={KIND_STYLES.quiz.illustration} size={40} />
+          <Text variant="titleSmall">
+            {formatPercent(
+              getGoalPercentage(attempt.score, questions.length),
+              0,
+            )}
+          </Text>
         </ProgressRing>
-        <Text variant="heading" role="heading" className="text-center">
-          {scoreText}
-        </Text>
-        <Text variant="caption">{t(isPerfect ? 'perfect' : 'title')}</Text>
+        <View className="items-center gap-0.5">
+          <Text variant="heading" role="heading" className="text-center">
+            {scoreText}
+          </Text>
+          <Text variant="caption">{t(isPerfect ? 'perfect' : 'title')}</Text>
+        </View>
         {isPerfect && <Confetti />}
       </Card>
       {canReview ? (
@@ -90,7 +101,7 @@ function AnswerReview({
     <Card title={text}>
       {!isCorrect && (
         <Notice
-          tone="neutral"
+          tone="warning"
           icon={CircleX}
           message={t('incorrect', { answer: findOption(chosenIndex) })}
         />
