@@ -1,18 +1,21 @@
 import type { Page } from '@playwright/test';
-import { getRelativeTime } from '../../dev/demo/dates';
+import { getRelativeDate, getRelativeTime } from '../../dev/demo/dates';
 import type { TestAccount } from '../support/accounts';
 import { openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { findChallengeId, logAmount } from '../support/challenges';
 import {
-  connectStrava,
-  openConnections,
-  restartWithFake,
-  TestAthlete,
-} from '../support/connections';
-import { tapButton, tapFirstButton } from '../support/steps';
+  endChallengeYesterday,
+  findChallengeId,
+  joinNewChallenge,
+  logAmount,
+  putEntry,
+} from '../support/challenges';
+import { restartWithFake } from '../support/connections';
+import { openNewChallenge } from '../support/memberSteps';
+import { scrollToHeading, tapButton, tapFirstButton } from '../support/steps';
 
 const DATA_STATES = ['loading', 'error', 'offline'] as const;
+const FIRST_40K = { title: 'First 40K', kind: 'running', goal: 40 };
 
 interface OpenContext {
   account?: TestAccount;
@@ -31,75 +34,6 @@ function openFromChallenge(
   };
 }
 
-async function connectHealthStore(
-  page: Page,
-  { account }: OpenContext,
-  fields: object = {},
-) {
-  await account!.call('PATCH', '/me', { hasConsented: true });
-  await restartWithFake(page, 'healthSource', fields);
-  await openConnections(page);
-  await tapButton(page, /^Connect (Apple )?Health/);
-}
-
-captureScreen('connections', {
-  login: 'employee',
-  states: [...DATA_STATES],
-  dataPath: /^\/connections$/,
-  open: openConnections,
-});
-
-captureScreen('connections-connected', {
-  login: 'leader',
-  open: async (page, context) => {
-    await connectHealthStore(page, context);
-    const athlete = new TestAthlete();
-    await athlete.update({ failure: 'outage' });
-    await connectStrava(page, athlete);
-  },
-});
-
-captureScreen('connections-disconnect', {
-  login: 'employee',
-  open: async (page, context) => {
-    await connectHealthStore(page, context, { access: 'denied' });
-    await tapButton(page, /^Disconnect/);
-  },
-});
-
-captureScreen('connections-denied', {
-  login: 'employee',
-  open: (page, context) =>
-    connectHealthStore(page, context, { access: 'denied' }),
-});
-
-captureScreen('connections-awaiting-data', {
-  login: 'employee',
-  open: (page, context) =>
-    connectHealthStore(page, context, {
-      storeName: 'appleHealth',
-      access: 'undisclosed',
-      stepBuckets: [],
-      sleepSamples: [],
-      mindfulSessions: [],
-    }),
-});
-
-captureScreen('connections-revoked', {
-  login: 'hr',
-  open: async page => {
-    const athlete = new TestAthlete();
-    await openConnections(page);
-    await connectStrava(page, athlete);
-    await page.getByText('just now', { exact: true }).waitFor();
-    await athlete.revokeGrant();
-    await restartWithFake(page, 'healthSource', {
-      availability: 'updateRequired',
-    });
-    await openConnections(page);
-  },
-});
-
 captureScreen('my-days', {
   login: 'employee',
   states: [...DATA_STATES, 'extreme'],
@@ -107,9 +41,48 @@ captureScreen('my-days', {
   open: openFromChallenge('Step It Up', 'My days'),
 });
 
-captureScreen('my-days-workouts', {
+captureScreen('my-days-manual', {
   login: 'employee',
   open: openFromChallenge('Coast to Coast', 'My days'),
+});
+
+captureScreen('my-days-empty', {
+  login: 'signedOut',
+  open: async page => {
+    await openNewChallenge(page, FIRST_40K);
+    await tapButton(page, 'My days');
+  },
+});
+
+captureScreen('my-days-combined', {
+  login: 'signedOut',
+  open: async page => {
+    await openNewChallenge(
+      page,
+      {
+        title: 'Steady 7K',
+        kind: 'steps',
+        goalType: 'daily',
+        goal: 8,
+        dailyTarget: 7_000,
+      },
+      async ({ challengeId, member }) => {
+        await putEntry(member, challengeId, 8_200);
+        await member.call('POST', '/sync', {
+          source: 'healthStore',
+          items: [
+            {
+              externalId: 'steps-today',
+              kind: 'steps',
+              date: getRelativeDate(0),
+              value: 6_140,
+            },
+          ],
+        });
+      },
+    );
+    await tapButton(page, 'My days');
+  },
 });
 
 captureScreen('remove-entry', {
@@ -157,6 +130,33 @@ captureScreen('home-pending', {
   },
 });
 
+captureScreen('entry-refused', {
+  login: 'signedOut',
+  open: async page => {
+    const { challengeId, member } = await joinNewChallenge(FIRST_40K);
+    await openApp(page, member, `/challenge/${challengeId}`);
+    await page.getByRole('button', { name: 'Log entry' }).waitFor();
+    await page.context().setOffline(true);
+    await logAmount(page, '5');
+    await page.getByText('Pending', { exact: true }).last().waitFor();
+    await endChallengeYesterday(challengeId);
+    await page.context().setOffline(false);
+    await page.getByRole('button', { name: 'Dismiss' }).waitFor();
+  },
+});
+
+captureScreen('feed-delete', {
+  login: 'hr',
+  open: async (page, context) => {
+    const id = await findChallengeId(context.account!, 'Daily Calm');
+    await context.account!.call('POST', `/challenges/${id}/announcements`, {
+      text: 'Five quiet minutes at noon, in room 2.',
+    });
+    await openFromChallenge('Daily Calm', 'Feed')(page, context);
+    await tapFirstButton(page, 'Delete this announcement');
+  },
+});
+
 captureScreen('feed-empty', {
   login: 'employee',
   open: openFromChallenge('Page Turners', 'Feed'),
@@ -184,12 +184,26 @@ captureScreen('results', {
   open: openFromChallenge('Walk This Way', 'Results', 'ended'),
 });
 
+captureScreen('results-not-joined', {
+  login: 'employee',
+  open: openFromChallenge('Bike to Work', 'Results', 'ended'),
+});
+
 captureScreen('results-claim-code', {
   login: 'employee',
   open: async (page, context) => {
     await openFromChallenge('Walk This Way', 'Results', 'ended')(page, context);
     await tapButton(page, 'Show my claim code');
-    await page.getByRole('heading', { name: 'Teams' }).scrollIntoViewIfNeeded();
+    await scrollToHeading(page, 'You won a prize');
+  },
+});
+
+captureScreen('results-winners', {
+  login: 'employee',
+  states: ['extreme'],
+  open: async (page, context) => {
+    await openFromChallenge('Walk This Way', 'Results', 'ended')(page, context);
+    await scrollToHeading(page, 'Winners');
   },
 });
 

@@ -1,49 +1,42 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import { getRelativeDate } from '../../dev/demo/dates';
-import { addMember, publishChallenge } from '../support/accounts';
+import { publishChallenge } from '../support/accounts';
 import { openApp } from '../support/app';
 import { controlBilling } from '../support/billing';
 import { captureScreen } from '../support/captureScreen';
-import { findChallengeId } from '../support/challenges';
-import { scrollToHeading, tapButton, tapFirstButton } from '../support/steps';
+import {
+  endChallengeYesterday,
+  joinNewChallenge,
+  putEntry,
+} from '../support/challenges';
+import {
+  filterBrowse,
+  openFromBrowse,
+  openNewChallenge,
+  openStepsChallenge,
+  openTab,
+} from '../support/memberSteps';
+import { tapButton, tapFirstButton } from '../support/steps';
 
 const DATA_STATES = ['extreme', 'loading', 'error', 'offline'] as const;
 const SPRING_STEPS = { title: 'Spring Steps', kind: 'steps', goal: 100_000 };
-const CARD_CORNER = { position: { x: 40, y: 40 } };
-
-async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', { name }).click();
-}
-
-async function openFromBrowse(
-  page: Page,
-  kind: string,
-  title: string,
-  status = 'Open',
-) {
-  await openTab(page, 'Browse');
-  await page.getByRole('radio', { name: kind }).click();
-  await tapFirstButton(page, 'Show: Open');
-  await page.getByRole('radio', { name: status }).click();
-  await page
-    .getByRole('button', { name: new RegExp(`^${title}`) })
-    .click(CARD_CORNER);
-}
-
-function openSteps(page: Page) {
-  return tapFirstButton(page, /^Step It Up/);
-}
-
-async function openExclusions(page: Page) {
-  await tapFirstButton(page, 'More actions');
-  await tapFirstButton(page, 'Excluded people');
-}
 
 captureScreen('home', {
   login: 'employee',
   states: [...DATA_STATES, 'empty'],
   dataPath: /^\/home$/,
+});
+
+captureScreen('home-plan-expired', {
+  login: 'signedOut',
+  open: async page => {
+    const { challengeId, hrAdmin, member } =
+      await joinNewChallenge(SPRING_STEPS);
+    await putEntry(member, challengeId, 100_000);
+    await controlBilling(hrAdmin, '/plan/expired');
+    await openApp(page, member);
+    await page.getByText('Goal met').waitFor();
+  },
 });
 
 captureScreen('browse', {
@@ -53,11 +46,31 @@ captureScreen('browse', {
   open: page => openTab(page, 'Browse'),
 });
 
+captureScreen('browse-status', {
+  login: 'hr',
+  open: async page => {
+    await openTab(page, 'Browse');
+    await tapFirstButton(page, 'Show: Open');
+  },
+});
+
+for (const status of ['Ended', 'Drafts']) {
+  captureScreen(`browse-${status.toLowerCase()}`, {
+    login: 'hr',
+    open: page => filterBrowse(page, 'All', status),
+  });
+}
+
+captureScreen('browse-no-match', {
+  login: 'newOrganization',
+  open: page => filterBrowse(page, 'Running', 'Open'),
+});
+
 captureScreen('challenge', {
   login: 'employee',
   states: [...DATA_STATES],
   dataPath: /^\/challenges\/[^/]+$/,
-  open: openSteps,
+  open: openStepsChallenge,
 });
 
 for (const tab of ['Teams', 'Rules']) {
@@ -65,7 +78,7 @@ for (const tab of ['Teams', 'Rules']) {
     login: 'employee',
     states: ['extreme'],
     open: async page => {
-      await openSteps(page);
+      await openStepsChallenge(page);
       await openTab(page, tab);
     },
   });
@@ -75,6 +88,63 @@ captureScreen('challenge-shared', {
   login: 'employee',
   states: ['extreme'],
   open: page => tapFirstButton(page, /^Coast to Coast/),
+});
+
+captureScreen('challenge-daily', {
+  login: 'signedOut',
+  open: page =>
+    openNewChallenge(
+      page,
+      { ...SPRING_STEPS, goalType: 'daily', goal: 8, dailyTarget: 7_000 },
+      ({ member, challengeId }) => putEntry(member, challengeId, 8_200),
+    ),
+});
+
+captureScreen('challenge-awaiting-start', {
+  login: 'signedOut',
+  open: page =>
+    openNewChallenge(page, {
+      ...SPRING_STEPS,
+      startDate: getRelativeDate(3),
+      prize: 'A team lunch',
+    }),
+});
+
+captureScreen('challenge-left', {
+  login: 'signedOut',
+  open: page =>
+    openNewChallenge(page, SPRING_STEPS, ({ member, challengeId }) =>
+      member.call('POST', `/challenges/${challengeId}/leave`),
+    ),
+});
+
+captureScreen('challenge-excluded', {
+  login: 'signedOut',
+  open: page =>
+    openNewChallenge(
+      page,
+      SPRING_STEPS,
+      async ({ challengeId, hrAdmin, member }) => {
+        await putEntry(member, challengeId, 100_000);
+        const { currentMember } = await member.call(
+          'GET',
+          `/challenges/${challengeId}/leaderboard`,
+        );
+        await hrAdmin.call(
+          'PUT',
+          `/participations/${currentMember.participationId}/exclusion`,
+          { reason: 'One entry looks mistyped' },
+        );
+      },
+    ),
+});
+
+captureScreen('challenge-late-entries', {
+  login: 'signedOut',
+  open: page =>
+    openNewChallenge(page, SPRING_STEPS, ({ challengeId }) =>
+      endChallengeYesterday(challengeId),
+    ),
 });
 
 captureScreen('challenge-unjoined', {
@@ -107,7 +177,7 @@ captureScreen('challenge-unavailable', {
 captureScreen('challenge-leave', {
   login: 'employee',
   open: async page => {
-    await openSteps(page);
+    await openStepsChallenge(page);
     await tapFirstButton(page, 'More actions');
     await tapFirstButton(page, 'Leave challenge');
   },
@@ -127,95 +197,8 @@ captureScreen('challenge-renew', {
 captureScreen('challenge-menu', {
   login: 'hr',
   open: async page => {
-    await openSteps(page);
+    await openStepsChallenge(page);
     await tapFirstButton(page, 'More actions');
-  },
-});
-
-captureScreen('leaderboard', {
-  login: 'employee',
-  states: [...DATA_STATES],
-  dataPath: /\/leaderboard\/individuals$/,
-  open: async page => {
-    await openSteps(page);
-    await tapFirstButton(page, 'See everyone');
-  },
-});
-
-captureScreen('leaderboard-teams', {
-  login: 'employee',
-  states: ['loading', 'error', 'offline'],
-  dataPath: /\/leaderboard\/teams$/,
-  open: async page => {
-    await openSteps(page);
-    await openTab(page, 'Teams');
-    await tapFirstButton(page, 'See all teams');
-  },
-});
-
-captureScreen('team-report', {
-  login: 'employee',
-  open: async page => {
-    await openSteps(page);
-    await openTab(page, 'Teams');
-    await tapFirstButton(page, /^1st.*people/);
-    await tapFirstButton(page, 'Report this team name');
-  },
-});
-
-captureScreen('exclusion-reason', {
-  login: 'hr',
-  states: ['extreme'],
-  open: async page => {
-    await openSteps(page);
-    await tapFirstButton(page, /^\d(st|nd|rd)(?!.*\(you\))/);
-    await tapFirstButton(page, 'Exclude from ranking');
-  },
-});
-
-captureScreen('exclusions', {
-  login: 'hr',
-  states: [...DATA_STATES],
-  dataPath: /\/exclusions$/,
-  open: async (page, { account }) => {
-    const id = await findChallengeId(account!, 'Daily Calm');
-    const { individuals } = await account!.call(
-      'GET',
-      `/challenges/${id}/leaderboard`,
-    );
-    const { participationId } = individuals.items[0];
-    await account!.call('PUT', `/participations/${participationId}/exclusion`, {
-      reason: 'Logged a whole weekend retreat as one session',
-    });
-    await openApp(page, undefined, `/challenge/${id}`);
-    await openExclusions(page);
-  },
-});
-
-captureScreen('exclusions-none', {
-  login: 'hr',
-  open: async page => {
-    await openSteps(page);
-    await openExclusions(page);
-  },
-});
-
-captureScreen('exclusions-hidden', {
-  login: 'newOrganization',
-  open: async (page, { account }) => {
-    const member = await addMember(account!, { alias: 'BlueFox' });
-    const { id } = await publishChallenge(account!, SPRING_STEPS);
-    await member.call('PATCH', '/me', { hasConsented: true, isHidden: true });
-    await member.call('POST', `/challenges/${id}/join`);
-    await member.call('PUT', '/entries', {
-      clientId: randomUUID(),
-      challengeId: id,
-      date: getRelativeDate(0),
-      value: 48_200,
-      recordedAt: new Date().toISOString(),
-    });
-    await openApp(page, undefined, `/challenge/${id}`);
-    await openExclusions(page);
   },
 });
 
@@ -243,6 +226,14 @@ captureScreen('log-entry', {
   },
 });
 
+captureScreen('log-entry-synced', {
+  login: 'employee',
+  open: async page => {
+    await openStepsChallenge(page);
+    await tapFirstButton(page, 'Log entry');
+  },
+});
+
 captureScreen('consent', {
   login: 'employee',
   open: async page => {
@@ -260,64 +251,5 @@ captureScreen('consent', {
     await page.reload();
     await openTab(page, 'Browse');
     await tapFirstButton(page, /^Join/);
-  },
-});
-
-captureScreen('quiz', {
-  login: 'leader',
-  states: ['loading', 'error'],
-  dataPath: /^\/quiz\//,
-  open: async (page, { state, account }) => {
-    const { items } = await account!.call('GET', '/challenges?kind=quiz');
-    await account!.call('POST', `/challenges/${items[0].id}/join`);
-    await openFromBrowse(page, 'Quiz', 'Sleep Myths Quiz');
-    await tapFirstButton(page, 'Take quiz');
-    if (state === 'loaded') {
-      await page.getByRole('radio', { name: '7 to 9 hours' }).click();
-    }
-  },
-});
-
-captureScreen('quiz-result', {
-  login: 'employee',
-  open: async page => {
-    await openFromBrowse(page, 'Quiz', 'Rest and Recovery Quiz', 'Ended');
-    await tapFirstButton(page, 'See your score');
-  },
-});
-
-captureScreen('analytics', {
-  login: 'hr',
-  states: [...DATA_STATES, 'empty'],
-  dataPath: /^\/analytics$/,
-  open: page => openTab(page, 'Analytics'),
-});
-
-captureScreen('analytics-challenge', {
-  login: 'hr',
-  open: async page => {
-    await openTab(page, 'Analytics');
-    await tapFirstButton(page, 'Challenge: All challenges');
-    await page.getByRole('radio', { name: 'Step It Up' }).click();
-  },
-});
-
-captureScreen('analytics-dates', {
-  login: 'hr',
-  open: async page => {
-    await openTab(page, 'Analytics');
-    await tapFirstButton(page, /^Period:/);
-    await page.getByRole('radio', { name: 'Custom dates' }).click();
-    await page.getByRole('button', { name: 'Apply' }).waitFor();
-  },
-});
-
-captureScreen('analytics-funnel', {
-  login: 'hr',
-  states: ['extreme'],
-  open: async page => {
-    await openTab(page, 'Analytics');
-    await page.getByText('Reached a goal').waitFor();
-    await scrollToHeading(page, 'From staff to goal');
   },
 });

@@ -67,7 +67,23 @@ interface Screen {
   ) => Promise<void>;
 }
 
-const loginsByEmail = new Map<string, TestAccount>();
+/** Shorter than an access token's 15 minutes, which a whole run exceeds. */
+const LOGIN_TTL_MS = 10 * 60_000;
+
+const loginsByEmail = new Map<
+  string,
+  { account: TestAccount; expiresAt: number }
+>();
+
+async function getCachedLogin(email: string): Promise<TestAccount> {
+  const cached = loginsByEmail.get(email);
+  if (cached && cached.expiresAt > Date.now()) {
+    return cached.account;
+  }
+  const account = await signIn(email);
+  loginsByEmail.set(email, { account, expiresAt: Date.now() + LOGIN_TTL_MS });
+  return account;
+}
 
 async function getAccount(
   login: Screen['login'],
@@ -86,9 +102,7 @@ async function getAccount(
     { extreme: EXTREME_ORGANIZATION, empty: EMPTY_ORGANIZATION }[
       state as string
     ] ?? DEMO_ORGANIZATION;
-  const email = getDemoEmail(organization, login);
-  loginsByEmail.set(email, loginsByEmail.get(email) ?? (await signIn(email)));
-  return loginsByEmail.get(email);
+  return getCachedLogin(getDemoEmail(organization, login));
 }
 
 async function interceptData(

@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import { getRelativeDate } from '../../dev/demo/dates';
 import {
   addMember,
   createHrAdmin,
   publishChallenge,
+  queryDatabase,
   type TestAccount,
 } from './accounts';
 import { tapButton } from './steps';
@@ -35,6 +38,35 @@ export async function findChallengeId(
   const { items } = await account.call('GET', `/challenges?status=${status}`);
   return items.find((item: { title: string }) => item.title.startsWith(title))
     .id;
+}
+
+/** Moves the end date to yesterday, and starts every participation on the start date. */
+export function endChallengeYesterday(challengeId: string): Promise<void> {
+  return queryDatabase(async sql => {
+    const [challenge] = await sql`
+      UPDATE challenges SET end_date = ${getRelativeDate(-1)}
+      WHERE id = ${challengeId}
+      RETURNING start_date::text AS start`;
+    await sql`
+      UPDATE participations
+      SET joined_spans = ARRAY[daterange(${challenge!.start}, NULL)]
+      WHERE challenge_id = ${challengeId}`;
+  });
+}
+
+/** Stores a manual entry for today through the API. */
+export function putEntry(
+  member: TestAccount,
+  challengeId: string,
+  value: number,
+): Promise<unknown> {
+  return member.call('PUT', '/entries', {
+    clientId: randomUUID(),
+    challengeId,
+    date: getRelativeDate(0),
+    value,
+    recordedAt: new Date().toISOString(),
+  });
 }
 
 /** Logs `amount` for today from Challenge detail. */

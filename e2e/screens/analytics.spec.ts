@@ -1,0 +1,54 @@
+import { captureScreen } from '../support/captureScreen';
+import { openTab } from '../support/memberSteps';
+import { scrollToHeading, tapFirstButton } from '../support/steps';
+
+captureScreen('analytics', {
+  login: 'hr',
+  states: ['extreme', 'loading', 'error', 'offline', 'empty'],
+  dataPath: /^\/analytics$/,
+  open: page => openTab(page, 'Analytics'),
+});
+
+captureScreen('analytics-leader', {
+  login: 'leader',
+  states: ['extreme'],
+  open: page => openTab(page, 'Analytics'),
+});
+
+captureScreen('analytics-filter', {
+  login: 'hr',
+  states: ['extreme'],
+  open: async page => {
+    await openTab(page, 'Analytics');
+    await tapFirstButton(page, 'Challenge: All challenges');
+  },
+});
+
+captureScreen('analytics-challenge', {
+  login: 'hr',
+  open: async page => {
+    await openTab(page, 'Analytics');
+    await tapFirstButton(page, 'Challenge: All challenges');
+    await page.getByRole('radio', { name: 'Step It Up' }).click();
+  },
+});
+
+captureScreen('analytics-dates', {
+  login: 'hr',
+  open: async page => {
+    await openTab(page, 'Analytics');
+    await tapFirstButton(page, /^Period:/);
+    await page.getByRole('radio', { name: 'Custom dates' }).click();
+    await page.getByRole('button', { name: 'Apply' }).waitFor();
+  },
+});
+
+captureScreen('analytics-funnel', {
+  login: 'hr',
+  states: ['extreme'],
+  open: async page => {
+    await openTab(page, 'Analytics');
+    await page.getByText('Reached a goal').waitFor();
+    await scrollToHeading(page, 'From staff to goal');
+  },
+});
