@@ -17,8 +17,9 @@ jest.mock('react-native-reanimated', () => ({
 setUpTests();
 configure({ asyncUtilTimeout: 30_000 });
 
-// TanStack Query notifies from a timer, which can fire between two steps of a test.
-notifyManager.setNotifyFunction(notify => act(notify));
+// By default TanStack Query notifies from a timer, which can fire after the
+// act() scope that caused the change has closed.
+notifyManager.setScheduler(notify => void Promise.resolve().then(notify));
 
 // React records a stack for every element, and Jest's depth of 100 makes that slow.
 Error.stackTraceLimit = 10;

@@ -40,7 +40,7 @@ export class AccountSync {
    */
   start(): () => void {
     const { backgroundScheduler } = this.scope.services;
-    const followAppState = (): void => {
+    const handleAppStateChange = (): void => {
       if (focusManager.isFocused() && onlineManager.isOnline()) {
         this.liveUpdates.start();
         void this.syncAll();
@@ -49,15 +49,15 @@ export class AccountSync {
         void this.queryCache.save();
       }
     };
-    const unsubscribeFocus = focusManager.subscribe(followAppState);
-    const unsubscribeOnline = onlineManager.subscribe(followAppState);
+    const unsubscribeFocus = focusManager.subscribe(handleAppStateChange);
+    const unsubscribeOnline = onlineManager.subscribe(handleAppStateChange);
     const stop = (): void => {
       unsubscribeFocus();
       unsubscribeOnline();
       this.liveUpdates.stop();
     };
 
-    followAppState();
+    handleAppStateChange();
     if (focusManager.isFocused()) {
       this.reminders
         .requestPermissionOnce()

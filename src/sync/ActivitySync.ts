@@ -124,7 +124,7 @@ export class ActivitySync {
 
     if (this.connections.healthStore.status !== 'disconnected') {
       await this.runProviderSync('healthStore', async () => {
-        await this.followHealthAccess();
+        await this.refreshHealthAccess();
         if (isConnected(this.connections.healthStore)) {
           await this.syncHealthStore(await getWindows());
         }
@@ -157,7 +157,7 @@ export class ActivitySync {
   }
 
   /** The member can grant or revoke access in the system's settings at any time. */
-  private async followHealthAccess(): Promise<void> {
+  private async refreshHealthAccess(): Promise<void> {
     const isDenied =
       (await this.scope.services.healthSource.getAccess()) === 'denied';
     if (isDenied === isConnected(this.connections.healthStore)) {

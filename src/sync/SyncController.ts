@@ -12,7 +12,7 @@ export class SyncController {
     private readonly dependencies: SyncDependencies,
     private readonly session: Session,
   ) {
-    dependencies.store.subscribe(() => this.followSession());
+    dependencies.store.subscribe(() => this.handleSessionChange());
     session.onSignOut(async () => this.currentAccount?.erase());
   }
 
@@ -49,7 +49,7 @@ export class SyncController {
     await this.currentAccount?.syncAll();
   }
 
-  private followSession(): void {
+  private handleSessionChange(): void {
     const { accountId } = this.dependencies.store.getState().session;
     if (accountId !== (this.currentAccount?.accountId ?? null)) {
       this.currentAccount?.close();
