@@ -1,5 +1,5 @@
 import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -19,7 +19,9 @@ configure({ asyncUtilTimeout: 30_000 });
 
 // By default TanStack Query notifies from a timer, which can fire after the
 // act() scope that caused the change has closed.
-notifyManager.setScheduler(notify => void Promise.resolve().then(notify));
+notifyManager.setScheduler(notify => {
+  void Promise.resolve().then(notify);
+});
 
 // React records a stack for every element, and Jest's depth of 100 makes that slow.
 Error.stackTraceLimit = 10;

@@ -27,7 +27,9 @@ async function authorizeStrava(
   const { authorizationBrowser } = app.services;
   await app.press('Connect with Strava');
   await waitFor(() => expect(authorizationBrowser.openedUrls).toHaveLength(1));
-  act(() => authorizationBrowser.emitRedirect(`${REDIRECT_URL}&${query}`));
+  await act(async () =>
+    authorizationBrowser.emitRedirect(`${REDIRECT_URL}&${query}`),
+  );
 }
 
 describe('the health store', () => {

@@ -20,7 +20,7 @@ test('a slow purchase shows progress and then an error', async () => {
   render(
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>
-        <PlanActions purchaseLabel="Subscribe" />
+        <PlanActions purchaseLabel="Subscribe" isMainAction />
       </QueryClientProvider>
     </RuntimeContext>,
   );
