@@ -35,10 +35,10 @@ module.exports = {
         COLOR_TOKENS.map(token => [token, `var(--color-${token})`]),
       ),
     },
-    // Spacing is in px and type in rem, so that only text follows the text size setting.
     spacing: Object.fromEntries(
       SPACING_STEPS.map(step => [step, `${step * 4}px`]),
     ),
+    // Sizes in px belong to the text variants that stop at `LIMITED_FONT_SCALE`.
     fontSize: {
       display: ['34px', '40px'],
       title: ['28px', '34px'],
@@ -46,6 +46,8 @@ module.exports = {
       heading: ['1.25rem', '1.625rem'],
       subheading: ['1.0625rem', '1.375rem'],
       body: ['1rem', '1.375rem'],
+      // No line height: on iOS it shifts the text of a single-line input.
+      input: ['1rem'],
       caption: ['0.875rem', '1.1875rem'],
       footnote: ['0.75rem', '1rem'],
       label: ['17px', '22px'],

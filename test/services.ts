@@ -43,6 +43,7 @@ export function createTestServices(): TestServices {
     eventStreamTransport: new FakeEventStreamTransport(),
     filePicker: createMockFilePicker(),
     fileSharing: createMockFileSharing(),
+    fontScale: { getValue: () => 1, subscribe: () => () => undefined },
     healthSource: new FakeHealthSource(),
     locale: { getTimeZone: () => 'UTC' },
     pushService: new FakePushService(),

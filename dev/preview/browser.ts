@@ -10,7 +10,14 @@ interface BrowserGlobals {
   removeEventListener(type: string, listener: BrowserEventListener): void;
   open(url: string, name: string, features: string): { close(): void } | null;
   previewSettings: PreviewSettings;
-  document: { getElementById(id: string): unknown };
+  MutationObserver: new (listener: () => void) => {
+    observe(target: unknown, options: { attributeFilter: string[] }): void;
+    disconnect(): void;
+  };
+  document: {
+    documentElement: { style: { getPropertyValue(name: string): string } };
+    getElementById(id: string): unknown;
+  };
   history: { replaceState(state: null, title: string, url: string): void };
   localStorage: {
     getItem(key: string): string | null;

@@ -19,6 +19,8 @@ export async function buildStylesheet(outputDirectory: string): Promise<void> {
     process.execPath,
     [
       require.resolve('tailwindcss/lib/cli'),
+      '-c',
+      require.resolve('./tailwind.config.js'),
       '-i',
       'global.css',
       '-o',

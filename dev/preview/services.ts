@@ -13,6 +13,7 @@ import {
   previewFileSharing,
   previewTextSharing,
 } from './fileServices';
+import { previewFontScale } from './fontScale';
 import type { PreviewSettings } from './settings';
 import {
   applyStoredFields,
@@ -40,6 +41,7 @@ export function createPreviewServices(settings: PreviewSettings): Services {
     eventStreamTransport: xhrEventStreamTransport,
     filePicker: previewFilePicker,
     fileSharing: previewFileSharing,
+    fontScale: previewFontScale,
     healthSource: applyStoredFields('healthSource', createSampleHealthSource()),
     locale: {
       getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,

@@ -24,6 +24,7 @@ const VIEWPORTS = [
 ];
 /** Shows the content that a phone reveals only after scrolling. */
 const TALL_VIEWPORT = { width: 390, height: 1688 };
+const LARGE_TEXT_TALL_VIEWPORT = { width: 390, height: 2532 };
 const COLOR_SCHEMES = ['dark', 'light'] as const;
 const { ACCENT } = process.env;
 /** react-native-web removes the role of a modal that another one covers, but keeps `aria-modal`. */
@@ -32,23 +33,8 @@ const SETTLE_MS = 400;
 /** Covers the app's retries of a failed query. */
 const ERROR_TIMEOUT_MS = 30_000;
 
-/**
- * Applies the phone's 200% text size. Text that is sized in rem doubles. Text
- * that is sized in px has a scale limit in the app, and grows to that limit.
- */
-const ENLARGE_TEXT_SCRIPT = `
-  const elements = [...document.querySelectorAll('[dir=auto], [dir=ltr]')];
-  const readSizes = () => elements
-    .map(element => getComputedStyle(element))
-    .map(style => [parseFloat(style.fontSize), parseFloat(style.lineHeight)]);
-  const initialSizes = readSizes();
-  document.documentElement.style.fontSize = '200%';
-  readSizes().forEach(([fontSize, lineHeight], index) => {
-    if (fontSize === initialSizes[index][0]) {
-      elements[index].style.fontSize = fontSize * 1.3 + 'px';
-      elements[index].style.lineHeight = lineHeight * 1.3 + 'px';
-    }
-  })`;
+/** Applies the phone's 200% text size; see dev/preview/fontScale.ts. */
+const ENLARGE_TEXT_SCRIPT = `document.documentElement.style.setProperty('--font-scale', '2')`;
 
 type ScreenState =
   'loaded' | 'extreme' | 'empty' | 'loading' | 'error' | 'offline';
@@ -211,6 +197,8 @@ async function saveLoadedVariants(page: Page, prefix: string): Promise<void> {
   await page.setViewportSize(VIEWPORTS[0]!);
   await page.evaluate(ENLARGE_TEXT_SCRIPT);
   await saveScreenshot(page, `${prefix}.large-text`);
+  await page.setViewportSize(LARGE_TEXT_TALL_VIEWPORT);
+  await saveScreenshot(page, `${prefix}.large-text-tall`);
 }
 
 /**

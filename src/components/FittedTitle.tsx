@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, type TextProps } from 'react-native';
+import type { TextProps } from 'react-native';
 import { LIMITED_FONT_SCALE, Text } from './Text';
+import { useFontScale } from './useFontScale';
 
 /** In descending order of size. */
 const LARGE_VARIANTS = [
@@ -23,10 +24,7 @@ export function FittedTitle({
   role,
 }: FittedTitleProps): ReactElement {
   const [availableWidth, setAvailableWidth] = useState(Infinity);
-  const fontScale = Math.min(
-    useWindowDimensions().fontScale,
-    LIMITED_FONT_SCALE,
-  );
+  const fontScale = Math.min(useFontScale(), LIMITED_FONT_SCALE);
   const maxFontSize =
     availableWidth / (children.length * GLYPH_WIDTH_RATIO * fontScale);
   const fitting = LARGE_VARIANTS.find(

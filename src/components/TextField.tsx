@@ -78,8 +78,7 @@ export function TextField({
             onBlur?.(event);
           }}
           className={clsx(
-            // No line height: on iOS it shifts the text of a single-line input.
-            'min-w-0 flex-1 px-0 py-3 font-rubik text-[1rem]',
+            'min-w-0 flex-1 px-0 py-3 font-rubik text-input',
             inputProps.multiline ? 'min-h-[6rem]' : 'min-h-12',
             inputProps.editable === false ? 'text-textMuted' : 'text-text',
           )}

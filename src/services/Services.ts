@@ -7,6 +7,7 @@ import type { DeviceLocale } from './DeviceLocale';
 import type { EventStreamTransport } from './EventStreamTransport';
 import type { FilePicker } from './FilePicker';
 import type { FileSharing } from './FileSharing';
+import type { FontScale } from './FontScale';
 import type { HealthSource } from './HealthSource';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { PushService } from './PushService';
@@ -29,6 +30,7 @@ export interface Services {
   eventStreamTransport: EventStreamTransport;
   filePicker: FilePicker;
   fileSharing: FileSharing;
+  fontScale: FontScale;
   healthSource: HealthSource;
   locale: DeviceLocale;
   pushService: PushService;

@@ -10,6 +10,7 @@ import { nativeDatePicker } from './datePicker';
 import { nativeDeviceLocale } from './deviceLocale';
 import { nativeFilePicker } from './filePicker';
 import { nativeFileSharing } from './fileSharing';
+import { nativeFontScale } from './fontScale';
 import { healthConnectSource } from './healthConnectSource';
 import { healthKitSource } from './healthKitSource';
 import { createLocalPushService } from './localPushService';
@@ -30,6 +31,7 @@ export function createNativeServices(apiUrl: string): Services {
     eventStreamTransport: xhrEventStreamTransport,
     filePicker: nativeFilePicker,
     fileSharing: nativeFileSharing,
+    fontScale: nativeFontScale,
     healthSource: Platform.OS === 'ios' ? healthKitSource : healthConnectSource,
     locale: nativeDeviceLocale,
     pushService: createLocalPushService(() => getInstallationId(storage)),
