@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Metric } from '../lib/challengeKinds';
 import { isSessionEnd } from './sessionSlice';
 
 export interface EntryDraft {
@@ -6,6 +7,8 @@ export interface EntryDraft {
   challengeTitle: string;
   date: string;
   value: number;
+  /** The unit of `value`. Absent from removals, and from entries that the first release stored. */
+  metric?: Metric;
 }
 
 export interface QueuedEntry extends EntryDraft {

@@ -3,6 +3,7 @@ import { suppressConsole } from '../../../test/console';
 import { renderApp, restartApp, type TestApp } from '../../../test/renderApp';
 import { createEntryDraft } from '../../../test/server/challengeFixtures';
 import { createProblem } from '../../../test/server/Router';
+import type { EntryDraft } from '../../store/entryQueueSlice';
 
 const TITLE = 'New Year Steps';
 
@@ -24,15 +25,20 @@ async function openConnectedHome() {
   return app;
 }
 
-function logSteps({ runtime }: TestApp) {
-  const draft = createEntryDraft({ challengeTitle: TITLE, value: 5000 });
+function logSteps({ runtime }: TestApp, fields: Partial<EntryDraft> = {}) {
+  const draft = createEntryDraft({
+    challengeTitle: TITLE,
+    value: 5000,
+    metric: 'steps',
+    ...fields,
+  });
   return act(() => runtime.sync.account!.entryQueue.submit(draft));
 }
 
-async function openHomeWithRefusal() {
+async function openHomeWithRefusal(fields: Partial<EntryDraft> = {}) {
   const app = await openHome();
   app.setOnline(false);
-  await logSteps(app);
+  await logSteps(app, fields);
   app.server.route('put', '/entries', () => {
     throw createProblem(409, 'standingsFinal', {
       detail: 'The standings are final.',
@@ -92,8 +98,22 @@ test('explains why a queued entry was refused', async () => {
 
   expect(
     await screen.findByText(
-      /5,000 .* wasn’t saved to New Year Steps. The standings are final./,
+      /5,000\ssteps for .* wasn’t saved to New Year Steps. The standings are final./,
     ),
+  ).toBeOnTheScreen();
+});
+
+test('explains the refusal of an entry that was stored without a metric', async () => {
+  await openHomeWithRefusal({ metric: undefined });
+
+  expect(await screen.findByText(/^Your entry of 5,000 for/)).toBeOnTheScreen();
+});
+
+test('explains why a queued removal was refused', async () => {
+  await openHomeWithRefusal({ value: 0 });
+
+  expect(
+    await screen.findByText(/wasn’t removed from New Year Steps/),
   ).toBeOnTheScreen();
 });
 

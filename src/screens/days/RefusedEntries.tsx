@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useAccountSync } from '../../hooks/accountSync';
 import { useAppSelector } from '../../hooks/store';
+import { formatQuantity } from '../../i18n/formatters';
 import { formatDate, formatNumber } from '../../lib/format';
 import { selectRefusedEntries } from '../../store/entryQueueSlice';
 
@@ -16,14 +17,14 @@ export function RefusedEntries({
   const { entryQueue } = useAccountSync();
   return useAppSelector(selectRefusedEntries)
     .filter(entry => !challengeId || entry.challengeId === challengeId)
-    .map(({ challengeTitle, clientId, date, message, value }) => (
+    .map(({ challengeTitle, clientId, date, message, metric, value }) => (
       <Notice
         key={clientId}
         tone="danger"
-        message={t('refusal.message', {
+        message={t(value === 0 ? 'refusal.removalMessage' : 'refusal.message', {
           challengeTitle,
           date: formatDate(date),
-          value: formatNumber(value),
+          amount: metric ? formatQuantity(value, metric) : formatNumber(value),
           reason: message,
         })}
         action={{

@@ -71,6 +71,7 @@ function EntryForm({
         challengeTitle: challenge.title,
         date,
         value,
+        metric: challenge.metric,
       });
       onClose();
       form.reset({ date, value: '' });
