@@ -1,18 +1,12 @@
 import { expect, test } from '@playwright/test';
-import { addMember, joinChallenge, queryDatabase } from '../support/accounts';
+import { addMember, joinChallenge } from '../support/accounts';
 import { openApp } from '../support/app';
-import { joinNewChallenge, logAmount } from '../support/challenges';
+import {
+  finalizeChallenge,
+  joinNewChallenge,
+  logAmount,
+} from '../support/challenges';
 import { openOrganization, tapButton } from '../support/steps';
-
-/** Moves the challenge's dates back until its standings are final. */
-async function endChallenge(challengeId: string) {
-  await queryDatabase(
-    sql => sql`
-      UPDATE challenges
-      SET start_date = start_date - 20, end_date = end_date - 20
-      WHERE id = ${challengeId}`,
-  );
-}
 
 test('a reached shared goal gives a claim code that HR can redeem', async ({
   page,
@@ -44,7 +38,7 @@ test('a reached shared goal gives a claim code that HR can redeem', async ({
 
   const claimCode =
     await test.step('the winner reads the results', async () => {
-      await endChallenge(challengeId);
+      await finalizeChallenge(challengeId);
       await openApp(page, undefined, path);
       await tapButton(page, 'Results');
       await expect(page.getByText('You did it together!')).toBeVisible();

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 import { getRelativeDate, getRelativeTime } from '../../dev/demo/dates';
-import type { TestAccount } from '../support/accounts';
+import { queryDatabase, type TestAccount } from '../support/accounts';
 import { openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import {
   endChallengeYesterday,
+  finalizeChallenge,
   findChallengeId,
   joinNewChallenge,
   logAmount,
@@ -32,6 +33,21 @@ function openFromChallenge(
     await openApp(page, undefined, `/challenge/${id}`);
     await tapFirstButton(page, link);
   };
+}
+
+/** Opens the results of a shared goal that its only participant reached. Returns the challenge's id. */
+async function openSharedGoalResults(page: Page): Promise<string> {
+  const { challengeId, member } = await joinNewChallenge({
+    ...FIRST_40K,
+    goalType: 'shared',
+    prize: 'A team lunch',
+  });
+  await putEntry(member, challengeId, 42.2);
+  await finalizeChallenge(challengeId);
+  await openApp(page, member, `/challenge/${challengeId}`);
+  await tapButton(page, 'Results');
+  await page.getByRole('button', { name: 'Show my claim code' }).waitFor();
+  return challengeId;
 }
 
 captureScreen('my-days', {
@@ -157,6 +173,19 @@ captureScreen('feed-delete', {
   },
 });
 
+captureScreen('feed-report', {
+  login: 'signedOut',
+  open: async page => {
+    await openNewChallenge(page, FIRST_40K, ({ challengeId, hrAdmin }) =>
+      hrAdmin.call('POST', `/challenges/${challengeId}/announcements`, {
+        text: 'Lunchtime run on Friday, from the main door.',
+      }),
+    );
+    await tapButton(page, 'Feed');
+    await tapButton(page, 'Report this announcement');
+  },
+});
+
 captureScreen('feed-empty', {
   login: 'employee',
   open: openFromChallenge('Page Turners', 'Feed'),
@@ -194,6 +223,28 @@ captureScreen('results-claim-code', {
   open: async (page, context) => {
     await openFromChallenge('Walk This Way', 'Results', 'ended')(page, context);
     await tapButton(page, 'Show my claim code');
+    await scrollToHeading(page, 'You won a prize');
+  },
+});
+
+captureScreen('results-shared-goal', {
+  login: 'signedOut',
+  open: async page => {
+    await openSharedGoalResults(page);
+  },
+});
+
+captureScreen('results-prize-collected', {
+  login: 'signedOut',
+  open: async page => {
+    const challengeId = await openSharedGoalResults(page);
+    await queryDatabase(
+      sql =>
+        sql`UPDATE prizes SET redeemed_at = now() WHERE challenge_id = ${challengeId}`,
+    );
+    await openApp(page, undefined, `/challenge/${challengeId}`);
+    await tapButton(page, 'Results');
+    await page.getByText(/^Collected/).waitFor();
     await scrollToHeading(page, 'You won a prize');
   },
 });

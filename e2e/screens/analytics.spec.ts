@@ -33,6 +33,17 @@ captureScreen('analytics-challenge', {
   },
 });
 
+captureScreen('analytics-team-score', {
+  login: 'leader',
+  states: ['extreme'],
+  open: async page => {
+    await openTab(page, 'Analytics');
+    await tapFirstButton(page, 'Challenge: All challenges');
+    await page.getByRole('radio', { name: /^Step It Up/ }).click();
+    await scrollToHeading(page, 'Team score');
+  },
+});
+
 captureScreen('analytics-dates', {
   login: 'hr',
   open: async page => {

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import type { TestAccount } from '../support/accounts';
+import { signIn, type TestAccount } from '../support/accounts';
+import { openApp, restartWithoutCache } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import {
   connectStrava,
@@ -76,6 +77,22 @@ captureScreen('connections-revoked', {
       availability: 'updateRequired',
     });
     await openConnections(page);
+  },
+});
+
+captureScreen('connections-other-phone', {
+  login: 'newOrganization',
+  open: async (page, { account }) => {
+    await account!.call('PATCH', '/me', { hasConsented: true });
+    const otherPhone = await page.context().browser()!.newPage();
+    await openApp(otherPhone, await signIn(account!.email));
+    await openConnections(otherPhone);
+    await connectStrava(otherPhone, new TestAthlete());
+    await otherPhone.getByText('just now', { exact: true }).waitFor();
+    await otherPhone.close();
+    await restartWithoutCache(page);
+    await openConnections(page);
+    await page.getByText('Not connected on this phone').waitFor();
   },
 });
 

@@ -69,6 +69,16 @@ export function putEntry(
   });
 }
 
+/** Moves the challenge's dates back until its standings are final. */
+export async function finalizeChallenge(challengeId: string): Promise<void> {
+  await queryDatabase(
+    sql => sql`
+      UPDATE challenges
+      SET start_date = start_date - 20, end_date = end_date - 20
+      WHERE id = ${challengeId}`,
+  );
+}
+
 /** Logs `amount` for today from Challenge detail. */
 export async function logAmount(page: Page, amount: string): Promise<void> {
   await tapButton(page, 'Log entry');
