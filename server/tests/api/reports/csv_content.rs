@@ -16,10 +16,10 @@ async fn start_with_activity() -> (TestApp, TestMember, TestMember) {
     let organization = app.create_organization().await;
     app.create_team(organization.id, "Legal").await;
     let sales_id = app.create_team(organization.id, "Sales").await;
-    let fox = app
+    let first_member = app
         .create_member_with_alias(sales_id, Role::Employee, "BlueFox")
         .await;
-    let owl = app
+    let second_member = app
         .create_member_with_alias(sales_id, Role::Employee, "CalmOwl")
         .await;
     let hr = organization.hr;
@@ -30,13 +30,13 @@ async fn start_with_activity() -> (TestApp, TestMember, TestMember) {
         .publish_challenge(&hr, json!({ "kind": "steps", "title": "Stairs" }))
         .await;
     for challenge_id in [spring_id, stairs_id] {
-        fox.join_challenge(challenge_id).await;
-        app.log_entry(&fox, challenge_id, 8_000).await;
+        first_member.join_challenge(challenge_id).await;
+        app.log_entry(&first_member, challenge_id, 8_000).await;
     }
     app.clock.advance(TimeDelta::days(5));
-    owl.join_challenge(spring_id).await;
-    app.log_entry(&owl, spring_id, 3_000).await;
-    (app, hr, fox)
+    second_member.join_challenge(spring_id).await;
+    app.log_entry(&second_member, spring_id, 3_000).await;
+    (app, hr, first_member)
 }
 
 async fn generate_lines(hr: &Client, request: Value) -> Vec<String> {
@@ -79,7 +79,7 @@ async fn grouping_by_challenge_gives_each_its_own_total() {
 async fn weeks_start_on_monday_and_are_clipped_to_the_range() {
     let (app, hr, _) = start_with_activity().await;
     let mut request = app.build_report_request("week", "csv");
-    request["metrics"] = json!(["totals", "participationRate", "totals"]);
+    request["metrics"] = json!(["totals", "participationRate"]);
 
     let lines = generate_lines(&hr, request).await;
 
@@ -89,6 +89,17 @@ async fn weeks_start_on_monday_and_are_clipped_to_the_range() {
         "2027-03-08 to 2027-03-10,33.3,3000",
     ];
     assert_eq!(lines, expected);
+}
+
+#[tokio::test]
+async fn a_repeated_metric_has_one_column() {
+    let (app, hr, _) = start_with_activity().await;
+    let mut request = app.build_report_request("week", "csv");
+    request["metrics"] = json!(["totals", "totals"]);
+
+    let lines = generate_lines(&hr, request).await;
+
+    assert_eq!(lines[0], "Week,Steps");
 }
 
 #[tokio::test]
@@ -108,8 +119,10 @@ async fn top_members_have_whole_challenge_totals_whatever_the_range() {
 
 #[tokio::test]
 async fn a_hidden_member_counts_for_the_team_but_is_not_named() {
-    let (app, hr, fox) = start_with_activity().await;
-    fox.update_profile(json!({ "isHidden": true })).await;
+    let (app, hr, first_member) = start_with_activity().await;
+    first_member
+        .update_profile(json!({ "isHidden": true }))
+        .await;
 
     let lines = generate_lines(&hr, app.build_report_request("team", "csv")).await;
 
