@@ -4,7 +4,7 @@ use uuid::Uuid;
 use super::model::{Member, MemberFilter, MemberPage, UpdateMemberRequest};
 use super::queries;
 use crate::auth::{HrAdmin, Role};
-use crate::database::begin_scan;
+use crate::database::begin_filtered_read;
 use crate::error::{ApiError, ApiResult};
 use crate::event_stream::{Audience, Event};
 use crate::http::{Json, Path, Query};
@@ -36,7 +36,7 @@ pub async fn list_members(
         // Gives 404 for a team of another organization.
         teams::lock_team(&mut *state.pool.acquire().await?, organization_id, team_id).await?;
     }
-    let mut transaction = begin_scan(&state.pool).await?;
+    let mut transaction = begin_filtered_read(&state.pool).await?;
     let total_count =
         queries::count_matching_members(&mut *transaction, organization_id, &filter).await?;
     let rows = queries::list_members(
