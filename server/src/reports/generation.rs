@@ -1,7 +1,10 @@
 //! Turns a report request into the bytes of its file.
 
+use anyhow::Context;
+use tokio::runtime::Handle;
 use tokio::sync::Semaphore;
 use tokio::task::spawn_blocking;
+use tokio_util::sync::CancellationToken;
 
 use super::csv::render_csv;
 use super::loading::{load_content, load_overview};
@@ -15,6 +18,8 @@ use crate::state::AppState;
 /// Bounds the memory, processors and database connections that reports take from other routes.
 static GENERATION_PERMITS: Semaphore = Semaphore::const_new(2);
 
+/// Loads and renders on one blocking thread. The allocator reuses memory per thread, so a large
+/// report that moved between the runtime's threads would leave some resident on each of them.
 pub async fn generate_file(
     state: &AppState,
     caller: &Caller,
@@ -25,18 +30,32 @@ pub async fn generate_file(
         .acquire()
         .await
         .map_err(anyhow::Error::from)?;
-    let content = load_content(state, caller, request, range).await?;
-    let overview = match request.format {
-        ReportFormat::Csv => None,
-        ReportFormat::Pdf => Some(load_overview(&state.pool, caller.organization_id, range).await?),
-    };
-    let rendering = spawn_blocking(move || {
-        // Rendering continues if the request is cancelled, so it holds the permit itself.
+    let (state, caller, request) = (state.clone(), caller.clone(), request.clone());
+    let cancellation = CancellationToken::new();
+    let _cancellation_guard = cancellation.clone().drop_guard();
+    let generation = spawn_blocking(move || {
+        // A cancelled request stops loading but not rendering, so the thread holds the permit.
         let _permit = permit;
-        match overview {
-            Some(overview) => render_pdf(&content, &overview),
-            None => render_csv(&content),
-        }
+        let file = load_and_render(&state, &caller, &request, range);
+        Handle::current()
+            .block_on(cancellation.run_until_cancelled(file))
+            .context("the report's request was cancelled")?
     });
-    Ok(rendering.await.map_err(anyhow::Error::from)??)
+    generation.await.map_err(anyhow::Error::from)?
+}
+
+async fn load_and_render(
+    state: &AppState,
+    caller: &Caller,
+    request: &CreateReportRequest,
+    range: DateRange,
+) -> ApiResult<Vec<u8>> {
+    let content = load_content(state, caller, request, range).await?;
+    match request.format {
+        ReportFormat::Csv => Ok(render_csv(&content)?),
+        ReportFormat::Pdf => {
+            let overview = load_overview(&state.pool, caller.organization_id, range).await?;
+            Ok(render_pdf(&content, &overview)?)
+        }
+    }
 }

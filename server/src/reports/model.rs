@@ -62,7 +62,7 @@ impl ReportFormat {
     }
 }
 
-#[derive(Debug, Deserialize, ToSchema)]
+#[derive(Clone, Debug, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct CreateReportRequest {
     #[schema(min_items = 1)]
