@@ -47,6 +47,22 @@ test('a single team is not ranked by participation', async () => {
   expect(screen.queryByText('Team ranking')).not.toBeOnTheScreen();
 });
 
+test('a single team shows its score in a challenge', async () => {
+  const app = await openAnalytics({
+    prepare: ({ server }) => {
+      server.challenges.add({ title: 'Ten Pages a Day' });
+      server.analytics.teams.splice(1);
+      server.analytics.teams[0]!.score = 1250;
+    },
+  });
+
+  await app.press('Challenge: All challenges');
+  await app.press('Ten Pages a Day', 'radio');
+
+  expect(await screen.findByText('Team score')).toBeOnTheScreen();
+  expect(screen.getByText('1,250')).toBeOnTheScreen();
+});
+
 test('the change from the previous period is shown', async () => {
   await openAnalytics();
 

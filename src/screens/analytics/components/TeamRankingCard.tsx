@@ -12,6 +12,29 @@ import { BarRow } from './BarRow';
 const INITIAL_ROW_COUNT = 10;
 const ADDED_ROW_COUNT = 25;
 
+function TeamScoreCard({
+  team,
+}: {
+  team: Analytics['teams'][number];
+}): ReactElement {
+  const { t } = useTranslation('analytics');
+  return (
+    <Card>
+      <View>
+        <Text variant="caption" role="heading">
+          {t('teams.scoreTitle')}
+        </Text>
+        <Text variant="display">
+          {team.score === null
+            ? t('noValue')
+            : formatNumber(roundScore(team.score))}
+        </Text>
+        <Text variant="caption">{team.name}</Text>
+      </View>
+    </Card>
+  );
+}
+
 interface TeamRankingCardProps {
   teams: Analytics['teams'];
   /** Teams rank by score within one challenge, and by participation rate across challenges. */
@@ -27,22 +50,19 @@ export function TeamRankingCard({
   const maxValue = isRankedByScore ? (teams[0]?.score ?? 0) : 100;
   const formatValue = (value: number): string =>
     isRankedByScore ? formatNumber(roundScore(value)) : formatPercent(value);
-  const isSingleTeam = teams.length === 1;
-  // A single team's rate would repeat the participation card.
-  if (isSingleTeam && !isRankedByScore) {
-    return null;
+  if (teams.length === 1) {
+    // A single team's rate would repeat the participation card.
+    return isRankedByScore ? <TeamScoreCard team={teams[0]!} /> : null;
   }
   return (
     <Card>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
         <Text variant="subheading" role="heading">
-          {t(isSingleTeam ? 'teams.scoreTitle' : 'teams.title')}
+          {t('teams.title')}
         </Text>
-        {!isSingleTeam && (
-          <Text variant="footnote">
-            {t(isRankedByScore ? 'teams.byScore' : 'teams.byRate')}
-          </Text>
-        )}
+        <Text variant="footnote">
+          {t(isRankedByScore ? 'teams.byScore' : 'teams.byRate')}
+        </Text>
       </View>
       {teams
         .slice(0, rowCount)
@@ -52,7 +72,7 @@ export function TeamRankingCard({
           return (
             <BarRow
               key={teamId}
-              prefix={isSingleTeam ? undefined : rankText}
+              prefix={rankText}
               label={name}
               value={value === null ? t('noValue') : formatValue(value)}
               progress={(value ?? 0) / maxValue}
