@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { FontScaleProvider } from './components/FontScaleProvider';
 import { ToastHost } from './components/Toast';
 import { RuntimeContext } from './hooks/runtime';
 import { useAppSelector } from './hooks/store';
@@ -48,7 +49,9 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement | null {
           <GestureHandlerRootView>
             <SafeAreaProvider>
               <I18nextProvider i18n={i18n}>
-                <ThemedApp />
+                <FontScaleProvider>
+                  <ThemedApp />
+                </FontScaleProvider>
               </I18nextProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>

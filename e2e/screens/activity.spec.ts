@@ -142,7 +142,9 @@ captureScreen('home-pending', {
     await page.getByRole('button', { name: 'Log entry' }).waitFor();
     await page.context().setOffline(true);
     await logAmount(page, '25');
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
     await tapButton(page, 'Back');
+    await page.getByRole('heading', { name: 'Your challenges' }).waitFor();
   },
 });
 

@@ -7,6 +7,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface FieldProps {
   label: string;
@@ -18,10 +19,11 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  const isLargeText = useIsLargeText();
   useAnnouncement(message);
   return (
     <View className="flex-row gap-1.5 px-1">
-      <View className="pt-0.5">
+      <View className={isLargeText ? 'pt-2.5' : 'pt-0.5'}>
         <Icon icon={CircleAlert} color="danger" size={15} />
       </View>
       <Text variant="caption" color="danger" role="alert" className="shrink">

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { TextProps } from 'react-native';
+import { useFontScale } from './FontScaleProvider';
 import { LIMITED_FONT_SCALE, Text } from './Text';
-import { useFontScale } from './useFontScale';
 
 /** In descending order of size. */
 const LARGE_VARIANTS = [

@@ -2,10 +2,11 @@ import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 const ROW_CLASSES = 'min-h-13 flex-row items-center gap-3 py-2';
 
@@ -26,7 +27,8 @@ function RowContent({
   leading,
   value,
   isDestructive = false,
-}: RowContentProps): ReactElement {
+  children,
+}: PropsWithChildren<RowContentProps>): ReactElement {
   return (
     <>
       {leading}
@@ -56,6 +58,7 @@ function RowContent({
           )}
         </View>
         {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
+        {children}
       </View>
     </>
   );
@@ -64,16 +67,32 @@ function RowContent({
 interface RowProps extends RowContentProps {
   /** Replaces the chevron. With `onPress` it must not be a control. */
   trailing?: ReactNode;
+  /** Replaces the chevron, or sits below the text at large text sizes. */
+  badge?: ReactElement;
   onPress?: () => void;
 }
 
 /** A line of a `RowGroup`, a grouped `List` or a sheet. */
-export function Row({ trailing, onPress, ...content }: RowProps): ReactElement {
+export function Row({
+  trailing,
+  badge,
+  onPress,
+  ...contentProps
+}: RowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const content = (
+    <RowContent {...contentProps}>
+      {isLargeText && badge && (
+        <View className="items-start pt-1">{badge}</View>
+      )}
+    </RowContent>
+  );
+  const accessory = badge && !isLargeText ? badge : trailing;
   if (!onPress) {
     return (
       <View className={ROW_CLASSES}>
-        <RowContent {...content} />
-        {trailing}
+        {content}
+        {accessory}
       </View>
     );
   }
@@ -83,11 +102,11 @@ export function Row({ trailing, onPress, ...content }: RowProps): ReactElement {
       onPress={() => onPress()}
       className={clsx(ROW_CLASSES, 'active:opacity-60')}
     >
-      <RowContent {...content} />
-      {trailing === undefined ? (
+      {content}
+      {accessory === undefined ? (
         <Icon icon={ChevronRight} color="textMuted" size={18} />
       ) : (
-        trailing
+        accessory
       )}
     </Pressable>
   );

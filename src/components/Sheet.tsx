@@ -27,6 +27,7 @@ import { KeyboardScrollView, SheetDepthContext } from './KeyboardScrollView';
 import { SCREEN_MARGIN } from './Screen';
 import { useSheetDismissal } from './sheetDismissal';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 import { useIsScreenFocused } from './useIsScreenFocused';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -39,6 +40,7 @@ export interface SheetControlProps {
 interface SheetProps extends SheetControlProps {
   title: string;
   subtitle?: string;
+  /** A picture before the title. Large text needs its width, and omits it. */
   leading?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -60,6 +62,7 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation('components');
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const parentDepth = useContext(SheetDepthContext);
   // A modal covers every screen, including one that a link opens. The sheet is
   // hidden rather than closed, so that its form keeps the typed text.
@@ -118,7 +121,7 @@ export function Sheet({
                   <View collapsable={false} className="gap-3 px-5 pb-3 pt-2.5">
                     <View className="h-1 w-10 self-center rounded-full bg-track" />
                     <View className="flex-row items-center gap-3">
-                      {leading}
+                      {!isLargeText && leading}
                       <View className="flex-1">
                         <Text
                           variant="heading"

@@ -23,15 +23,17 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }): ReactElement {
           key={label}
           accessible
           className={clsx(
-            'grow items-center rounded-field bg-field px-1 py-2.5',
-            isLargeText ? 'basis-full' : 'basis-[5rem]',
+            'grow items-center rounded-field bg-field py-2.5',
+            isLargeText
+              ? 'basis-full flex-row flex-wrap gap-x-2 px-3'
+              : 'basis-[5rem] px-1',
           )}
         >
           <Illustration source={illustration} size={24} />
           <Text
             variant="subheading"
             weight="semibold"
-            className="pt-1 text-center"
+            className={clsx('text-center', !isLargeText && 'pt-1')}
           >
             {typeof value === 'number' ? formatNumber(value) : value}
           </Text>

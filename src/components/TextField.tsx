@@ -16,6 +16,7 @@ import { Field, FIELD_BOX_CLASSES, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { MAX_FONT_SCALE, Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface TextFieldProps
   extends FieldProps, Omit<TextInputProps, 'secureTextEntry'> {
@@ -47,6 +48,7 @@ export function TextField({
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const multilineHeightClass = useIsLargeText() ? 'min-h-48' : 'min-h-24';
   const focusBorderClass = isFocused ? 'border-primary' : 'border-transparent';
   return (
     <Field {...{ label, isLabelHidden, hint, error, className }}>
@@ -79,7 +81,7 @@ export function TextField({
           }}
           className={clsx(
             'min-w-0 flex-1 px-0 py-3 font-rubik text-input',
-            inputProps.multiline ? 'min-h-[6rem]' : 'min-h-12',
+            inputProps.multiline ? multilineHeightClass : 'min-h-12',
             inputProps.editable === false ? 'text-textMuted' : 'text-text',
           )}
           {...inputProps}

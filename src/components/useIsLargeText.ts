@@ -1,4 +1,4 @@
-import { useFontScale } from './useFontScale';
+import { useFontScale } from './FontScaleProvider';
 
 const LARGE_FONT_SCALE = 1.3;
 

@@ -75,7 +75,7 @@ export function LaunchChecklist({
             icon={icon}
             title={t(`checklist.${key}.title`)}
             subtitle={checklist[key] ? undefined : t(`checklist.${key}.hint`)}
-            trailing={
+            badge={
               checklist[key] ? (
                 <Badge
                   label={t('checklist.done')}

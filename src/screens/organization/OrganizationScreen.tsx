@@ -108,7 +108,7 @@ export function OrganizationScreen(): ReactElement {
         <Row
           icon={Flag}
           title={t('moderation:title')}
-          trailing={
+          badge={
             openReportCount > 0 ? (
               <Badge
                 tone="warning"

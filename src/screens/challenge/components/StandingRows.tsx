@@ -53,7 +53,11 @@ function StandingContent({
   );
   return (
     <>
-      <Text variant="caption" weight="medium" className="min-w-5 text-center">
+      <Text
+        variant="caption"
+        weight="medium"
+        className={clsx('text-center', isLargeText ? 'min-w-9' : 'min-w-5')}
+      >
         {formatNumber(rank)}
       </Text>
       {leading}

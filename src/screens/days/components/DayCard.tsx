@@ -12,6 +12,7 @@ import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { formatQuantity } from '../../../i18n/formatters';
 import { KIND_METRICS, type Metric } from '../../../lib/challengeKinds';
 import { getToday } from '../../../lib/dates';
@@ -38,12 +39,13 @@ function EntryLine({
   showsValue,
 }: EntryLineProps): ReactElement {
   const { t } = useTranslation('sync', { keyPrefix: 'days' });
+  const isLargeText = useIsLargeText();
   const isCounted = entry.status === 'counted';
   const source = t(`source.${entry.source}`);
   const quantity = formatQuantity(entry.value, metric);
   return (
     <View accessible className="flex-row gap-2">
-      <View className="pt-0.5">
+      <View className={isLargeText ? 'pt-2.5' : 'pt-0.5'}>
         <Icon icon={SOURCE_ICONS[entry.source]} color="textMuted" size={16} />
       </View>
       <View className="flex-1 flex-row flex-wrap gap-x-2">
@@ -79,6 +81,7 @@ export function DayCard({
   onRemove,
 }: DayCardProps): ReactElement {
   const { t } = useTranslation('sync', { keyPrefix: 'days' });
+  const isLargeText = useIsLargeText();
   const metric = KIND_METRICS[rules.kind];
   const date = formatDate(day.date, 'shortWithWeekday');
   const { pendingValue } = day;
@@ -105,7 +108,11 @@ export function DayCard({
           <Badge label={t('onTarget')} tone="success" icon={Check} />
         )}
         {pendingValue !== null && <Badge label={t('pending')} tone="warning" />}
-        <Text variant="subheading" weight="semibold" className="ml-auto">
+        <Text
+          variant="subheading"
+          weight="semibold"
+          className={isLargeText ? 'basis-full' : 'ml-auto'}
+        >
           {formatQuantity(day.countedValue, metric)}
         </Text>
       </View>

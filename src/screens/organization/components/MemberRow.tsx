@@ -21,12 +21,11 @@ export function MemberRow({
       title={isCaller ? t('members.self', { alias }) : alias}
       subtitle={teamName}
       leading={<Avatar name={avatar} size={44} />}
-      trailing={
+      badge={
         role === 'employee' ? undefined : (
           <Badge
             label={t(`roles.${role}`)}
             tone={role === 'hr' ? 'primary' : 'success'}
-            className="max-w-[40%]"
           />
         )
       }
