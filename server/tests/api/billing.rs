@@ -122,7 +122,7 @@ async fn extension_of_an_unknown_organization_names_the_id() {
 }
 
 #[tokio::test]
-async fn notices_go_once_seven_days_and_one_day_before_the_trial_ends() {
+async fn notices_are_sent_once_seven_days_and_one_day_before_the_trial_ends() {
     let app = TestApp::start().await;
     app.create_organization().await;
     let notice = ["Your Tallywell trial ends on 24 March 2027"];
@@ -173,7 +173,7 @@ async fn notices_follow_an_extended_plan() {
 }
 
 #[tokio::test]
-async fn notice_goes_to_every_hr_admin_and_nobody_else() {
+async fn notice_is_sent_to_every_hr_admin_and_no_other_member() {
     let app = TestApp::start().await;
     let organization = app.create_organization().await;
     let second_hr = app.create_member(organization.team_id, Role::Hr).await;

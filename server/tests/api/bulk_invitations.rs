@@ -24,7 +24,7 @@ fn build_list(row_count: usize, row_suffix: &str) -> String {
     })
 }
 
-fn get_code(mail: &CapturedMail) -> Value {
+fn get_invite_code(mail: &CapturedMail) -> Value {
     json!(mail.get_link_path().strip_prefix("/invite/").unwrap())
 }
 
@@ -86,7 +86,7 @@ async fn each_invitation_preselects_its_team_which_is_created_if_missing() {
     for mail in &mails {
         team_ids.push(
             account
-                .look_up_invite(&get_code(mail))
+                .look_up_invite(&get_invite_code(mail))
                 .await
                 .expect_status(200)["teamId"]
                 .take(),
@@ -128,7 +128,7 @@ async fn invitation_admits_one_member() {
     send_list(&organization.hr, ADDRESS)
         .await
         .expect_status(202);
-    let code = get_code(&app.take_only_mail().await);
+    let code = get_invite_code(&app.take_only_mail().await);
 
     app.create_account()
         .await
@@ -157,7 +157,7 @@ async fn hr_cannot_see_that_an_invitation_was_accepted() {
         ])
     };
     send_list(hr, ADDRESS).await.expect_status(202);
-    let code = get_code(&app.take_only_mail().await);
+    let code = get_invite_code(&app.take_only_mail().await);
     let view_before = get_hr_view().await;
 
     app.create_account()
@@ -228,7 +228,7 @@ async fn revoking_a_batch_disables_its_codes() {
     let app = TestApp::start().await;
     let hr = app.create_organization().await.hr;
     let batch = send_list(&hr, ADDRESS).await.expect_status(202);
-    let code = get_code(&app.take_only_mail().await);
+    let code = get_invite_code(&app.take_only_mail().await);
 
     hr.delete(&format!("/invitations/{}", get_id(&batch)))
         .await

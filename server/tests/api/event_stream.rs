@@ -38,7 +38,10 @@ async fn stream_receives_only_its_own_events_and_each_once() {
         events.publish(Audience::Member(organization.hr.id), event);
     }
 
-    assert_eq!(stream.read_to_end().await, ["inbox", "membership"]);
+    assert_eq!(
+        stream.read_remaining_event_types().await,
+        ["inbox", "membership"]
+    );
 }
 
 #[tokio::test]
@@ -64,7 +67,7 @@ async fn stream_ends_when_its_account_is_deleted() {
 
     member.delete("/me").await.expect_status(204);
 
-    assert_eq!(stream.read_to_end().await, ["membership"]);
+    assert_eq!(stream.read_remaining_event_types().await, ["membership"]);
 }
 
 #[tokio::test]

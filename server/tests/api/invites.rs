@@ -50,7 +50,7 @@ async fn joining_adds_an_employee_and_counts_one_use() {
 }
 
 #[tokio::test]
-async fn lookup_gives_what_the_join_form_shows() {
+async fn lookup_returns_the_organization_its_teams_and_the_preselected_team() {
     let app = TestApp::start().await;
     let organization = app.create_organization().await;
     let team_id = app.create_team(organization.id, "Sales").await;
@@ -78,7 +78,7 @@ async fn lookup_gives_what_the_join_form_shows() {
 }
 
 #[tokio::test]
-async fn suggested_alias_can_join_with_the_only_use() {
+async fn lookup_consumes_no_use_and_suggests_a_valid_alias() {
     let app = TestApp::start().await;
     let organization = app.create_organization().await;
     let invite = app.create_invite(&organization, 1).await;

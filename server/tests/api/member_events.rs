@@ -39,10 +39,6 @@ impl Fixture {
         let event = self.hr_stream.wait_for_event("standings").await;
         assert_eq!(event["challengeId"], json!(self.challenge_id));
     }
-
-    fn get_member_path(&self) -> String {
-        format!("/members/{}", self.member.id)
-    }
 }
 
 #[tokio::test]
@@ -64,9 +60,8 @@ async fn removal_by_alias_refreshes_open_leaderboards() {
     fixture
         .organization
         .hr
-        .delete(&fixture.get_member_path())
-        .await
-        .expect_status(204);
+        .remove_member(fixture.member.id)
+        .await;
 
     fixture.assert_standings_event().await;
 }
@@ -95,9 +90,8 @@ async fn a_team_move_refreshes_open_leaderboards() {
     fixture
         .organization
         .hr
-        .patch(&fixture.get_member_path(), json!({ "teamId": team_id }))
-        .await
-        .expect_status(200);
+        .move_member(fixture.member.id, team_id)
+        .await;
 
     fixture.assert_standings_event().await;
 }

@@ -8,7 +8,7 @@ async fn update_member(hr: &Client, member: &TestMember, changes: Value) -> Test
 }
 
 /// Creates an organization whose members are "Admin" and `aliases`.
-async fn create_directory(app: &TestApp, aliases: &[&str]) -> TestOrganization {
+async fn create_organization_with_aliases(app: &TestApp, aliases: &[&str]) -> TestOrganization {
     let organization = app.create_organization().await;
     organization
         .hr
@@ -31,7 +31,8 @@ async fn list_aliases(organization: &TestOrganization, query: &str) -> Value {
 #[tokio::test]
 async fn members_are_paged_by_alias_ignoring_case() {
     let app = TestApp::start().await;
-    let organization = create_directory(&app, &["Dove", "bear", "Crow", "eel"]).await;
+    let organization =
+        create_organization_with_aliases(&app, &["Dove", "bear", "Crow", "eel"]).await;
 
     let pages = organization
         .hr
@@ -44,7 +45,7 @@ async fn members_are_paged_by_alias_ignoring_case() {
 #[tokio::test]
 async fn search_matches_part_of_an_alias_ignoring_case() {
     let app = TestApp::start().await;
-    let organization = create_directory(&app, &["BlueFox", "FoxTrot", "Owl"]).await;
+    let organization = create_organization_with_aliases(&app, &["BlueFox", "FoxTrot", "Owl"]).await;
 
     assert_eq!(
         list_aliases(&organization, "search=+fOX").await,
@@ -55,7 +56,8 @@ async fn search_matches_part_of_an_alias_ignoring_case() {
 #[tokio::test]
 async fn search_has_no_wildcards() {
     let app = TestApp::start().await;
-    let organization = create_directory(&app, &["100% Fox", "Red_Fox", r"Fox\Owl", "Owl"]).await;
+    let organization =
+        create_organization_with_aliases(&app, &["100% Fox", "Red_Fox", r"Fox\Owl", "Owl"]).await;
 
     for (search, expected) in [("%25", "100% Fox"), ("_", "Red_Fox"), ("%5C", r"Fox\Owl")] {
         assert_eq!(
@@ -68,7 +70,8 @@ async fn search_has_no_wildcards() {
 #[tokio::test]
 async fn matches_of_a_search_are_paged_by_alias() {
     let app = TestApp::start().await;
-    let organization = create_directory(&app, &["RedFox", "Owl", "foxTrot", "BlueFox"]).await;
+    let organization =
+        create_organization_with_aliases(&app, &["RedFox", "Owl", "foxTrot", "BlueFox"]).await;
 
     let pages = organization
         .hr
@@ -81,7 +84,7 @@ async fn matches_of_a_search_are_paged_by_alias() {
 #[tokio::test]
 async fn total_count_covers_every_page_of_the_search() {
     let app = TestApp::start().await;
-    let organization = create_directory(&app, &["BlueFox", "FoxTrot", "Owl"]).await;
+    let organization = create_organization_with_aliases(&app, &["BlueFox", "FoxTrot", "Owl"]).await;
 
     assert_eq!(
         organization
@@ -95,7 +98,7 @@ async fn total_count_covers_every_page_of_the_search() {
 #[tokio::test]
 async fn team_and_role_filters_combine() {
     let app = TestApp::start().await;
-    let organization = create_directory(&app, &[]).await;
+    let organization = create_organization_with_aliases(&app, &[]).await;
     let team_id = app.create_team(organization.id, "Sales").await;
     app.create_member_with_alias(team_id, Role::Leader, "SalesLeader")
         .await;
@@ -148,7 +151,7 @@ async fn demotion_acts_at_once() {
 }
 
 #[tokio::test]
-async fn last_hr_admin_cannot_step_down() {
+async fn last_hr_admin_cannot_demote_themselves() {
     let app = TestApp::start().await;
     let hr = app.create_organization().await.hr;
 
@@ -158,7 +161,7 @@ async fn last_hr_admin_cannot_step_down() {
 }
 
 #[tokio::test]
-async fn hr_admin_steps_down_after_handing_the_role_over() {
+async fn hr_admin_can_demote_themselves_after_promoting_a_successor() {
     let app = TestApp::start().await;
     let organization = app.create_organization().await;
     let hr = &organization.hr;

@@ -61,11 +61,10 @@ async fn report_content(reporter: &Client, kind: &str, target_id: Uuid) -> TestR
         .await
 }
 
-#[tokio::test]
-async fn queue_counts_each_reporter_once_and_names_none() {
+/// One member has reported the returned member's alias twice, and the HR admin once.
+async fn start_with_repeated_reports() -> (ModerationFixture, TestMember) {
     let fixture = ModerationFixture::start().await;
     let offender = fixture.create_offender().await;
-
     for reporter in [
         &fixture.reporter,
         &fixture.reporter,
@@ -75,6 +74,12 @@ async fn queue_counts_each_reporter_once_and_names_none() {
             .await
             .expect_status(204);
     }
+    (fixture, offender)
+}
+
+#[tokio::test]
+async fn queue_counts_each_reporter_once_and_names_none() {
+    let (fixture, offender) = start_with_repeated_reports().await;
 
     let expected = json!([{
         "id": offender.id,
@@ -84,6 +89,12 @@ async fn queue_counts_each_reporter_once_and_names_none() {
         "firstReportedAt": fixture.app.now(),
     }]);
     assert_eq!(fixture.list_reports().await, expected);
+}
+
+#[tokio::test]
+async fn overview_counts_a_target_with_several_reports_once() {
+    let (fixture, _) = start_with_repeated_reports().await;
+
     let overview = fixture
         .organization
         .hr
@@ -156,18 +167,13 @@ async fn report_of_a_removed_member_is_hidden() {
         .await
         .expect_status(204);
 
-    fixture
-        .organization
-        .hr
-        .delete(&format!("/members/{}", offender.id))
-        .await
-        .expect_status(204);
+    fixture.organization.hr.remove_member(offender.id).await;
 
     assert_eq!(fixture.list_reports().await, json!([]));
 }
 
 #[tokio::test]
-async fn removing_a_team_name_gives_a_neutral_one() {
+async fn removing_a_team_name_replaces_it_with_a_generated_one() {
     let fixture = ModerationFixture::start().await;
 
     fixture
@@ -183,9 +189,8 @@ async fn removing_a_team_name_gives_a_neutral_one() {
     );
 }
 
-#[tokio::test]
-async fn removing_a_challenges_text_keeps_its_totals() {
-    let fixture = ModerationFixture::start().await;
+/// Removes the texts of a challenge in which the reporter has logged 20. Returns the challenge.
+async fn remove_challenge_texts(fixture: &ModerationFixture) -> Value {
     let texts = json!({ "description": "Rude description", "prize": "Rude prize" });
     let challenge_id = fixture
         .app
@@ -201,12 +206,28 @@ async fn removing_a_challenges_text_keeps_its_totals() {
         .report_and_resolve("challenge", challenge_id, "remove")
         .await;
 
-    let challenge = fixture.reporter.get_challenge(challenge_id).await;
+    fixture.reporter.get_challenge(challenge_id).await
+}
+
+#[tokio::test]
+async fn removing_a_challenges_text_resets_its_title_description_and_prize() {
+    let fixture = ModerationFixture::start().await;
+
+    let challenge = remove_challenge_texts(&fixture).await;
+
     assert_eq!(challenge["title"], "Reading challenge");
     assert_eq!(
         (&challenge["description"], &challenge["prize"]),
         (&Value::Null, &Value::Null)
     );
+}
+
+#[tokio::test]
+async fn removing_a_challenges_text_keeps_its_totals() {
+    let fixture = ModerationFixture::start().await;
+
+    let challenge = remove_challenge_texts(&fixture).await;
+
     assert_eq!(challenge["participation"]["total"].as_f64(), Some(20.0));
 }
 
@@ -261,7 +282,7 @@ async fn any_answer_to_a_removed_question_is_correct() {
 }
 
 #[tokio::test]
-async fn removing_an_announcement_takes_it_out_of_the_feed() {
+async fn removing_an_announcement_deletes_its_feed_item() {
     let fixture = ModerationFixture::start().await;
     let hr = &fixture.organization.hr;
     let challenge_id = fixture.app.publish_challenge(hr, json!({})).await;

@@ -19,7 +19,7 @@ async fn update_organization(client: &Client, changes: Value) -> TestResponse {
 }
 
 #[tokio::test]
-async fn new_organization_has_a_fourteen_day_trial() {
+async fn new_organization_has_its_trimmed_name_and_time_zone() {
     let app = TestApp::start().await;
     let account = app.create_account().await;
 
@@ -29,6 +29,17 @@ async fn new_organization_has_a_fourteen_day_trial() {
 
     assert_eq!(organization["name"], "Acme Ops");
     assert_eq!(organization["timeZone"], "Europe/London");
+}
+
+#[tokio::test]
+async fn new_organization_has_a_fourteen_day_trial() {
+    let app = TestApp::start().await;
+    let account = app.create_account().await;
+
+    let organization = create_organization(&account, "Acme Ops")
+        .await
+        .expect_status(201);
+
     assert_eq!(organization["planStatus"], "trial");
     assert_eq!(organization["trialEndsAt"], "2027-03-24T12:00:00Z");
 }
@@ -240,7 +251,7 @@ async fn deletion_disables_invites_at_once() {
 }
 
 #[tokio::test]
-async fn purge_spares_the_organization_that_a_member_has_created_since() {
+async fn purge_keeps_an_organization_created_after_the_deletion() {
     let app = TestApp::start().await;
     let hr = app.create_organization().await.hr;
     hr.delete("/organizations/current").await.expect_status(204);
@@ -272,9 +283,7 @@ async fn deletion_leaves_no_row_of_the_organization() {
         )
         .await
         .expect_status(204);
-    hr.delete(&format!("/members/{}", member.id))
-        .await
-        .expect_status(204);
+    hr.remove_member(member.id).await;
 
     hr.delete("/organizations/current").await.expect_status(204);
     app.run_queued_jobs().await;
@@ -299,9 +308,7 @@ async fn overview_counts_only_what_is_current() {
     let hr = &organization.hr;
     app.create_employee(&organization).await;
     let removed_member = app.create_employee(&organization).await;
-    hr.delete(&format!("/members/{}", removed_member.id))
-        .await
-        .expect_status(204);
+    hr.remove_member(removed_member.id).await;
     app.create_invite(&organization, 5).await;
     let revoked_invite = app.create_invite(&organization, 5).await;
     hr.delete(&format!("/invites/{}", get_id(&revoked_invite)))

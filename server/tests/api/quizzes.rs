@@ -147,7 +147,7 @@ async fn concurrent_submissions_store_one_attempt() {
 }
 
 #[tokio::test]
-async fn invalid_answers_do_not_use_up_the_attempt() {
+async fn invalid_answers_do_not_consume_the_attempt() {
     let quiz = QuizFixture::start(0).await;
 
     for answers in [&[0, 1, 2, 0][..], &[0, 1, 2, 0, 3], &[0, 1, 2, 0, -1]] {

@@ -19,13 +19,21 @@ async fn get_health_as_app(app: &TestApp, app_version: &str) -> TestResponse {
 }
 
 #[tokio::test]
-async fn unknown_path_is_a_problem_document_with_a_request_id() {
+async fn unknown_path_is_a_problem_document() {
     let app = TestApp::start().await;
 
     let response = app.build_anonymous_client().get("/unknown").await;
 
     response.expect_problem(404, "notFound");
     assert_eq!(response.headers["content-type"], "application/problem+json");
+}
+
+#[tokio::test]
+async fn error_response_has_a_request_id() {
+    let app = TestApp::start().await;
+
+    let response = app.build_anonymous_client().get("/unknown").await;
+
     assert!(response.headers.contains_key("x-request-id"));
 }
 

@@ -89,7 +89,7 @@ async fn team_past_the_limit_is_refused() {
 }
 
 #[tokio::test]
-async fn renaming_can_change_only_the_case() {
+async fn a_rename_that_changes_only_the_case_is_accepted() {
     let app = TestApp::start().await;
     let organization = app.create_organization().await;
     let path = format!("/teams/{}", organization.team_id);

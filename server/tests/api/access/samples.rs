@@ -6,7 +6,6 @@ use chrono::TimeDelta;
 use reqwest::Method;
 use serde_json::{Value, json};
 use sqlx::AssertSqlSafe;
-use uuid::Uuid;
 
 use super::operations::{Access, Operation, list_operations};
 use crate::support::{Client, Scenario, TestApp, TestResponse};
@@ -150,13 +149,7 @@ fn build_body(app: &TestApp, scenario: &Scenario, claim_code: &str, operation_id
         "exclude_participation" => json!({ "reason": "Duplicate account" }),
         "lift_block_by_email" | "remove_member_by_email" => json!({ "email": leader_email }),
         "preview_invitations" | "send_invitations" => json!({ "text": leader_email }),
-        "put_entry" => json!({
-            "clientId": Uuid::new_v4(),
-            "challengeId": scenario.challenge_id,
-            "date": app.get_date(0),
-            "value": 987,
-            "recordedAt": app.now(),
-        }),
+        "put_entry" => app.build_entry(scenario.challenge_id, app.get_date(0), 987),
         "redeem_prize" | "verify_claim_code" => json!({ "code": claim_code }),
         "rename_team" | "update_organization" => json!({ "name": "Renamed" }),
         "report_content" => json!({ "kind": "alias", "targetId": scenario.employee.id }),

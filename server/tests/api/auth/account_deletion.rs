@@ -53,7 +53,7 @@ async fn deletion_removes_the_members_share_of_every_total() {
 }
 
 #[tokio::test]
-async fn challenge_outlives_the_account_that_published_it() {
+async fn challenge_stays_active_after_its_authors_account_is_deleted() {
     let app = TestApp::start().await;
     let organization = app.create_organization().await;
     let author = app.create_member(organization.team_id, Role::Hr).await;
@@ -120,12 +120,11 @@ async fn web_page_does_not_reveal_whether_an_account_exists() {
     let app = TestApp::start().await;
     let account = app.create_account().await;
 
-    let known_page = request_web_deletion(&app, &account.email).await.get_text();
-    let unknown_page = request_web_deletion(&app, "unknown@staff.example")
-        .await
-        .get_text();
+    let known_page = request_web_deletion(&app, &account.email).await;
+    let unknown_page = request_web_deletion(&app, "unknown@staff.example").await;
 
-    assert_eq!(known_page, unknown_page);
+    assert_eq!((known_page.status, unknown_page.status), (200, 200));
+    assert_eq!(known_page.get_text(), unknown_page.get_text());
 }
 
 #[tokio::test]

@@ -208,7 +208,7 @@ async fn fifteen_failures_in_a_day_disable_new_codes_but_not_links() {
 }
 
 #[tokio::test]
-async fn sixth_mail_to_an_address_waits_for_the_next_window() {
+async fn sixth_mail_to_an_address_is_refused_until_the_next_window() {
     let app = TestApp::start().await;
     for _ in 0..5 {
         request_sign_in_mail(&app, EMAIL).await;

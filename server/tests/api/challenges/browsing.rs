@@ -59,12 +59,7 @@ async fn a_participant_who_moves_keeps_access_to_a_team_challenge() {
     member.join_challenge(id).await;
 
     let sales_id = app.create_team(organization.id, "Sales").await;
-    let member_path = format!("/members/{}", member.id);
-    organization
-        .hr
-        .patch(&member_path, json!({ "teamId": sales_id }))
-        .await
-        .expect_status(200);
+    organization.hr.move_member(member.id, sales_id).await;
 
     assert_eq!(list_ids(&member, "").await, json!([id]));
 }

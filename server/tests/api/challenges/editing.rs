@@ -27,7 +27,7 @@ async fn an_edit_changes_only_the_fields_that_it_names() {
 }
 
 #[tokio::test]
-async fn an_active_challenge_takes_a_new_title_and_goal_beside_unchanged_fields() {
+async fn an_active_challenge_accepts_a_full_body_that_changes_only_title_and_goal() {
     let app = TestApp::start().await;
     let hr = app.create_organization().await.hr;
     let id = app.publish_challenge(&hr, json!({})).await;
@@ -43,7 +43,7 @@ async fn an_active_challenge_takes_a_new_title_and_goal_beside_unchanged_fields(
 }
 
 #[tokio::test]
-async fn an_active_challenge_refuses_any_other_change() {
+async fn an_active_challenge_refuses_changes_other_than_title_and_goal() {
     let app = TestApp::start().await;
     let hr = app.create_organization().await.hr;
     let id = app.publish_challenge(&hr, json!({})).await;
@@ -106,7 +106,7 @@ async fn the_kind_is_read_only_once_a_member_has_joined() {
 }
 
 #[tokio::test]
-async fn an_entry_from_further_east_makes_a_scheduled_challenges_dates_read_only() {
+async fn an_entry_from_a_time_zone_ahead_makes_a_scheduled_challenges_dates_read_only() {
     let app = TestApp::start().await;
     let hr = app.create_organization().await.hr;
     hr.update_profile(json!({ "timeZone": "Pacific/Auckland" }))
@@ -144,12 +144,7 @@ async fn a_draft_is_published_for_its_authors_current_team() {
     let leader = app.create_member(organization.team_id, Role::Leader).await;
     let id = app.create_draft(&leader, json!({ "scope": "team" })).await;
     let sales_id = app.create_team(organization.id, "Sales").await;
-    let member_path = format!("/members/{}", leader.id);
-    organization
-        .hr
-        .patch(&member_path, json!({ "teamId": sales_id }))
-        .await
-        .expect_status(200);
+    organization.hr.move_member(leader.id, sales_id).await;
 
     let response = leader
         .post_empty(&format!("/challenges/{id}/publish"))

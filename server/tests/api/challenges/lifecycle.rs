@@ -115,7 +115,7 @@ async fn an_expired_plan_blocks_creating_and_publishing() {
 }
 
 #[tokio::test]
-async fn a_challenge_that_ends_after_the_plan_says_so() {
+async fn a_challenge_that_ends_after_the_plan_is_flagged() {
     let app = TestApp::start().await;
     let hr = app.create_organization().await.hr;
 

@@ -6,7 +6,7 @@ use serde_json::json;
 use tallywell_server::billing::extend_subscription;
 
 use super::{ProxyMode, request_sign_in_mail, start_smtp_proxy, wait_for_mails};
-use crate::support::{TestApp, wait_until};
+use crate::support::TestApp;
 
 async fn enqueue_invitations(app: &TestApp, invitation_count: usize) {
     let organization = app.create_organization().await;
@@ -58,10 +58,7 @@ async fn sign_in_mail_is_sent_ahead_of_queued_invitations() {
     enqueue_invitations(&app, 10_000).await;
     let (smtp_proxy, smtp_url) = start_smtp_proxy(&app, ProxyMode::Stall).await;
     let server = app.start_process(&[("SMTP_URL", &smtp_url)]).await;
-    wait_until("a job is running", async || {
-        smtp_proxy.count_connections() > 0
-    })
-    .await;
+    smtp_proxy.wait_for_connection().await;
 
     request_sign_in_mail(&server.build_anonymous_client(), "member@staff.example").await;
     smtp_proxy.set_mode(ProxyMode::Forward);

@@ -7,7 +7,6 @@ use chrono::NaiveDate;
 use futures_util::future::join_all;
 use reqwest::Method;
 use serde_json::json;
-use uuid::Uuid;
 
 use super::{ProxyMode, request_sign_in_mail, start_challenge, start_smtp_proxy, wait_for_mails};
 use crate::{
@@ -36,13 +35,7 @@ async fn acknowledged_entries_survive_sigkill_and_retries_count_once() {
     // Like the app's queue, a writer resends an entry only if it got no response.
     let writers = join_all(members.iter().map(async |member| {
         for date in &dates {
-            let entry = json!({
-                "clientId": Uuid::new_v4(),
-                "challengeId": challenge_id,
-                "date": date,
-                "value": 10,
-                "recordedAt": app.now(),
-            });
+            let entry = app.build_entry(challenge_id, *date, 10);
             let request = member
                 .with_base_url(&killed_url)
                 .build_request(Method::PUT, "/entries");
@@ -90,7 +83,7 @@ async fn stream_resumes_on_another_server_after_sigkill() {
 
     killed.kill().await;
 
-    stream.read_to_end().await;
+    stream.read_remaining_event_types().await;
     let member = member.with_base_url(&survivor.base_url);
     let mut stream = EventStream::open(&member).await;
     app.log_entry(&member, challenge_id, 10).await;
@@ -113,10 +106,7 @@ async fn running_and_queued_jobs_of_a_killed_server_run_once_on_another() {
         )
         .await;
     }
-    wait_until("a job is running", async || {
-        smtp_proxy.count_connections() > 0
-    })
-    .await;
+    smtp_proxy.wait_for_connection().await;
 
     killed.kill().await;
     let mut survivor = app.start_process(&[]).await;
@@ -191,7 +181,7 @@ async fn sigterm_ends_streams_and_exits_successfully() {
     let mut server = app.start_process(&[]).await;
     let mut stream = EventStream::open(&member.with_base_url(&server.base_url)).await;
 
-    let (exit_status, _) = tokio::join!(server.terminate(), stream.read_to_end());
+    let (exit_status, _) = tokio::join!(server.terminate(), stream.read_remaining_event_types());
 
     assert!(exit_status.success(), "{}", server.get_log());
 }
@@ -202,15 +192,12 @@ async fn sigterm_lets_a_running_job_finish() {
     let (smtp_proxy, smtp_url) = start_smtp_proxy(&app, ProxyMode::Stall).await;
     let mut server = app.start_process(&[("SMTP_URL", &smtp_url)]).await;
     request_sign_in_mail(&server.build_anonymous_client(), "member@staff.example").await;
-    wait_until("the job is running", async || {
-        smtp_proxy.count_connections() > 0
-    })
-    .await;
-    let health_request = server.build_anonymous_client();
+    smtp_proxy.wait_for_connection().await;
+    let client = server.build_anonymous_client();
 
     let resume_smtp = async {
         wait_until("the server stops listening", async || {
-            health_request
+            client
                 .build_request(Method::GET, "/health")
                 .send()
                 .await

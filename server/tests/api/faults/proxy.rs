@@ -11,6 +11,8 @@ use tokio::{
     sync::watch,
 };
 
+use crate::support::wait_until;
+
 #[derive(Clone, Copy, PartialEq, Eq)]
 pub enum ProxyMode {
     Forward,
@@ -54,9 +56,12 @@ impl Proxy {
         self.mode.send_replace(mode);
     }
 
-    /// Counts the connections accepted so far.
-    pub fn count_connections(&self) -> usize {
-        self.connection_count.load(Ordering::Relaxed)
+    /// Waits until the proxy has accepted its first connection.
+    pub async fn wait_for_connection(&self) {
+        wait_until("the proxy accepts a connection", async || {
+            self.connection_count.load(Ordering::Relaxed) > 0
+        })
+        .await;
     }
 }
 

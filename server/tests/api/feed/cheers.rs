@@ -94,7 +94,7 @@ async fn an_event_that_the_sender_cannot_see_cannot_be_cheered() {
 }
 
 #[tokio::test]
-async fn a_correction_takes_back_the_cheers_for_the_goal() {
+async fn a_correction_removes_the_cheers_for_the_goal() {
     let (feed, item_id) = start_with_goal_event().await;
     cheer_item(&feed, &feed.support, item_id, "clap")
         .await

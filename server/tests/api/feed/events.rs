@@ -120,7 +120,7 @@ async fn milestones_follow_the_shared_total() {
 }
 
 #[tokio::test]
-async fn the_lead_goes_by_the_average_under_team_average_scoring() {
+async fn the_average_decides_the_lead_under_team_average_scoring() {
     let feed = FeedFixture::start(json!({ "scoring": "teamAverage" })).await;
     let teammate = feed
         .app

@@ -45,7 +45,7 @@ async fn each_new_leader_has_an_event_without_a_value() {
 }
 
 #[tokio::test]
-async fn a_hidden_member_takes_no_lead() {
+async fn a_hidden_member_has_no_lead_change_event() {
     let (feed, teammate) = start_with_lead_change(json!({})).await;
     let third_member = feed
         .app
@@ -59,7 +59,7 @@ async fn a_hidden_member_takes_no_lead() {
 }
 
 #[tokio::test]
-async fn a_correction_takes_the_lead_back() {
+async fn a_correction_removes_the_lead_change() {
     let (feed, teammate) = start_with_lead_change(json!({})).await;
 
     feed.log_entry(&teammate, 3).await;
@@ -68,7 +68,7 @@ async fn a_correction_takes_the_lead_back() {
 }
 
 #[tokio::test]
-async fn the_lead_goes_by_days_on_target_under_a_daily_goal() {
+async fn days_on_target_decide_the_lead_under_a_daily_goal() {
     let overrides = json!({ "goalType": "daily", "goal": 5, "dailyTarget": 30 });
 
     let (feed, teammate) = start_with_lead_change(overrides).await;

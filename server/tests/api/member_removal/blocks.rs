@@ -101,7 +101,7 @@ async fn recreate_removed_account(fixture: &RemovalFixture) -> Client {
 }
 
 #[tokio::test]
-async fn block_by_alias_outlasts_the_deletion_of_the_account() {
+async fn block_by_alias_persists_after_the_deletion_of_the_account() {
     let fixture = RemovalFixture::start().await;
     let invite = fixture.app.create_invite(&fixture.organization, 1).await;
 

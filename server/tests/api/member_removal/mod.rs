@@ -33,11 +33,7 @@ impl RemovalFixture {
     }
 
     async fn remove_by_alias(&self) {
-        self.organization
-            .hr
-            .delete(&format!("/members/{}", self.member.id))
-            .await
-            .expect_status(204);
+        self.organization.hr.remove_member(self.member.id).await;
     }
 
     async fn post_address(&self, path: &str, email: &str) -> TestResponse {
@@ -171,7 +167,7 @@ async fn removal_by_email_shows_on_the_first_of_the_next_month() {
 }
 
 #[tokio::test]
-async fn removal_by_email_looks_the_same_for_any_address() {
+async fn removal_by_email_has_the_same_response_and_block_for_any_address() {
     let fixture = RemovalFixture::start().await;
     let outsider = fixture.app.create_organization().await.hr;
     let addresses = [
@@ -206,7 +202,7 @@ async fn removal_by_email_enqueues_a_job_for_a_non_member_too() {
 }
 
 #[tokio::test]
-async fn removal_by_email_spares_a_member_of_another_organization() {
+async fn removal_by_email_does_not_affect_a_member_of_another_organization() {
     let fixture = RemovalFixture::start().await;
     let outsider = fixture.app.create_organization().await.hr;
 

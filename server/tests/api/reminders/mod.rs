@@ -29,7 +29,7 @@ impl ReminderFixture {
             .update_profile(json!({ "startReminderEnabled": false }))
             .await;
         let challenge_id = app.publish_challenge(&organization.hr, build_dates()).await;
-        let member = create_member_in(&app, organization.team_id, "UTC").await;
+        let member = create_member_in_time_zone(&app, organization.team_id, "UTC").await;
         Self {
             app,
             organization,
@@ -48,7 +48,7 @@ fn build_dates() -> Value {
     json!({ "startDate": "2027-03-15", "endDate": "2027-03-29" })
 }
 
-async fn create_member_in(app: &TestApp, team_id: Uuid, time_zone: &str) -> TestMember {
+async fn create_member_in_time_zone(app: &TestApp, team_id: Uuid, time_zone: &str) -> TestMember {
     let member = app.create_member(team_id, Role::Employee).await;
     member
         .update_profile(json!({ "timeZone": time_zone, "pushToken": "installation" }))
@@ -56,11 +56,11 @@ async fn create_member_in(app: &TestApp, team_id: Uuid, time_zone: &str) -> Test
     member
 }
 
-async fn list_upcoming(member: &TestMember, pointer: &str) -> Value {
+async fn list_upcoming_reminders(member: &TestMember, pointer: &str) -> Value {
     pluck_values(&member.get_json("/reminders").await["items"], pointer)
 }
 
-async fn list_inbox(member: &TestMember, pointer: &str) -> Value {
+async fn list_notifications(member: &TestMember, pointer: &str) -> Value {
     pluck_values(&member.get_json("/notifications").await["items"], pointer)
 }
 
@@ -72,7 +72,7 @@ async fn each_reminder_is_created_once_across_two_servers_at_nine_local_time() {
     let zones = ["Asia/Tokyo", "Europe/London", "America/Denver"];
     let mut members = Vec::new();
     for zone in zones {
-        let member = create_member_in(app, fixture.organization.team_id, zone).await;
+        let member = create_member_in_time_zone(app, fixture.organization.team_id, zone).await;
         member.join_challenge(fixture.challenge_id).await;
         members.push(member);
     }
@@ -106,6 +106,7 @@ async fn each_reminder_is_created_once_across_two_servers_at_nine_local_time() {
             );
         }
     }
+    // The fixture's member also gets the start mail.
     assert_eq!(app.take_mails().await.len(), zones.len() + 1);
 }
 
@@ -115,11 +116,11 @@ async fn participant_has_both_upcoming_reminders() {
     fixture.member.join_challenge(fixture.challenge_id).await;
 
     assert_eq!(
-        list_upcoming(&fixture.member, "/kind").await,
+        list_upcoming_reminders(&fixture.member, "/kind").await,
         json!(["startsTomorrow", "threeDaysLeft"])
     );
     assert_eq!(
-        list_upcoming(&fixture.member, "/deliverAt").await,
+        list_upcoming_reminders(&fixture.member, "/deliverAt").await,
         json!([START_REMINDER_TIME, END_REMINDER_TIME])
     );
 }
@@ -127,12 +128,18 @@ async fn participant_has_both_upcoming_reminders() {
 #[tokio::test]
 async fn inbox_item_has_the_id_of_the_upcoming_reminder() {
     let fixture = ReminderFixture::start().await;
-    let upcoming_ids = list_upcoming(&fixture.member, "/id").await;
+    let upcoming_ids = list_upcoming_reminders(&fixture.member, "/id").await;
 
     fixture.run_job_at(START_REMINDER_TIME).await;
 
-    assert_eq!(list_inbox(&fixture.member, "/id").await, upcoming_ids);
-    assert_eq!(list_upcoming(&fixture.member, "/id").await, json!([]));
+    assert_eq!(
+        list_notifications(&fixture.member, "/id").await,
+        upcoming_ids
+    );
+    assert_eq!(
+        list_upcoming_reminders(&fixture.member, "/id").await,
+        json!([])
+    );
 }
 
 #[tokio::test]
@@ -150,7 +157,7 @@ async fn delivery_reaches_the_event_stream() {
 }
 
 #[tokio::test]
-async fn member_who_left_the_challenge_gets_no_three_days_left() {
+async fn member_who_left_the_challenge_gets_no_end_reminder() {
     let fixture = ReminderFixture::start().await;
     fixture.member.join_challenge(fixture.challenge_id).await;
     let path = format!("/challenges/{}/leave", fixture.challenge_id);
@@ -158,7 +165,10 @@ async fn member_who_left_the_challenge_gets_no_three_days_left() {
 
     fixture.run_job_at(END_REMINDER_TIME).await;
 
-    assert_eq!(list_inbox(&fixture.member, "/kind").await, json!([]));
+    assert_eq!(
+        list_notifications(&fixture.member, "/kind").await,
+        json!([])
+    );
 }
 
 #[tokio::test]
@@ -171,7 +181,7 @@ async fn each_setting_turns_off_its_own_reminder() {
         .update_profile(json!({ "startReminderEnabled": false }))
         .await;
     assert_eq!(
-        list_upcoming(member, "/kind").await,
+        list_upcoming_reminders(member, "/kind").await,
         json!(["threeDaysLeft"])
     );
 
@@ -179,7 +189,7 @@ async fn each_setting_turns_off_its_own_reminder() {
         .update_profile(json!({ "startReminderEnabled": true, "endReminderEnabled": false }))
         .await;
     assert_eq!(
-        list_upcoming(member, "/kind").await,
+        list_upcoming_reminders(member, "/kind").await,
         json!(["startsTomorrow"])
     );
 }
@@ -191,11 +201,17 @@ async fn member_without_a_push_token_gets_only_the_mail() {
         .member
         .update_profile(json!({ "pushToken": null }))
         .await;
-    assert_eq!(list_upcoming(&fixture.member, "/kind").await, json!([]));
+    assert_eq!(
+        list_upcoming_reminders(&fixture.member, "/kind").await,
+        json!([])
+    );
 
     fixture.run_job_at(START_REMINDER_TIME).await;
 
-    assert_eq!(list_inbox(&fixture.member, "/kind").await, json!([]));
+    assert_eq!(
+        list_notifications(&fixture.member, "/kind").await,
+        json!([])
+    );
     assert_eq!(
         fixture.app.take_only_mail().await.to,
         fixture.member.account.email
@@ -208,17 +224,20 @@ async fn team_challenge_reminds_only_its_team() {
     let app = &fixture.app;
     let team_id = app.create_team(fixture.organization.id, "Sales").await;
     let leader = app.create_member(team_id, Role::Leader).await;
-    let teammate = create_member_in(app, team_id, "UTC").await;
+    let teammate = create_member_in_time_zone(app, team_id, "UTC").await;
     let overrides = json!({ "scope": "team", "startDate": "2027-03-12" });
     app.publish_challenge(&leader, overrides).await;
 
     fixture.run_job_at("2027-03-11T09:00:00Z").await;
 
     assert_eq!(
-        list_inbox(&teammate, "/kind").await,
+        list_notifications(&teammate, "/kind").await,
         json!(["startsTomorrow"])
     );
-    assert_eq!(list_inbox(&fixture.member, "/kind").await, json!([]));
+    assert_eq!(
+        list_notifications(&fixture.member, "/kind").await,
+        json!([])
+    );
 }
 
 #[tokio::test]
@@ -232,7 +251,7 @@ async fn draft_has_no_reminder() {
     fixture.run_job_at(START_REMINDER_TIME).await;
 
     assert_eq!(
-        list_inbox(&fixture.member, "/challengeId").await,
+        list_notifications(&fixture.member, "/challengeId").await,
         json!([fixture.challenge_id])
     );
 }
@@ -250,7 +269,10 @@ async fn challenge_published_after_nine_has_no_start_reminder() {
 
     fixture.run_job_at("2027-03-10T12:01:00Z").await;
 
-    assert_eq!(list_inbox(&fixture.member, "/kind").await, json!([]));
+    assert_eq!(
+        list_notifications(&fixture.member, "/kind").await,
+        json!([])
+    );
 }
 
 #[tokio::test]
@@ -260,7 +282,7 @@ async fn reminder_missed_in_an_outage_arrives_later_that_day() {
     fixture.run_job_at("2027-03-14T23:59:00Z").await;
 
     assert_eq!(
-        list_inbox(&fixture.member, "/kind").await,
+        list_notifications(&fixture.member, "/kind").await,
         json!(["startsTomorrow"])
     );
 }
@@ -271,7 +293,10 @@ async fn reminder_is_dropped_once_its_date_has_ended() {
 
     fixture.run_job_at("2027-03-15T00:00:00Z").await;
 
-    assert_eq!(list_inbox(&fixture.member, "/kind").await, json!([]));
+    assert_eq!(
+        list_notifications(&fixture.member, "/kind").await,
+        json!([])
+    );
 }
 
 #[tokio::test]
@@ -286,7 +311,7 @@ async fn member_who_travels_west_is_reminded_once() {
     fixture.run_job_at("2027-03-14T15:00:00Z").await;
 
     assert_eq!(
-        list_inbox(&fixture.member, "/kind").await,
+        list_notifications(&fixture.member, "/kind").await,
         json!(["startsTomorrow"])
     );
     fixture.app.take_only_mail().await;

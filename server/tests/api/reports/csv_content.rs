@@ -175,10 +175,7 @@ async fn a_team_challenge_counts_the_current_members_of_its_team() {
         app.log_entry(member, challenge_id, 20).await;
     }
     let hr = &organization.hr;
-    let path = format!("/members/{}", moved_member.id);
-    hr.patch(&path, json!({ "teamId": organization.team_id }))
-        .await
-        .expect_status(200);
+    hr.move_member(moved_member.id, organization.team_id).await;
 
     let lines = generate_lines(hr, app.build_report_request("challenge", "csv")).await;
 

@@ -75,7 +75,7 @@ async fn a_report_expires_after_seven_days() {
 }
 
 #[tokio::test]
-async fn the_clean_up_job_deletes_only_expired_files() {
+async fn the_cleanup_job_deletes_only_expired_files() {
     let app = TestApp::start().await;
     let hr = app.create_organization().await.hr;
     create_report(&app, &hr).await;

@@ -91,7 +91,7 @@ async fn a_long_table_continues_under_its_header_on_the_next_page() {
 }
 
 #[tokio::test]
-async fn a_period_without_challenges_says_so() {
+async fn a_period_without_challenges_has_a_notice() {
     let app = TestApp::start().await;
     let hr = app.create_organization().await.hr;
 
@@ -101,7 +101,7 @@ async fn a_period_without_challenges_says_so() {
 }
 
 #[tokio::test]
-async fn a_shortened_top_members_table_says_so() {
+async fn a_truncated_top_members_table_states_its_row_counts() {
     let app = TestApp::start().await;
     let hr = app.create_organization().await.hr;
     let challenge_id = app.publish_challenge(&hr, json!({})).await;

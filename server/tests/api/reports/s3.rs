@@ -65,6 +65,16 @@ fn build_success() -> ResponseTemplate {
 }
 
 #[tokio::test]
+async fn an_upload_uses_the_configured_bucket_and_prefix() {
+    let fixture = S3Fixture::start(build_success()).await;
+
+    fixture.create_report().await.expect_status(201);
+
+    let requests = fixture.s3.received_requests().await.unwrap();
+    assert!(requests[0].url.path().starts_with("/bucket/prefix/"));
+}
+
+#[tokio::test]
 async fn an_upload_that_fails_with_a_server_error_is_retried() {
     let fixture = S3Fixture::start(ResponseTemplate::new(503)).await;
 

@@ -16,7 +16,7 @@ async fn draw_winners(fixture: &ResultsFixture, winner_count: i64) -> TestRespon
 }
 
 #[tokio::test]
-async fn a_draw_picks_among_those_who_met_the_goal_and_have_no_prize() {
+async fn a_draw_selects_participants_who_met_the_goal_and_have_no_prize() {
     let fixture = ResultsFixture::start_final(json!({}), &VALUES).await;
 
     let results = draw_winners(&fixture, 2).await.expect_status(200);
@@ -54,11 +54,7 @@ async fn concurrent_draws_never_pick_a_member_twice() {
 async fn a_removed_member_is_not_a_candidate() {
     let fixture = ResultsFixture::start_final(json!({}), &VALUES).await;
 
-    fixture
-        .hr
-        .delete(&format!("/members/{}", fixture.members[3].id))
-        .await
-        .expect_status(204);
+    fixture.hr.remove_member(fixture.members[3].id).await;
 
     assert_eq!(
         fixture.get_results(&fixture.hr).await["drawCandidateCount"],

@@ -112,7 +112,7 @@ async fn results_do_not_wait_for_the_job() {
 }
 
 #[tokio::test]
-async fn the_recap_sums_up_the_members_own_challenge() {
+async fn the_recap_has_the_members_total_rank_and_best_day() {
     let fixture = ResultsFixture::start(json!({}), &[100, 500]).await;
     fixture.app.clock.advance(TimeDelta::days(1));
     fixture
@@ -162,7 +162,7 @@ async fn a_shared_goal_is_met_by_everyone_who_added_to_it() {
 }
 
 #[tokio::test]
-async fn hidden_members_displace_nobody_from_the_rank_that_they_saw() {
+async fn hidden_members_do_not_change_the_final_ranks_of_listed_members() {
     let fixture = ResultsFixture::start(json!({}), &[900, 500, 450, 400, 300, 200]).await;
     for index in [0, 2] {
         fixture.members[index]
@@ -238,13 +238,8 @@ async fn a_challenge_with_winners_reads_as_final_after_a_change_of_time_zone() {
 async fn a_change_of_time_zone_does_not_reopen_recorded_standings() {
     let fixture = start_with_later_time_zone().await;
 
-    let entry = json!({
-        "clientId": uuid::Uuid::new_v4(),
-        "challengeId": fixture.id,
-        "date": "2027-03-16",
-        "value": 100,
-        "recordedAt": fixture.app.now(),
-    });
+    let end_date = "2027-03-16".parse().unwrap();
+    let entry = fixture.app.build_entry(fixture.id, end_date, 100);
     let response = fixture.members[0].put("/entries", entry).await;
 
     response.expect_problem(409, "standingsFinal");

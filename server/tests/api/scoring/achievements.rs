@@ -27,7 +27,7 @@ async fn a_correction_withdraws_the_badge_that_the_entry_earned() {
 }
 
 #[tokio::test]
-async fn the_week_badge_outlasts_its_streak() {
+async fn the_week_badge_persists_after_its_streak_ends() {
     let fixture = Fixture::start(json!({})).await;
     for _ in 0..7 {
         fixture.log_entry(0, 10).await;

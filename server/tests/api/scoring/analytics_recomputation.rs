@@ -16,12 +16,7 @@ async fn run_simulation() -> (Simulation, DateRange, Vec<CountedDay>) {
     let mut simulation = Simulation::start(7).await;
     simulation.apply_operations(200).await;
     let fixture = &simulation.fixture;
-    let removal_path = format!("/members/{}", simulation.members[0].id);
-    fixture
-        .member
-        .delete(&removal_path)
-        .await
-        .expect_status(204);
+    fixture.member.remove_member(simulation.members[0].id).await;
 
     let range = DateRange {
         from: "2027-03-12".parse().unwrap(),
@@ -132,7 +127,9 @@ async fn team_scores_of_a_daily_goal_equal_a_recomputation() {
     let analytics =
         get_analytics(&simulation, range, &format!("&challengeId={challenge_id}")).await;
 
-    for team in analytics["teams"].as_array().unwrap() {
+    let teams = analytics["teams"].as_array().unwrap();
+    assert_eq!(teams.len(), simulation.team_ids.len());
+    for team in teams {
         let expected: Decimal = days
             .iter()
             .filter(|day| day.challenge_id == challenge_id && !day.is_excluded)

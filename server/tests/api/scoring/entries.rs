@@ -210,7 +210,7 @@ async fn another_organizations_challenge_is_not_found() {
 }
 
 #[tokio::test]
-async fn a_quiz_takes_no_entries() {
+async fn a_quiz_refuses_entries() {
     let question = json!({ "text": "Hours of sleep?", "options": ["4", "8"], "correctIndex": 1 });
     let fixture =
         Fixture::start(json!({ "kind": "quiz", "goal": 1, "questions": [question] })).await;

@@ -75,13 +75,9 @@ impl Fixture {
 
     /// Returns the body of an entry of 10 for today, with the fields of `overrides` replaced.
     pub fn build_entry(&self, overrides: &Value) -> Value {
-        let mut entry = json!({
-            "clientId": Uuid::new_v4(),
-            "challengeId": self.challenge_id,
-            "date": self.app.get_date(0),
-            "value": 10,
-            "recordedAt": self.app.now(),
-        });
+        let mut entry = self
+            .app
+            .build_entry(self.challenge_id, self.app.get_date(0), 10);
         entry
             .as_object_mut()
             .unwrap()
@@ -139,11 +135,7 @@ impl Fixture {
     }
 
     pub async fn move_member(&self, member: &TestMember, team_id: Uuid) {
-        let path = format!("/members/{}", member.id);
-        self.member
-            .patch(&path, json!({ "teamId": team_id }))
-            .await
-            .expect_status(200);
+        self.member.move_member(member.id, team_id).await;
     }
 
     /// Requests analytics for today. `filter` holds further query parameters, each after an `&`.

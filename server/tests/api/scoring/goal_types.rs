@@ -4,7 +4,7 @@ use super::fixture::Fixture;
 use crate::support::pluck_values;
 
 #[tokio::test]
-async fn under_a_daily_goal_a_steady_walker_ties_a_marathoner() {
+async fn a_daily_goal_scores_any_value_from_the_target_up_as_one_day() {
     let rules = json!({ "kind": "steps", "goalType": "daily", "dailyTarget": 8_000, "goal": 5 });
     let fixture = Fixture::start(rules).await;
     fixture

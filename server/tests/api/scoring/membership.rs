@@ -72,11 +72,7 @@ async fn a_deleted_team_keeps_its_name_in_the_standings() {
 async fn a_removed_members_total_stays_under_former_member() {
     let (fixture, member) = start_with_sales_member().await;
 
-    fixture
-        .member
-        .delete(&format!("/members/{}", member.id))
-        .await
-        .expect_status(204);
+    fixture.member.remove_member(member.id).await;
 
     assert_eq!(
         fixture.get_leaderboard().await["individuals"]["items"][0]["alias"],

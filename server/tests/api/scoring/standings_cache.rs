@@ -40,7 +40,7 @@ async fn add_many_participants(fixture: &Fixture) -> TestMember {
 }
 
 #[tokio::test]
-async fn the_callers_row_is_shown_however_far_down() {
+async fn the_callers_row_is_returned_when_it_is_beyond_the_first_page() {
     let fixture = Fixture::start(json!({})).await;
     add_many_participants(&fixture).await;
 

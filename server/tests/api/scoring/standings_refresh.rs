@@ -84,6 +84,7 @@ async fn a_change_of_scoring_is_shown() {
     let fixture = Fixture::start(json!({ "startDate": "2027-03-11" })).await;
     let teammate = fixture.app.create_employee(&fixture.organization).await;
     teammate.join_challenge(fixture.challenge_id).await;
+    assert_eq!(list_totals(&fixture).await, json!([0.0, 0.0]));
     let path = format!("/challenges/{}", fixture.challenge_id);
     fixture
         .member

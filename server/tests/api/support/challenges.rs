@@ -74,6 +74,22 @@ impl TestApp {
         .unwrap();
     }
 
+    /// Returns the body of a manual entry that is recorded at the clock's time.
+    pub fn build_entry(
+        &self,
+        challenge_id: Uuid,
+        date: NaiveDate,
+        value: impl Into<Value>,
+    ) -> Value {
+        json!({
+            "clientId": Uuid::new_v4(),
+            "challengeId": challenge_id,
+            "date": date,
+            "value": value.into(),
+            "recordedAt": self.now(),
+        })
+    }
+
     /// Logs `value` for today.
     pub async fn log_entry(&self, member: &Client, challenge_id: Uuid, value: impl Into<Value>) {
         self.log_dated_entry(member, challenge_id, self.get_date(0), value)
@@ -89,13 +105,7 @@ impl TestApp {
         value: impl Into<Value>,
     ) {
         self.clock.advance(chrono::TimeDelta::seconds(1));
-        let entry = json!({
-            "clientId": Uuid::new_v4(),
-            "challengeId": challenge_id,
-            "date": date,
-            "value": value.into(),
-            "recordedAt": self.now(),
-        });
+        let entry = self.build_entry(challenge_id, date, value);
         member.put("/entries", entry).await.expect_status(200);
     }
 }

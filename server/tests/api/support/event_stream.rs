@@ -54,7 +54,7 @@ impl EventStream {
     }
 
     /// Returns the types of the remaining events, other than `resync`, once the stream has ended.
-    pub async fn read_to_end(&mut self) -> Vec<Value> {
+    pub async fn read_remaining_event_types(&mut self) -> Vec<Value> {
         self.read_remaining_events()
             .await
             .into_iter()

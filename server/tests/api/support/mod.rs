@@ -24,7 +24,7 @@ pub use self::{
     database::TestDatabase,
     event_stream::EventStream,
     fixtures::{TestMember, TestOrganization},
-    process::{ServerProcess, build_s3_variables},
+    process::{ServerProcess, build_s3_variables, expect_success},
     reports::get_file_path,
     scenario::Scenario,
     smtp::{CapturedMail, SmtpServer},

@@ -23,6 +23,21 @@ impl Client {
         self.patch("/me", changes).await.expect_status(200)
     }
 
+    pub async fn move_member(&self, member_id: Uuid, team_id: Uuid) {
+        self.patch(
+            &format!("/members/{member_id}"),
+            json!({ "teamId": team_id }),
+        )
+        .await
+        .expect_status(200);
+    }
+
+    pub async fn remove_member(&self, member_id: Uuid) {
+        self.delete(&format!("/members/{member_id}"))
+            .await
+            .expect_status(204);
+    }
+
     pub async fn look_up_invite(&self, code: &Value) -> TestResponse {
         self.post("/invites/lookup", json!({ "code": code })).await
     }

@@ -35,6 +35,16 @@ pub fn build_s3_variables(endpoint: &str) -> Vec<(&str, &str)> {
     ]
 }
 
+/// Runs `command` and asserts that it exits with status 0.
+pub async fn expect_success(command: &mut Command) {
+    let output = command.output().await.unwrap();
+    assert!(
+        output.status.success(),
+        "{}",
+        String::from_utf8_lossy(&output.stderr)
+    );
+}
+
 impl TestApp {
     /// Starts a server whose clock shows the system time, as a [`ServerProcess`]'s does.
     pub async fn start_at_system_time() -> Self {

@@ -71,8 +71,7 @@ impl TestApp {
     /// Adds an invite, an invitation batch, a report and a block.
     async fn add_administration(&self, scenario: &Scenario) {
         let hr = &scenario.organization.hr;
-        let invite = json!({ "expiresAt": self.now() + TimeDelta::days(7), "maxUses": 5 });
-        hr.post("/invites", invite).await.expect_status(201);
+        self.create_invite(&scenario.organization, 5).await;
         hr.post("/invitations", json!({ "text": "invited@staff.example" }))
             .await
             .expect_status(202);
@@ -80,9 +79,7 @@ impl TestApp {
             .await
             .expect_status(201);
         let removed = self.create_employee(&scenario.organization).await;
-        hr.delete(&format!("/members/{}", removed.id))
-            .await
-            .expect_status(204);
+        hr.remove_member(removed.id).await;
     }
 }
 
