@@ -5,12 +5,14 @@ import {
   addMember,
   createEmailAddress,
   createHrAdmin,
-  joinChallenge,
-  publishChallenge,
-  putEntry,
   type TestAccount,
 } from '../support/accounts';
 import { openApp } from '../support/app';
+import {
+  joinChallenge,
+  publishChallenge,
+  putEntry,
+} from '../support/challenges';
 import { listMail } from '../support/inbox';
 import {
   createOrganization,

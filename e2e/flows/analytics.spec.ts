@@ -1,12 +1,11 @@
 import { expect, test } from '@playwright/test';
+import { addMember, createHrAdmin } from '../support/accounts';
+import { openApp } from '../support/app';
 import {
-  addMember,
-  createHrAdmin,
   joinChallenge,
   publishChallenge,
   putEntry,
-} from '../support/accounts';
-import { openApp } from '../support/app';
+} from '../support/challenges';
 import { tapTab } from '../support/steps';
 
 test('acceptance check 9: participation rate', async ({ page }) => {

@@ -1,11 +1,8 @@
 import { expect, test } from '@playwright/test';
-import {
-  addMember,
-  createHrAdmin,
-  publishChallenge,
-} from '../support/accounts';
+import { addMember, createHrAdmin } from '../support/accounts';
 import { openApp } from '../support/app';
 import { controlBilling } from '../support/billing';
+import { publishChallenge } from '../support/challenges';
 import { openOrganization, tapButton } from '../support/steps';
 
 test('acceptance check 11: expired plan', async ({ page }) => {

@@ -1,8 +1,9 @@
 import { expect, test } from '@playwright/test';
-import { addMember, joinChallenge } from '../support/accounts';
+import { addMember } from '../support/accounts';
 import { openApp } from '../support/app';
 import {
   finalizeChallenge,
+  joinChallenge,
   joinNewChallenge,
   logAmount,
 } from '../support/challenges';

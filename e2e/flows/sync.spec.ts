@@ -1,12 +1,12 @@
 import { expect, test, type Page } from '@playwright/test';
-import {
-  addMember,
-  joinChallenge,
-  putEntry,
-  type TestAccount,
-} from '../support/accounts';
+import { addMember, type TestAccount } from '../support/accounts';
 import { openApp } from '../support/app';
-import { joinNewChallenge, logAmount } from '../support/challenges';
+import {
+  joinChallenge,
+  joinNewChallenge,
+  logAmount,
+  putEntry,
+} from '../support/challenges';
 import {
   connectStrava,
   openConnections,

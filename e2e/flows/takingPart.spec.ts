@@ -1,12 +1,12 @@
 import { expect, test, type Page } from '@playwright/test';
 import { DEMO_QUESTIONS } from '../../dev/demo/demoChallenges';
-import {
-  addMember,
-  createHrAdmin,
-  publishChallenge,
-} from '../support/accounts';
+import { addMember, createHrAdmin } from '../support/accounts';
 import { openApp } from '../support/app';
-import { joinNewChallenge, logAmount } from '../support/challenges';
+import {
+  joinNewChallenge,
+  logAmount,
+  publishChallenge,
+} from '../support/challenges';
 import { tapButton } from '../support/steps';
 
 async function openJoinedChallenge(

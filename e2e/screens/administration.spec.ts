@@ -1,11 +1,7 @@
 import { createInvite, type TestAccount } from '../support/accounts';
-import {
-  captureAdminScreen,
-  LIST_STATES,
-  openOrganization,
-} from '../support/captureAdminScreen';
+import { captureAdminScreen, LIST_STATES } from '../support/captureAdminScreen';
 import { captureScreen } from '../support/captureScreen';
-import { tapButton, tapFirstButton } from '../support/steps';
+import { openOrganization, tapButton, tapFirstButton } from '../support/steps';
 
 const ADDRESS_LIST = [
   'one@example.com, Sales',

@@ -1,25 +1,24 @@
 import { captureScreen } from '../support/captureScreen';
-import { openTab } from '../support/memberSteps';
-import { scrollToHeading, tapFirstButton } from '../support/steps';
+import { scrollToHeading, tapFirstButton, tapTab } from '../support/steps';
 
 captureScreen('analytics', {
   login: 'hr',
   states: ['extreme', 'loading', 'error', 'offline', 'empty'],
   dataPath: /^\/analytics$/,
-  open: page => openTab(page, 'Analytics'),
+  open: page => tapTab(page, 'Analytics'),
 });
 
 captureScreen('analytics-leader', {
   login: 'leader',
   states: ['extreme'],
-  open: page => openTab(page, 'Analytics'),
+  open: page => tapTab(page, 'Analytics'),
 });
 
 captureScreen('analytics-filter', {
   login: 'hr',
   states: ['extreme'],
   open: async page => {
-    await openTab(page, 'Analytics');
+    await tapTab(page, 'Analytics');
     await tapFirstButton(page, 'Challenge: All challenges');
   },
 });
@@ -27,7 +26,7 @@ captureScreen('analytics-filter', {
 captureScreen('analytics-challenge', {
   login: 'hr',
   open: async page => {
-    await openTab(page, 'Analytics');
+    await tapTab(page, 'Analytics');
     await tapFirstButton(page, 'Challenge: All challenges');
     await page.getByRole('radio', { name: 'Step It Up' }).click();
   },
@@ -37,7 +36,7 @@ captureScreen('analytics-team-score', {
   login: 'leader',
   states: ['extreme'],
   open: async page => {
-    await openTab(page, 'Analytics');
+    await tapTab(page, 'Analytics');
     await tapFirstButton(page, 'Challenge: All challenges');
     await page.getByRole('radio', { name: /^Step It Up/ }).click();
     await scrollToHeading(page, 'Team score');
@@ -47,7 +46,7 @@ captureScreen('analytics-team-score', {
 captureScreen('analytics-dates', {
   login: 'hr',
   open: async page => {
-    await openTab(page, 'Analytics');
+    await tapTab(page, 'Analytics');
     await tapFirstButton(page, /^Period:/);
     await page.getByRole('radio', { name: 'Custom dates' }).click();
     await page.getByRole('button', { name: 'Apply' }).waitFor();
@@ -58,7 +57,7 @@ captureScreen('analytics-funnel', {
   login: 'hr',
   states: ['extreme'],
   open: async page => {
-    await openTab(page, 'Analytics');
+    await tapTab(page, 'Analytics');
     await page.getByText('Reached a goal').waitFor();
     await scrollToHeading(page, 'From staff to goal');
   },

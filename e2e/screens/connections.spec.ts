@@ -8,8 +8,7 @@ import {
   restartWithFake,
   TestAthlete,
 } from '../support/connections';
-import { openTab } from '../support/memberSteps';
-import { tapButton } from '../support/steps';
+import { tapButton, tapTab } from '../support/steps';
 
 async function connectHealthStore(
   page: Page,
@@ -112,6 +111,6 @@ captureScreen('home-access-denied', {
     await connectHealthStore(page, context, { access: 'denied' });
     await page.getByText('Access denied').waitFor();
     await tapButton(page, 'Back');
-    await openTab(page, 'Home');
+    await tapTab(page, 'Home');
   },
 });

@@ -1,17 +1,21 @@
 import type { Page } from '@playwright/test';
-import { addMember, publishChallenge } from '../support/accounts';
+import { addMember } from '../support/accounts';
 import { openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { findChallengeId, putEntry } from '../support/challenges';
-import { openStepsChallenge, openTab } from '../support/memberSteps';
-import { tapFirstButton } from '../support/steps';
+import {
+  findChallengeId,
+  publishChallenge,
+  putEntry,
+} from '../support/challenges';
+import { openStepsChallenge } from '../support/memberSteps';
+import { tapFirstButton, tapTab } from '../support/steps';
 
 const DATA_STATES = ['extreme', 'loading', 'error', 'offline'] as const;
 const SPRING_STEPS = { title: 'Spring Steps', kind: 'steps', goal: 100_000 };
 
 async function openTeamActions(page: Page) {
   await openStepsChallenge(page);
-  await openTab(page, 'Teams');
+  await tapTab(page, 'Teams');
   await tapFirstButton(page, /^1st.*people/);
 }
 
@@ -36,7 +40,7 @@ captureScreen('leaderboard-teams', {
   dataPath: /\/leaderboard\/teams$/,
   open: async page => {
     await openStepsChallenge(page);
-    await openTab(page, 'Teams');
+    await tapTab(page, 'Teams');
     await tapFirstButton(page, 'See all teams');
   },
 });

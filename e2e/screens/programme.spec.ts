@@ -1,21 +1,18 @@
 import type { Page } from '@playwright/test';
 import { getRelativeDate } from '../../dev/demo/dates';
-import {
-  publishChallenge,
-  queryDatabase,
-  type TestAccount,
-} from '../support/accounts';
+import { queryDatabase, type TestAccount } from '../support/accounts';
 import { openApp, restartWithoutCache } from '../support/app';
 import { controlBilling } from '../support/billing';
-import {
-  captureAdminScreen,
-  LIST_STATES,
-  openOrganization,
-} from '../support/captureAdminScreen';
+import { captureAdminScreen, LIST_STATES } from '../support/captureAdminScreen';
 import { captureScreen } from '../support/captureScreen';
-import { findChallengeId } from '../support/challenges';
+import { findChallengeId, publishChallenge } from '../support/challenges';
 import { getStackUrls } from '../support/stackUrls';
-import { scrollToHeading, tapButton, tapFirstButton } from '../support/steps';
+import {
+  openOrganization,
+  scrollToHeading,
+  tapButton,
+  tapFirstButton,
+} from '../support/steps';
 
 const SPRING_STEPS = { title: 'Spring Steps', kind: 'steps', goal: 100_000 };
 

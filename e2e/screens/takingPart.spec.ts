@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { getRelativeDate } from '../../dev/demo/dates';
-import { publishChallenge } from '../support/accounts';
 import { openApp } from '../support/app';
 import { controlBilling } from '../support/billing';
 import { captureScreen } from '../support/captureScreen';
 import {
   endChallengeYesterday,
   joinNewChallenge,
+  publishChallenge,
   putEntry,
 } from '../support/challenges';
 import {
@@ -14,9 +14,8 @@ import {
   openFromBrowse,
   openNewChallenge,
   openStepsChallenge,
-  openTab,
 } from '../support/memberSteps';
-import { tapButton, tapFirstButton } from '../support/steps';
+import { tapButton, tapFirstButton, tapTab } from '../support/steps';
 
 const DATA_STATES = ['extreme', 'loading', 'error', 'offline'] as const;
 const SPRING_STEPS = { title: 'Spring Steps', kind: 'steps', goal: 100_000 };
@@ -43,13 +42,13 @@ captureScreen('browse', {
   login: 'leader',
   states: [...DATA_STATES, 'empty'],
   dataPath: /^\/challenges$/,
-  open: page => openTab(page, 'Browse'),
+  open: page => tapTab(page, 'Browse'),
 });
 
 captureScreen('browse-status', {
   login: 'hr',
   open: async page => {
-    await openTab(page, 'Browse');
+    await tapTab(page, 'Browse');
     await tapFirstButton(page, 'Show: Open');
   },
 });
@@ -79,7 +78,7 @@ for (const tab of ['Teams', 'Rules']) {
     states: ['extreme'],
     open: async page => {
       await openStepsChallenge(page);
-      await openTab(page, tab);
+      await tapTab(page, tab);
     },
   });
 }
@@ -249,7 +248,7 @@ captureScreen('consent', {
       'Object.keys(localStorage).filter(key => /cache/i.test(key)).forEach(key => localStorage.removeItem(key))',
     );
     await page.reload();
-    await openTab(page, 'Browse');
+    await tapTab(page, 'Browse');
     await tapFirstButton(page, /^Join/);
   },
 });

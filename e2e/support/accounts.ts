@@ -1,9 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  DEMO_TIME_ZONE,
-  getRelativeDate,
-  getRelativeTime,
-} from '../../dev/demo/dates';
+import { DEMO_TIME_ZONE, getRelativeTime } from '../../dev/demo/dates';
 import {
   DEMO_PASSWORD,
   DEMO_PASSWORD_HASH,
@@ -20,7 +16,7 @@ export interface TestAccount {
   call: (method: string, path: string, body?: object) => Promise<Json>;
 }
 
-type Json = ReturnType<typeof JSON.parse>;
+export type Json = ReturnType<typeof JSON.parse>;
 
 async function callApi(
   accessToken: string | null,
@@ -120,46 +116,4 @@ export async function addMember(
     await hrAdmin.call('PATCH', `/members/${member.id}`, { role });
   }
   return account;
-}
-
-/** Publishes an organization-wide challenge that is active unless `fields` differ. */
-export async function publishChallenge(
-  author: TestAccount,
-  fields: {
-    title: string;
-    kind: string;
-    goal: number;
-    [name: string]: unknown;
-  },
-): Promise<Json> {
-  const draft = await author.call('POST', '/challenges', {
-    scope: 'org',
-    scoring: 'total',
-    startDate: getRelativeDate(-3),
-    endDate: getRelativeDate(10),
-    ...fields,
-  });
-  return author.call('POST', `/challenges/${draft.id}/publish`);
-}
-
-/** Stores a manual entry for today, in a challenge that `member` has joined. */
-export async function putEntry(
-  member: TestAccount,
-  challengeId: string,
-  value: number,
-): Promise<void> {
-  await member.call('PUT', '/entries', {
-    clientId: randomUUID(),
-    challengeId,
-    date: getRelativeDate(0),
-    value,
-    recordedAt: new Date().toISOString(),
-  });
-}
-
-export async function joinChallenge(
-  member: TestAccount,
-  challengeId: string,
-): Promise<void> {
-  await member.call('POST', `/challenges/${challengeId}/join`);
 }

@@ -1,19 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { TestAccount } from './accounts';
 import { captureScreen } from './captureScreen';
-import { tapButton } from './steps';
+import { openOrganization } from './steps';
 
 export const LIST_STATES = ['empty', 'loading', 'error', 'offline'] as const;
-
-export async function openOrganization(
-  page: Page,
-  ...buttonNames: (string | RegExp)[]
-): Promise<void> {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  for (const name of [/^Organization/, ...buttonNames]) {
-    await tapButton(page, name);
-  }
-}
 
 /** Captures the screen that `buttonNames` lead to from Organization. */
 export function captureAdminScreen(

@@ -4,8 +4,8 @@ import { getRelativeDate } from '../../dev/demo/dates';
 import {
   addMember,
   createHrAdmin,
-  publishChallenge,
   queryDatabase,
+  type Json,
   type TestAccount,
 } from './accounts';
 import { tapButton } from './steps';
@@ -17,6 +17,33 @@ interface JoinedChallenge {
   member: TestAccount;
 }
 
+/** Publishes an organization-wide challenge that is active unless `fields` differ. */
+export async function publishChallenge(
+  author: TestAccount,
+  fields: {
+    title: string;
+    kind: string;
+    goal: number;
+    [name: string]: unknown;
+  },
+): Promise<Json> {
+  const draft = await author.call('POST', '/challenges', {
+    scope: 'org',
+    scoring: 'total',
+    startDate: getRelativeDate(-3),
+    endDate: getRelativeDate(10),
+    ...fields,
+  });
+  return author.call('POST', `/challenges/${draft.id}/publish`);
+}
+
+export async function joinChallenge(
+  member: TestAccount,
+  challengeId: string,
+): Promise<void> {
+  await member.call('POST', `/challenges/${challengeId}/join`);
+}
+
 /** Creates an organization with one challenge and one participant. */
 export async function joinNewChallenge(
   fields: Parameters<typeof publishChallenge>[1],
@@ -25,7 +52,7 @@ export async function joinNewChallenge(
   const member = await addMember(hrAdmin, { alias: 'BlueFox' });
   const { id } = await publishChallenge(hrAdmin, fields);
   await member.call('PATCH', '/me', { hasConsented: true });
-  await member.call('POST', `/challenges/${id}/join`);
+  await joinChallenge(member, id);
   return { challengeId: id, hrAdmin, member };
 }
 

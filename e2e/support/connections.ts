@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { Athlete } from '../../dev/strava/fakeStravaState';
 import { getStackUrls } from './stackUrls';
-import { tapButton } from './steps';
+import { tapButton, tapTab } from './steps';
 
 /** An athlete of the fake Strava that no other test uses. */
 export class TestAthlete {
@@ -35,7 +35,7 @@ export class TestAthlete {
 }
 
 export async function openConnections(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await tapTab(page, 'Profile');
   await tapButton(page, /^Connections/);
 }
 

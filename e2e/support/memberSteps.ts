@@ -1,21 +1,17 @@
 import type { Page } from '@playwright/test';
 import { openApp } from './app';
 import { joinNewChallenge } from './challenges';
-import { tapFirstButton } from './steps';
+import { tapFirstButton, tapTab } from './steps';
 
 /** A point of a Browse card that its Join button does not cover. */
 const CARD_CORNER = { position: { x: 40, y: 40 } };
-
-export function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name }).click();
-}
 
 export async function filterBrowse(
   page: Page,
   kind: string,
   status: string,
 ): Promise<void> {
-  await openTab(page, 'Browse');
+  await tapTab(page, 'Browse');
   await page.getByRole('radio', { name: kind }).click();
   await tapFirstButton(page, 'Show: Open');
   await page.getByRole('radio', { name: status }).click();

@@ -20,10 +20,15 @@ export function tapTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click();
 }
 
-/** Goes from any tab to the Organization screen of an HR admin. */
-export async function openOrganization(page: Page): Promise<void> {
+/** Goes from any tab to an HR admin's Organization screen, then taps `buttonNames`. */
+export async function openOrganization(
+  page: Page,
+  ...buttonNames: (string | RegExp)[]
+): Promise<void> {
   await tapTab(page, 'Profile');
-  await tapButton(page, /^Organization/);
+  for (const name of [/^Organization/, ...buttonNames]) {
+    await tapButton(page, name);
+  }
 }
 
 export function scrollToHeading(page: Page, name: string): Promise<void> {
