@@ -1,7 +1,7 @@
 import { spawn, type StdioOptions } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { waitForValue } from './waitForValue';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
@@ -91,13 +91,16 @@ export async function startServerProcess(
     await exitEvent;
   };
 
-  const deadline = Date.now() + START_TIMEOUT_MS;
-  while (!(await isHealthy(apiUrl))) {
-    if (child.exitCode !== null || Date.now() > deadline) {
-      await stop();
-      throw new Error(`The server did not become healthy at ${apiUrl}.`);
-    }
-    await sleep(100);
+  try {
+    await waitForValue(`${apiUrl}/health`, START_TIMEOUT_MS, () => {
+      if (child.exitCode !== null) {
+        throw new Error(`The server exited with code ${child.exitCode}.`);
+      }
+      return isHealthy(apiUrl);
+    });
+  } catch (error) {
+    await stop();
+    throw error;
   }
   return { pid: child.pid!, stop };
 }
